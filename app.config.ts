@@ -1,0 +1,53 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.kerbnote';
+const BRAND_COLOUR = '#B5421A';
+
+const config: ExpoConfig = {
+  name: 'Kerbnote',
+  slug: 'kerbnote',
+  scheme: 'kerbnote',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // The cache holds plates and alerts, and is useless without the token in the keystore.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOUR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    ['expo-localization', { supportedLocales: ['en', 'es', 'de', 'fr'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOUR }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: '#F2F2F7',
+        dark: { backgroundColor: '#121212' },
+      },
+    ],
+  ],
+  extra: { apiUrl: process.env.API_URL },
+};
+
+export default config;

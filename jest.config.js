@@ -1,0 +1,36 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// Without this, Expo replaces fetch with a native module that is a stub in Jest.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const untranspiledPackages = [
+  '@gorhom',
+  '@reduxjs',
+  'immer',
+  'make-plural',
+  'react-redux',
+  'reselect',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/tests'],
+    testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // The compiled builds of these packages import all of React Native, including DevMenu.
+      '^(@gorhom/bottom-sheet|react-native-reorderable-list)$': '<rootDir>/node_modules/$1/src',
+    },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${untranspiledPackages.join('|')}|`),
+    ),
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 60_000,
+};
