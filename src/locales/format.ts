@@ -1,0 +1,68 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import { createTranslator, type Language } from './translate';
+
+type DateInput = Date | string | number;
+type FormatDate = (value: DateInput) => string;
+
+export interface Formatter {
+  /** "14:32" */
+  time: FormatDate;
+  /** "3 March 2027" */
+  date: FormatDate;
+  /** "3 Mar" */
+  shortDate: FormatDate;
+  /** "3 Mar, 14:32" */
+  dateTime: FormatDate;
+  /** "March 2027" */
+  month: FormatDate;
+  /** "Today", "Yesterday" or "Wednesday 3 March" */
+  day: (value: DateInput, now?: DateInput) => string;
+  /** "just now", "18 min ago", "14:32" earlier today, otherwise "3 Mar, 14:32" */
+  relative: (value: DateInput, now?: DateInput) => string;
+  /** `isoWeekday` is 1 for Monday to 7 for Sunday. */
+  weekday: (isoWeekday: number, width?: 'long' | 'short' | 'narrow') => string;
+  /** "12,500" */
+  number: (value: number) => string;
+}
+
+const LOCALE_TAGS: Record<Language, string> = { en: 'en-GB', es: 'es', de: 'de', fr: 'fr' };
+const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit' } as const;
+
+export function createFormatter(language: Language): Formatter {
+  const localeTag = LOCALE_TAGS[language];
+  const t = createTranslator(language);
+
+  function createDateFormat(options: Intl.DateTimeFormatOptions): FormatDate {
+    const dateFormat = new Intl.DateTimeFormat(localeTag, options);
+    return (value) => dateFormat.format(new Date(value));
+  }
+
+  const formatTime = createDateFormat(TIME_OPTIONS);
+  const formatDateTime = createDateFormat({ day: 'numeric', month: 'short', ...TIME_OPTIONS });
+  const formatDay = createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' });
+
+  return {
+    time: formatTime,
+    date: createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
+    shortDate: createDateFormat({ day: 'numeric', month: 'short' }),
+    dateTime: formatDateTime,
+    month: createDateFormat({ month: 'long', year: 'numeric' }),
+    day: (value, now = new Date()) => {
+      const dayCount = differenceInCalendarDays(now, value);
+      if (dayCount === 0) return t('common.time.today');
+      return dayCount === 1 ? t('common.time.yesterday') : formatDay(value);
+    },
+    relative: (value, now = new Date()) => {
+      const minuteCount = differenceInMinutes(now, value);
+      if (minuteCount < 1) return t('common.time.justNow');
+      if (minuteCount < 60) return t('common.time.minutesAgo', { count: minuteCount });
+      return differenceInCalendarDays(now, value) === 0 ? formatTime(value) : formatDateTime(value);
+    },
+    // 1 January 2024 was a Monday.
+    weekday: (isoWeekday, width = 'long') =>
+      createDateFormat({ weekday: width })(new Date(2024, 0, isoWeekday)),
+    number: (value) => value.toLocaleString(localeTag),
+  };
+}

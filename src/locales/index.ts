@@ -1,0 +1,3 @@
+export { createFormatter, type Formatter } from './format';
+export { LocaleProvider, useTranslation } from './LocaleProvider';
+export * from './translate';
