@@ -1,0 +1,60 @@
+"""The `kerbnote` command line."""
+
+import os
+from ipaddress import ip_network
+from typing import Annotated
+
+import typer
+
+from kerbnote.serving import run_server
+
+cli = typer.Typer(
+    help="Run and operate a Kerbnote server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+def parse_trusted_proxies(value: str) -> list[str]:
+    try:
+        return [str(ip_network(item)) for item in value.replace(",", " ").split()]
+    except ValueError as error:
+        raise typer.BadParameter(str(error), param_hint="--trusted-proxies") from error
+
+
+@cli.command()
+def migrate(
+    database_url: Annotated[
+        str, typer.Option(envvar="DATABASE_URL", help="postgresql://user@host/name")
+    ],
+) -> None:
+    """Bring the database schema up to date."""
+    from kerbnote.migrations import upgrade_database
+
+    upgrade_database(database_url)
+    typer.echo("The database schema is up to date.")
+
+
+@cli.command()
+def serve(
+    host: Annotated[str, typer.Option(envvar="BIND_HOST", help="Address to bind.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="PORT", help="Port to bind.")] = 8000,
+    workers: Annotated[int, typer.Option(envvar="WORKERS", min=1, help="Worker processes.")] = min(
+        os.cpu_count() or 1, 4
+    ),
+    trusted_proxies: Annotated[
+        str,
+        typer.Option(
+            envvar="TRUSTED_PROXIES",
+            help="Comma-separated addresses or networks whose X-Forwarded-For is believed.",
+        ),
+    ] = "",
+) -> None:
+    """Serve the API and the scanner page, and run deliveries and jobs."""
+    run_server(
+        host=host,
+        port=port,
+        worker_count=workers,
+        trusted_proxies=parse_trusted_proxies(trusted_proxies),
+    )
