@@ -34,7 +34,7 @@ def normalize_path(svg_path: str, *, x: float = 0, y: float = 0, scale: float = 
     """Convert any SVG path data, scaled by `scale` and then moved by (`x`, `y`)."""
     path = SvgPath(svg_path)
     points = zip(path.points[::2], path.points[1::2], strict=True)
-    commands = (REPORTLAB_COMMANDS[operator] for operator in path.operators)
+    commands = (REPORTLAB_COMMANDS[int(operator)] for operator in path.operators)
     segments = [(command, list(islice(points, count))) for command, count in commands]
     return format_path(segments, (scale, 0, 0, scale, x, y))
 

@@ -6,8 +6,6 @@ from dataclasses import dataclass
 import segno
 from reportlab.pdfgen.canvas import Canvas
 
-from kerbnote.printing.paths import convert_to_pdf_operators
-
 QUIET_ZONE_MODULES = 4
 # Scoring all eight masks is four fifths of the encoding time. Every mask is valid, and a random
 # token leaves no regular pattern for the scoring to avoid.
@@ -17,20 +15,29 @@ DARK_RUN = re.compile(rb"\x01+")
 
 @dataclass(frozen=True, slots=True)
 class QrCode:
-    """The dark modules as path data in module units, in a square that includes the quiet zone."""
+    """A square of `side_modules` modules, quiet zone included, with the y axis down."""
 
-    path: str
     side_modules: int
+    # The (left, top, width) of each horizontal run of dark modules.
+    dark_runs: list[tuple[int, int, int]]
+
+    def format_svg_path(self) -> str:
+        return "".join(f"M{left} {top}h{width}v1h-{width}z" for left, top, width in self.dark_runs)
+
+    def format_pdf_operators(self) -> str:
+        return "".join(f"{left} {top} {width} 1 re\n" for left, top, width in self.dark_runs)
 
 
 def encode_qr_code(url: str) -> QrCode:
     matrix = segno.make_qr(url, error="m", mask=MASK_PATTERN).matrix
-    rectangles = []
-    for top, row in enumerate(matrix, start=QUIET_ZONE_MODULES):
-        for run in DARK_RUN.finditer(row):
-            left, right = run.start() + QUIET_ZONE_MODULES, run.end() + QUIET_ZONE_MODULES
-            rectangles.append(f"M{left} {top}L{right} {top}L{right} {top + 1}L{left} {top + 1}Z")
-    return QrCode(path="".join(rectangles), side_modules=len(matrix) + 2 * QUIET_ZONE_MODULES)
+    return QrCode(
+        side_modules=len(matrix) + 2 * QUIET_ZONE_MODULES,
+        dark_runs=[
+            (run.start() + QUIET_ZONE_MODULES, top, len(run[0]))
+            for top, row in enumerate(matrix, start=QUIET_ZONE_MODULES)
+            for run in DARK_RUN.finditer(row)
+        ],
+    )
 
 
 def draw_qr_code(canvas: Canvas, url: str, *, x: float, y: float, size: float) -> None:
@@ -44,6 +51,7 @@ def draw_qr_code(canvas: Canvas, url: str, *, x: float, y: float, size: float) -
     canvas.setFillGray(1)
     canvas.rect(x, y, size, size, stroke=0, fill=1)
     canvas.transform(module_size, 0, 0, -module_size, x, y + size)
+    # Grey prints with black ink alone, so misregistration cannot blur the modules.
     canvas.setFillGray(0)
-    canvas.addLiteral(f"{convert_to_pdf_operators(qr_code.path)} f")
+    canvas.addLiteral(f"{qr_code.format_pdf_operators()}f")
     canvas.restoreState()
