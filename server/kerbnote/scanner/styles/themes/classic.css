@@ -1,0 +1,1 @@
+/* The classic theme overrides nothing. */
