@@ -28,9 +28,8 @@ class _ErrorBody(BaseModel):
 class ApnsGateway:
     def __init__(self, *, settings: ApnsSettings, signing_key: bytes, clock: Clock) -> None:
         self._settings = settings
-        self._signing_key = signing_key
+        self._signing_key = jwt.Key.load(signing_key, "ES256")
         self._clock = clock
-        # Signing now makes an unusable key fail at startup instead of at the first alert.
         self._sign_provider_token(clock.now())
         self._client = create_client_builder(settings.base_url).http2_prior_knowledge().build()
 
