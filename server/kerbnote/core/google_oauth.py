@@ -53,6 +53,7 @@ class GoogleTokenProvider:
         self, *, key: ServiceAccountKey, scope: str, http_client: httpx.AsyncClient, clock: Clock
     ) -> None:
         self._key = key
+        self._signing_key = jwt.Key.load(key.private_key.get_secret_value(), "RS256")
         self._scope = scope
         self._http_client = http_client
         self._clock = clock
@@ -83,8 +84,7 @@ class GoogleTokenProvider:
                 "iat": now,
                 "exp": now + ASSERTION_LIFETIME,
             },
-            self._key.private_key.get_secret_value(),
-            algorithm="RS256",
+            self._signing_key,
             headers={"kid": self._key.private_key_id},
         )
         try:

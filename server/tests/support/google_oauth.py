@@ -58,8 +58,7 @@ class FakeGoogleOAuth:
         # Tests inject a clock, so the lifetime is checked in place of the current time.
         claims = jwt.decode(
             form["assertion"],
-            get_rsa_key().public_key(),
-            algorithms=["RS256"],
+            jwt.Key.load(get_rsa_key().public_key(), "RS256"),
             audience="https://oauth2.googleapis.com/token",
             issuer=CLIENT_EMAIL,
             options={"verify_exp": False, "verify_iat": False},
