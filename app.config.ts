@@ -34,6 +34,10 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    [
+      `${__dirname}/modules/store-billing/app.plugin.js`,
+      { isStoreBuild: process.env.STORE_BUILD === '1' },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'es', 'de', 'fr'] }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOUR }],
     ['expo-secure-store', { faceIDPermission: false }],
