@@ -13,6 +13,8 @@ export const lightColors = {
   warning: '#8A5300',
   /** Text on an area filled with `text`, `icon`, `error`, `success` or `warning`. */
   inverse: '#FFFFFF',
+  /** The track of a switch that is off, and an empty checkbox. */
+  control: '#94877E',
   scrim: 'rgba(20, 14, 10, 0.55)',
 };
 
@@ -33,6 +35,7 @@ export const darkColors: Colors = {
   success: '#7AD3A0',
   warning: '#FFCF70',
   inverse: '#121212',
+  control: '#7D7470',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { motion, radii, shadows, sizes, spacing, useTheme } from '@/theme';
+
+import { haptics } from './haptics';
+import { Icon, type IconName } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+
+type ToastTone = 'success' | 'error' | 'info';
+
+const TOAST_ICONS: Record<ToastTone, IconName> = {
+  success: 'check-circle',
+  error: 'alert-circle',
+  info: 'information',
+};
+
+/** Shows and announces `message`. The success and error tones also play their haptic. */
+export function showToast(
+  message: string,
+  tone: ToastTone = 'success',
+  onPress?: () => void,
+): void {
+  Toast.show({
+    type: tone,
+    text1: message,
+    visibilityTime: tone === 'success' ? 3000 : 6000,
+    onPress,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+  if (tone !== 'info') haptics[tone]();
+}
+
+function ToastCard({ type, text1, isVisible, onPress }: ToastConfigParams<unknown>): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="alert"
+      aria-hidden={!isVisible}
+      onPress={() => {
+        Toast.hide();
+        onPress();
+      }}
+      style={[styles.card, { backgroundColor: type === 'error' ? colors.error : colors.text }]}
+    >
+      <Icon name={TOAST_ICONS[type as ToastTone]} color="inverse" />
+      <Text variant="label" color="inverse" style={styles.message}>
+        {text1}
+      </Text>
+    </Pressable>
+  );
+}
+
+function renderToast(params: ToastConfigParams<unknown>): ReactElement | null {
+  return params.text1 ? <ToastCard {...params} /> : null;
+}
+
+const toastConfig = { success: renderToast, error: renderToast, info: renderToast };
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : motion.overlayDuration;
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + spacing.sm}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.md,
+    marginHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1 },
+});
