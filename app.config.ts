@@ -51,7 +51,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: process.env.API_URL?.replace(/\/+$/, '') },
 };
 
 export default config;

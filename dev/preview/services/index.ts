@@ -1,0 +1,21 @@
+import type { Services } from '@/services';
+
+import { PreviewHtmlViewer } from './htmlViewer';
+import { previewNetwork } from './network';
+import { previewPrinter } from './printer';
+import { previewKeychain, previewStorage } from './storage';
+import { createFakeBilling } from '../../fakeBilling';
+
+export function createPreviewServices(): Services {
+  return {
+    // The screenshot script reuses one build with a different server on each run.
+    apiUrl: localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? '',
+    billing: createFakeBilling(),
+    brightness: { maximise: async () => {}, restore: async () => {} },
+    HtmlViewer: PreviewHtmlViewer,
+    keychain: previewKeychain,
+    network: previewNetwork,
+    printer: previewPrinter,
+    storage: previewStorage,
+  };
+}

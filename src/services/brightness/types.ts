@@ -1,0 +1,5 @@
+export interface Brightness {
+  maximise(): Promise<void>;
+  /** Undoes `maximise`. */
+  restore(): Promise<void>;
+}

@@ -1,0 +1,29 @@
+import Constants from 'expo-constants';
+
+import { deviceBilling } from './billing/device';
+import { createDeviceBrightness } from './brightness/device';
+import { DeviceHtmlViewer } from './htmlViewer/device';
+import { deviceKeychain } from './keychain/device';
+import { createDeviceNetwork } from './network/device';
+import { devicePrinter } from './printer/device';
+import { createDeviceStorage } from './storage/device';
+import type { Services } from './types';
+
+function getApiUrl(): string {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string') throw new Error('API_URL was not set when the app was built');
+  return apiUrl;
+}
+
+export function createDeviceServices(): Services {
+  return {
+    apiUrl: getApiUrl(),
+    billing: deviceBilling,
+    brightness: createDeviceBrightness(),
+    HtmlViewer: DeviceHtmlViewer,
+    keychain: deviceKeychain,
+    network: createDeviceNetwork(),
+    printer: devicePrinter,
+    storage: createDeviceStorage(),
+  };
+}

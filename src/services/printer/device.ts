@@ -1,0 +1,33 @@
+import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import type { Printer } from './types';
+
+const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
+// iOS rejects with this code when the user closes the print dialog.
+const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
+
+export const devicePrinter: Printer = {
+  async print(html) {
+    try {
+      await printAsync({ html, ...A4_SIZE_IN_POINTS });
+    } catch (error) {
+      if ((error as { code?: string }).code !== PRINT_CANCELLED_CODE) throw error;
+    }
+  },
+
+  async share(html, fileName) {
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE_IN_POINTS });
+    const file = new File(Paths.cache, fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async shareText(text, fileName, mimeType) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+};

@@ -1,0 +1,20 @@
+import type { Billing } from './billing/types';
+import type { Brightness } from './brightness/types';
+import type { HtmlViewer } from './htmlViewer/types';
+import type { Keychain } from './keychain/types';
+import type { Network } from './network/types';
+import type { Printer } from './printer/types';
+import type { Storage } from './storage/types';
+
+/** What an entry point hands to `registerApp`. */
+export interface Services {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  billing: Billing;
+  brightness: Brightness;
+  HtmlViewer: HtmlViewer;
+  keychain: Keychain;
+  network: Network;
+  printer: Printer;
+  storage: Storage;
+}
