@@ -1,0 +1,18 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { REHYDRATE, type RehydrateAction } from 'redux-persist';
+
+import { baseQuery } from './baseQuery';
+
+export const baseApi = createApi({
+  baseQuery,
+  endpoints: () => ({}),
+  // Screens open from the cache, offline too, and refresh in the background.
+  keepUnusedDataFor: Infinity,
+  refetchOnFocus: true,
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+  extractRehydrationInfo: (action) =>
+    action.type === REHYDRATE
+      ? ((action as RehydrateAction).payload as { api?: never } | undefined)?.api
+      : undefined,
+});

@@ -1,0 +1,68 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+
+import { baseApi } from '@/api/baseApi';
+import type { Services } from '@/services';
+
+import { watchDevice } from './deviceEvents';
+import { createPersistConfig } from './persistence';
+import { rootReducer, type RootState } from './rootReducer';
+import { addSessionListeners } from './sessionThunks';
+
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+/** A thunk's third argument is the services. */
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+export type StartAppListening = TypedStartListening<RootState, AppDispatch, Services>;
+
+export type AppStore = Store<RootState> & {
+  dispatch: AppDispatch;
+  /** Resolves once the stored state is loaded. */
+  rehydration: Promise<void>;
+  /** Writes pending changes to storage. */
+  flush(): Promise<void>;
+  /** Stops the listeners and writes pending changes to storage. */
+  close(): Promise<void>;
+};
+
+export function createStore(services: Services): AppStore {
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  addSessionListeners(listeners.startListening);
+
+  const store = configureStore({
+    reducer: persistReducer(createPersistConfig(services.storage), rootReducer),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks walk the whole response cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware),
+  });
+
+  let resolveRehydration: () => void;
+  const rehydration = new Promise<void>((resolve) => (resolveRehydration = resolve));
+  const persistor = persistStore(store, null, () => resolveRehydration());
+  const stopWatchingDevice = watchDevice(store.dispatch, services.network);
+
+  return {
+    ...(store as Store<RootState>),
+    rehydration,
+    flush: persistor.flush,
+    async close() {
+      stopWatchingDevice();
+      listeners.clearListeners();
+      persistor.pause();
+      await persistor.flush();
+    },
+  };
+}

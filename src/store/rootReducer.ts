@@ -1,0 +1,29 @@
+import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+
+import { baseApi } from '@/api/baseApi';
+
+import { connectionSlice } from './connection';
+import { sessionSlice } from './session';
+import { settingsSlice } from './settings';
+
+const deviceReducers = {
+  api: baseApi.reducer,
+  connection: connectionSlice.reducer,
+  session: sessionSlice.reducer,
+  settings: settingsSlice.reducer,
+};
+
+/** These slices are reset on sign-out and when another account signs in. */
+const accountReducers = {};
+
+const combinedReducer = combineReducers({ ...deviceReducers, ...accountReducers });
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  const nextState = combinedReducer(state, action);
+  if (!state || nextState.session.userId === state.session.userId) return nextState;
+
+  const deviceState = Object.entries(nextState).filter(([name]) => name in deviceReducers);
+  return combinedReducer(Object.fromEntries(deviceState), { type: 'account/reset' });
+}
