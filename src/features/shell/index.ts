@@ -1,0 +1,3 @@
+export { RootLayout } from './RootLayout';
+export { ScreenStack } from './ScreenStack';
+export { SignedInLayout } from './SignedInLayout';

@@ -1,0 +1,7 @@
+export {
+  createEmailSchema,
+  createNameSchema,
+  createNewPasswordSchema,
+  EMAIL_INPUT_PROPS,
+  MIN_PASSWORD_LENGTH,
+} from './credentialFields';
