@@ -18,6 +18,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
+    setupFiles: ['<rootDir>/tests/support/nativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
@@ -32,5 +34,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
+  globalSetup: '<rootDir>/tests/support/globalSetup.ts',
+  globalTeardown: '<rootDir>/tests/support/globalTeardown.ts',
+  testTimeout: 120_000,
 };

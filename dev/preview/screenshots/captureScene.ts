@@ -1,0 +1,74 @@
+import type { Browser, Page } from 'playwright-core';
+
+import type { Scene } from './scene';
+import { createSceneContext, type SceneEnvironment } from './sceneContext';
+
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const THEME_CHANGE_DELAY_MS = 300;
+
+export type ColorScheme = 'light' | 'dark';
+
+export interface CaptureOptions extends SceneEnvironment {
+  colorSchemes: ColorScheme[];
+  fontScale: number;
+  viewport: { width: number; height: number };
+}
+
+// react-native-web has no font scale, so the rendered text is enlarged. Icons keep their size.
+async function scaleFonts(page: Page, fontScale: number): Promise<void> {
+  await page.locator('[dir=auto], [dir=auto] *, input, textarea').evaluateAll((elements, scale) => {
+    const measurements = elements.map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    });
+    for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
+      if (/material/i.test(fontFamily) || element.dataset.scaled) continue;
+      element.dataset.scaled = 'true';
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    }
+  }, fontScale);
+}
+
+/** Runs `scene` once and returns one PNG for each of `options.colorSchemes`. */
+export async function captureScene(
+  browser: Browser,
+  scene: Scene,
+  options: CaptureOptions,
+): Promise<Buffer[]> {
+  const page = await browser.newPage({
+    colorScheme: options.colorSchemes[0],
+    deviceScaleFactor: 2,
+    locale: options.language === 'en' ? 'en-GB' : options.language,
+    reducedMotion: 'reduce',
+    timezoneId: 'Europe/London',
+    viewport: options.viewport,
+  });
+  page.setDefaultTimeout(15_000);
+  const pageErrors: Error[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
+
+  try {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+
+    const context = createSceneContext(page, options);
+    await scene(context);
+    await context.waitUntilIdle();
+    if (pageErrors.length > 0) throw pageErrors[0];
+
+    const images: Buffer[] = [];
+    for (const colorScheme of options.colorSchemes) {
+      await page.emulateMedia({ colorScheme });
+      if (options.fontScale !== 1) await scaleFonts(page, options.fontScale);
+      await page.waitForTimeout(THEME_CHANGE_DELAY_MS);
+      images.push(await page.screenshot());
+    }
+    return images;
+  } catch (error) {
+    // An exception in the app is the likely cause of a locator's timeout.
+    throw pageErrors[0] ?? error;
+  } finally {
+    await page.close();
+  }
+}

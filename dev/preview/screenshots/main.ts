@@ -1,0 +1,91 @@
+import { globSync, mkdirSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { basename, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { buildPreview } from './buildPreview';
+import { captureScene, type ColorScheme } from './captureScene';
+import { type Screenshot, writeContactSheets } from './contactSheet';
+import type { Scene, Scenes } from './scene';
+import { servePreview } from './servePreview';
+import { launchChromium } from '../../tools/chromium';
+import { DevClient } from '../../tools/devClient';
+import { startTemporaryServer } from '../../tools/devServer';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+
+const { values: options, positionals: nameFilters } = parseArgs({
+  allowPositionals: true,
+  options: {
+    width: { type: 'string', default: '390' },
+    height: { type: 'string', default: '844' },
+    'font-scale': { type: 'string', default: '1' },
+    language: { type: 'string', default: 'en' },
+    scheme: { type: 'string', multiple: true, default: ['light', 'dark'] },
+  },
+});
+
+/** Returns the scenes whose `<file>-<scene>` name contains one of `nameFilters`, or all. */
+function loadScenes(): [name: string, scene: Scene][] {
+  const loadModule = createRequire(__filename);
+  return globSync('dev/preview/scenes/*.ts')
+    .sort()
+    .flatMap((path) => {
+      const scenes: Scenes = loadModule(resolve(path)).default;
+      return Object.entries(scenes).map(([name, scene]): [string, Scene] => [
+        `${basename(path, '.ts')}-${name}`,
+        scene,
+      ]);
+    })
+    .filter(
+      ([name]) => nameFilters.length === 0 || nameFilters.some((text) => name.includes(text)),
+    );
+}
+
+async function captureScenes(): Promise<void> {
+  const scenes = loadScenes();
+  if (scenes.length === 0) throw new Error(`No scene name contains one of [${nameFilters}]`);
+
+  const colorSchemes = options.scheme as ColorScheme[];
+  const viewport = { width: Number(options.width), height: Number(options.height) };
+  const fontScale = Number(options['font-scale']);
+  const directory = `${OUTPUT_DIRECTORY}/${options.language}-${viewport.width}-${fontScale}x`;
+  mkdirSync(directory, { recursive: true });
+
+  await buildPreview();
+  const previewUrl = await servePreview();
+  await using browser = await launchChromium();
+  const devServer = await startTemporaryServer({ seed: true });
+  const captureOptions = {
+    colorSchemes,
+    fontScale,
+    language: options.language,
+    previewUrl,
+    server: new DevClient(devServer.url),
+    viewport,
+  };
+
+  const screenshots: Screenshot[][] = colorSchemes.map(() => []);
+  for (const [sceneName, scene] of scenes) {
+    try {
+      const images = await captureScene(browser, scene, captureOptions);
+      images.forEach((image, index) => {
+        writeFileSync(`${directory}/${sceneName}-${colorSchemes[index]}.png`, image);
+        screenshots[index].push({ name: sceneName, image });
+      });
+    } catch (error) {
+      process.exitCode = 1;
+      console.error(`Scene ${sceneName} failed:`, error);
+    }
+  }
+  await devServer.stop();
+
+  const sheetPaths = await writeContactSheets(browser, screenshots.flat(), {
+    pathPrefix: `${directory}/sheet`,
+    imageWidth: viewport.width,
+  });
+  console.log(`Wrote ${screenshots.flat().length} screenshots to ${directory}. Contact sheets:`);
+  console.log(sheetPaths.join('\n'));
+}
+
+void captureScenes();

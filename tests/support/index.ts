@@ -1,0 +1,3 @@
+export { renderApp } from './renderApp';
+export { isolateServer, server } from './server';
+export { createTestServices } from './services';

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import type { Services } from '@/services';
+
+import { createFakeBilling } from '../../dev/fakeBilling';
+
+function createMemoryStorage() {
+  const items = new Map<string, string>();
+  return {
+    items,
+    get: (key: string) => items.get(key),
+    set: (key: string, value: string) => void items.set(key, value),
+    remove: (key: string) => void items.delete(key),
+  };
+}
+
+function createMemoryKeychain() {
+  const storage = createMemoryStorage();
+  return {
+    items: storage.items,
+    get: jest.fn(async (key: string) => storage.get(key) ?? null),
+    set: jest.fn(async (key: string, value: string) => storage.set(key, value)),
+    remove: jest.fn(async (key: string) => storage.remove(key)),
+  };
+}
+
+function createFakeNetwork() {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+  return {
+    setOnline(nextIsOnline: boolean) {
+      isOnline = nextIsOnline;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+    subscribe(listener: (isOnline: boolean) => void) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+export function createTestServices(apiUrl: string) {
+  return {
+    apiUrl,
+    billing: createFakeBilling(),
+    brightness: { maximise: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
+    // Tests read the document from this element's `html` or `uri` prop.
+    HtmlViewer: (props) => <View accessible {...props} />,
+    keychain: createMemoryKeychain(),
+    network: createFakeNetwork(),
+    printer: {
+      print: jest.fn(async (_html: string) => {}),
+      share: jest.fn(async (_html: string, _fileName: string) => {}),
+      shareText: jest.fn(async (_text: string, _fileName: string, _mimeType: string) => {}),
+    },
+    storage: createMemoryStorage(),
+  } satisfies Services;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;
