@@ -2,6 +2,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // Without this, Expo replaces fetch with a native module that is a stub in Jest.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+process.env.TZ = 'Europe/London';
 
 const untranspiledPackages = [
   '@gorhom',

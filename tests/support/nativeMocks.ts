@@ -6,3 +6,12 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// The test phone is British, like the time zone that jest.config.js sets.
+jest.mock('expo-localization', () => {
+  const { getCalendars, getLocales } = jest.requireActual('expo-localization');
+  const locales = [{ ...getLocales()[0], languageTag: 'en-GB', regionCode: 'GB' }];
+  const calendars = [{ ...getCalendars()[0], timeZone: 'Europe/London' }];
+  const mocks = { getLocales: jest.fn(() => locales), getCalendars: jest.fn(() => calendars) };
+  return { ...mocks, useLocales: mocks.getLocales, useCalendars: mocks.getCalendars };
+});
