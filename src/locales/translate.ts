@@ -8,6 +8,14 @@ export const LANGUAGES = ['en', 'es', 'de', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
 export type LanguageSetting = Language | 'system';
 
+/** Each language's name in that language. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  de: 'Deutsch',
+  fr: 'Français',
+};
+
 type KeyPaths<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string | { one: string; other: string }
     ? Key
@@ -15,7 +23,7 @@ type KeyPaths<Tree> = {
 }[keyof Tree & string];
 
 export type TranslationKey = KeyPaths<typeof messages.en>;
-export type Translate = (key: TranslationKey, params?: Record<string, string | number>) => string;
+export type Translate = (key: TranslationKey, params?: Record<string, unknown>) => string;
 
 const i18n = new I18n(messages, { defaultLocale: 'en', enableFallback: true });
 

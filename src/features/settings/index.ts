@@ -1,0 +1,2 @@
+export { AppearanceScreen } from './AppearanceScreen';
+export { LanguageScreen } from './LanguageScreen';

@@ -1,0 +1,2 @@
+export { NotFoundScreen } from './NotFoundScreen';
+export { RenderErrorScreen } from './RenderErrorScreen';
