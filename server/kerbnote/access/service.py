@@ -1,0 +1,65 @@
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from kerbnote.access.queries import ROLE_RANK, vehicle_access
+from kerbnote.access.roles import AccessRole
+from kerbnote.accounts.models import User
+from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
+from kerbnote.core.runtime import UnitOfWork
+from kerbnote.vehicles.models import Vehicle
+
+
+@dataclass(frozen=True)
+class VehicleGrant:
+    vehicle: Vehicle
+    owner: User
+    role: AccessRole
+    # The user sees only the alerts created from this time on.
+    since: datetime
+
+    def require_management(self) -> None:
+        if not self.role.can_manage:
+            raise ApiError(
+                ErrorCode.ROLE_FORBIDDEN,
+                f"role={self.role} cannot manage vehicle id={self.vehicle.id}",
+            )
+
+
+async def find_vehicle_grant(
+    uow: UnitOfWork, *, user: User, vehicle_id: UUID
+) -> VehicleGrant | None:
+    """Return the user's strongest relationship to the vehicle, which may be a deleted one."""
+    access = vehicle_access.c
+    result = await uow.session.execute(
+        select(Vehicle, User, access.role, access.since)
+        .join(User, User.id == Vehicle.owner_id)
+        .join(vehicle_access, access.vehicle_id == Vehicle.id)
+        .where(access.user_id == user.id, Vehicle.id == vehicle_id)
+        .order_by(ROLE_RANK)
+    )
+    row = result.first()
+    return VehicleGrant(row.Vehicle, row.User, AccessRole(row.role), row.since) if row else None
+
+
+async def get_vehicle_grant(uow: UnitOfWork, *, user: User, vehicle_id: UUID) -> VehicleGrant:
+    grant = await find_vehicle_grant(uow, user=user, vehicle_id=vehicle_id)
+    if grant is None or grant.vehicle.deleted_at:
+        raise NotFoundError("vehicle", vehicle_id)
+    return grant
+
+
+async def get_management_grant(uow: UnitOfWork, *, user: User, vehicle_id: UUID) -> VehicleGrant:
+    """Like `get_vehicle_grant`, and refuses recipients and drivers."""
+    grant = await get_vehicle_grant(uow, user=user, vehicle_id=vehicle_id)
+    grant.require_management()
+    return grant
+
+
+async def list_viewer_ids(uow: UnitOfWork, *, vehicle_id: UUID, at: datetime) -> set[UUID]:
+    """Return the users who may see an alert that was created for the vehicle `at` that time."""
+    access = vehicle_access.c
+    statement = select(access.user_id).where(access.vehicle_id == vehicle_id, access.since <= at)
+    return set(await uow.session.scalars(statement))

@@ -1,0 +1,72 @@
+"""Domain errors. Clients map `code` to the user's words; `message` is for developers."""
+
+from enum import StrEnum
+from typing import Any, Self
+
+from kerbnote.core.schemas import Schema
+
+
+class ErrorCode(StrEnum):
+    status_code: int
+
+    def __new__(cls, value: str, status_code: int) -> Self:
+        member = str.__new__(cls, value)
+        member._value_ = value
+        member.status_code = status_code
+        return member
+
+    BAD_REQUEST = "bad_request", 400
+    UNAUTHENTICATED = "unauthenticated", 401
+    INVALID_CREDENTIALS = "invalid_credentials", 401
+    FEATURE_LOCKED = "feature_locked", 403
+    VEHICLE_LIMIT_REACHED = "vehicle_limit_reached", 403
+    ROLE_FORBIDDEN = "role_forbidden", 403
+    NOT_FOUND = "not_found", 404
+    METHOD_NOT_ALLOWED = "method_not_allowed", 405
+    EMAIL_TAKEN = "email_taken", 409
+    VEHICLE_PAUSED = "vehicle_paused", 409
+    TEST_ALERT_NOT_BLOCKABLE = "test_alert_not_blockable", 409
+    BODY_TOO_LARGE = "body_too_large", 413
+    VALIDATION_FAILED = "validation_failed", 422
+    PUBLIC_TEXT_HAS_EMAIL = "public_text_has_email", 422
+    PUBLIC_TEXT_HAS_PHONE = "public_text_has_phone", 422
+    PUBLIC_TEXT_HAS_NAME = "public_text_has_name", 422
+    QUIET_HOURS_INVALID = "quiet_hours_invalid", 422
+    EMERGENCY_NOT_MUTABLE = "emergency_not_mutable", 422
+    CATEGORY_MUTED = "category_muted", 422
+    RATE_LIMITED = "rate_limited", 429
+    INTERNAL_ERROR = "internal_error", 500
+    SERVICE_UNAVAILABLE = "service_unavailable", 503
+
+
+class ErrorResponse(Schema):
+    code: ErrorCode
+    message: str
+    details: dict[str, Any]
+
+
+class ApiError(Exception):
+    def __init__(
+        self, code: ErrorCode, message: str, details: dict[str, Any] | None = None
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.details = details or {}
+
+
+class NotFoundError(ApiError):
+    """The resource is missing, or belongs to another account."""
+
+    def __init__(self, resource: str, resource_id: object) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"{resource} id={resource_id} was not found")
+
+
+class RateLimitError(ApiError):
+    def __init__(self, limit_name: str, retry_after_seconds: int) -> None:
+        super().__init__(
+            ErrorCode.RATE_LIMITED,
+            f"limit={limit_name} was reached; retry_after_seconds={retry_after_seconds}",
+            {"retryAfterSeconds": retry_after_seconds},
+        )
+        self.retry_after_seconds = retry_after_seconds

@@ -1,0 +1,32 @@
+from typing import Annotated
+
+from pydantic import AnyHttpUrl, Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    database_pool_size: int = Field(default=10, ge=2)
+
+
+class Settings(DatabaseSettings):
+    """Read from the environment variables of the same names, in upper case."""
+
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str
+    trusted_proxies: Annotated[list[str], NoDecode] = []
+    bcrypt_rounds: int = Field(default=12, ge=4)
+    signups_per_address_per_hour: int = 60
+    signins_per_address_per_hour: int = 300
+
+    @field_validator("public_url")
+    @classmethod
+    def normalize_public_url(cls, value: str) -> str:
+        return str(AnyHttpUrl(value)).rstrip("/")
+
+    @field_validator("trusted_proxies", mode="before")
+    @classmethod
+    def split_trusted_proxies(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value

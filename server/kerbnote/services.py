@@ -1,0 +1,14 @@
+from dataclasses import dataclass
+
+from kerbnote.core.clock import Clock
+from kerbnote.mail.mailer import Mailer
+from kerbnote.push.gateway import PushGateway
+
+
+@dataclass(frozen=True, kw_only=True)
+class Services:
+    """Everything outside the process and its database, handed in by the entry point."""
+
+    clock: Clock
+    push_gateway: PushGateway
+    mailer: Mailer

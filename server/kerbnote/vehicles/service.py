@@ -1,0 +1,106 @@
+from typing import Any
+
+from sqlalchemy import delete, func, select, update
+
+from kerbnote.access.service import VehicleGrant, list_viewer_ids
+from kerbnote.accounts.locking import lock_user
+from kerbnote.accounts.models import User
+from kerbnote.alerts.enums import AlertStatus
+from kerbnote.alerts.models import IS_NEW, Alert
+from kerbnote.codes.service import count_linked_stickers, create_codes, revoke_vehicle_codes
+from kerbnote.core.errors import NotFoundError
+from kerbnote.core.public_text import check_public_text
+from kerbnote.core.runtime import UnitOfWork
+from kerbnote.memberships.models import VehicleAssignment
+from kerbnote.tiers.entitlements import Feature, require_feature
+from kerbnote.vehicles.activation import apply_vehicle_limit, check_vehicle_limit
+from kerbnote.vehicles.models import DEFAULT_THEME_ID, Vehicle
+from kerbnote.vehicles.schemas import RegenerationImpact, VehicleCreate, VehicleUpdate
+
+_CLEARABLE_FIELDS = {"plate", "colour", "emergency_note"}
+
+
+async def create_vehicle(uow: UnitOfWork, *, owner: User, fields: VehicleCreate) -> Vehicle:
+    """Create a vehicle with its own code, within the tier's limit."""
+    owner = await lock_user(uow, owner.id)
+    result = await uow.session.execute(
+        select(func.count()).where(Vehicle.owner_id == owner.id, Vehicle.deleted_at.is_(None))
+    )
+    check_vehicle_limit(owner, vehicle_count=result.scalar_one() + 1)
+    values = fields.model_dump()
+    _check_values(owner, values)
+
+    vehicle = Vehicle(owner_id=owner.id, created_at=uow.now, **values)
+    uow.session.add(vehicle)
+    await uow.session.flush()
+    await create_codes(uow, vehicle_ids=[vehicle.id])
+    await _publish_vehicle_change(uow, vehicle)
+    return vehicle
+
+
+async def update_vehicle(uow: UnitOfWork, *, grant: VehicleGrant, fields: VehicleUpdate) -> None:
+    changes = {
+        name: value
+        for name, value in fields.model_dump(exclude_unset=True).items()
+        if value != getattr(grant.vehicle, name)
+        and (value is not None or name in _CLEARABLE_FIELDS)
+    }
+    _check_values(grant.owner, changes)
+    for name, value in changes.items():
+        setattr(grant.vehicle, name, value)
+    await _publish_vehicle_change(uow, grant.vehicle)
+
+
+async def measure_regeneration_impact(uow: UnitOfWork, *, vehicle: Vehicle) -> RegenerationImpact:
+    return RegenerationImpact(
+        sticker_count=await count_linked_stickers(uow, vehicle_id=vehicle.id), order_count=0
+    )
+
+
+async def regenerate_code(uow: UnitOfWork, *, vehicle: Vehicle) -> None:
+    """Revoke the vehicle's own code and its stickers, and give it a new code."""
+    await lock_vehicle_owner(uow, vehicle)
+    await revoke_vehicle_codes(uow, vehicle_id=vehicle.id)
+    await create_codes(uow, vehicle_ids=[vehicle.id])
+    await _publish_vehicle_change(uow, vehicle)
+
+
+async def delete_vehicle(uow: UnitOfWork, *, vehicle: Vehicle) -> None:
+    """Revoke the vehicle's codes and close its open alerts, which stay in the owner's inbox."""
+    owner = await lock_vehicle_owner(uow, vehicle)
+    await _publish_vehicle_change(uow, vehicle)
+    vehicle.deleted_at = uow.now
+    vehicle.active = False
+    vehicle.plate = vehicle.emergency_note = None
+    await revoke_vehicle_codes(uow, vehicle_id=vehicle.id)
+    await uow.session.execute(
+        delete(VehicleAssignment).where(VehicleAssignment.vehicle_id == vehicle.id)
+    )
+    await uow.session.execute(
+        update(Alert)
+        .where(Alert.vehicle_id == vehicle.id, IS_NEW)
+        .values(status=AlertStatus.RESOLVED, resolved_at=uow.now, next_reminder_at=None)
+    )
+    await apply_vehicle_limit(uow, owner)
+
+
+async def lock_vehicle_owner(uow: UnitOfWork, vehicle: Vehicle) -> User:
+    """Serialize changes to the vehicle's codes. Raises if it was deleted in the meantime."""
+    owner = await lock_user(uow, vehicle.owner_id)
+    await uow.session.refresh(vehicle)
+    if vehicle.deleted_at:
+        raise NotFoundError("vehicle", vehicle.id)
+    return owner
+
+
+def _check_values(owner: User, values: dict[str, Any]) -> None:
+    if values.get("emergency_note"):
+        require_feature(owner.tier, Feature.EMERGENCY_NOTE)
+    if values.get("theme_id", DEFAULT_THEME_ID) != DEFAULT_THEME_ID:
+        require_feature(owner.tier, Feature.PAGE_THEMES)
+    check_public_text(values.get("nickname"), field="nickname", account_name=owner.name)
+    check_public_text(values.get("emergency_note"), field="emergencyNote", account_name=owner.name)
+
+
+async def _publish_vehicle_change(uow: UnitOfWork, vehicle: Vehicle) -> None:
+    uow.publish_account_change(await list_viewer_ids(uow, vehicle_id=vehicle.id, at=uow.now))
