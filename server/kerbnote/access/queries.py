@@ -37,7 +37,7 @@ from kerbnote.tiers.entitlements import list_tiers_with
 from kerbnote.vehicles.models import Vehicle
 
 _owner = aliased(User, name="membership_owner")
-NO_START: ColumnElement[datetime] = cast(literal_column("'-infinity'"), DateTime(timezone=True))
+NO_START: ColumnElement[datetime] = cast(literal_column("'epoch'"), DateTime(timezone=True))
 OWNER_ROLE = cast(inline_enum(AccessRole.OWNER), String(32))
 
 effective_memberships = (

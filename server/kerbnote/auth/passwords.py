@@ -1,6 +1,7 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
 
+from passlib.context import CryptContext
 from passlib.hash import bcrypt_sha256
 
 from kerbnote.core.settings import Settings
@@ -11,7 +12,7 @@ _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="password-hash"
 
 async def hash_password(settings: Settings, password: str) -> str:
     # Plain bcrypt would ignore everything past 72 bytes.
-    hasher = bcrypt_sha256.using(rounds=settings.bcrypt_rounds)
+    hasher = CryptContext(["bcrypt_sha256"], bcrypt_sha256__rounds=settings.bcrypt_rounds)
     return await asyncio.get_running_loop().run_in_executor(_executor, hasher.hash, password)
 
 

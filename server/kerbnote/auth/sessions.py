@@ -35,14 +35,13 @@ async def create_session(uow: UnitOfWork, *, user: User) -> str:
     uow.session.add(user_session)
     await uow.session.flush()
     claims = {"sub": str(user.id), "sid": str(user_session.id)}
-    return jwt.encode(claims, uow.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(uow), JWT_ALGORITHM)
 
 
 async def authenticate_token(uow: UnitOfWork, token: str) -> Principal:
     """Return the token's principal and renew its session."""
-    secret_key = uow.settings.secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, secret_key, [JWT_ALGORITHM], options={"require": ["sid"]})
+        claims = jwt.decode(token, _load_signing_key(uow), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session token is invalid") from error
 
@@ -61,3 +60,7 @@ async def revoke_sessions(uow: UnitOfWork, *conditions: ColumnElement[bool], use
         delete(UserSession).where(UserSession.user_id == user.id, *conditions)
     )
     uow.publish_event(get_user_topic(user.id), {"type": EventType.SESSIONS_REVOKED})
+
+
+def _load_signing_key(uow: UnitOfWork) -> jwt.Key:
+    return jwt.Key.load(uow.settings.secret_key.get_secret_value(), JWT_ALGORITHM)

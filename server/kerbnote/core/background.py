@@ -1,9 +1,10 @@
 import asyncio
-import logging
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
 
-logger = logging.getLogger(__name__)
+import structlog
+
+logger = structlog.get_logger()
 
 RESTART_DELAY_SECONDS = 1
 
@@ -14,7 +15,7 @@ async def repeat_forever(step: Callable[[], Awaitable[object]]) -> None:
         try:
             await step()
         except Exception:
-            logger.exception("background step failed: step=%s", step.__qualname__)
+            logger.exception("background_step_failed", step=step.__qualname__)
             await asyncio.sleep(RESTART_DELAY_SECONDS)
 
 

@@ -1,9 +1,9 @@
 """Maps exceptions to the API's one error shape."""
 
-import logging
 import socket
 
 import asyncpg
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -12,7 +12,7 @@ from starlette.exceptions import HTTPException
 
 from kerbnote.core.errors import ApiError, ErrorCode, RateLimitError
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger()
 
 # asyncpg raises its own and the socket's exceptions while connecting, before SQLAlchemy wraps them.
 DATABASE_ERRORS = (
@@ -86,7 +86,7 @@ async def _handle_http_error(request: Request, error: HTTPException) -> JSONResp
 async def _handle_database_error(request: Request, error: Exception) -> JSONResponse:
     if not is_database_unavailable(error):
         raise error
-    logger.warning("database is unavailable: error_type=%s", type(error).__name__)
+    logger.warning("database_unavailable", error_type=type(error).__name__)
     return build_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable"))
 
 

@@ -1,7 +1,5 @@
-from typing import Annotated
-
 from pydantic import AnyHttpUrl, Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class DatabaseSettings(BaseSettings):
@@ -16,7 +14,6 @@ class Settings(DatabaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     public_url: str
-    trusted_proxies: Annotated[list[str], NoDecode] = []
     bcrypt_rounds: int = Field(default=12, ge=4)
     signups_per_address_per_hour: int = 60
     signins_per_address_per_hour: int = 300
@@ -25,8 +22,3 @@ class Settings(DatabaseSettings):
     @classmethod
     def normalize_public_url(cls, value: str) -> str:
         return str(AnyHttpUrl(value)).rstrip("/")
-
-    @field_validator("trusted_proxies", mode="before")
-    @classmethod
-    def split_trusted_proxies(cls, value: object) -> object:
-        return value.replace(",", " ").split() if isinstance(value, str) else value

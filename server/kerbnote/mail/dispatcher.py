@@ -1,10 +1,10 @@
 """Sends queued mail. A transient failure is retried until the mail server answers."""
 
 import asyncio
-import logging
 from collections.abc import Sequence
 from datetime import timedelta
 
+import structlog
 from sqlalchemy import delete, select, update
 
 from kerbnote.core.background import wait_for_wakeup
@@ -12,7 +12,7 @@ from kerbnote.core.runtime import Runtime
 from kerbnote.mail.mailer import MailAttachment, MailMessage, MailRejectedError
 from kerbnote.mail.models import QueuedMail
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger()
 
 BATCH_SIZE = 5
 POLL_INTERVAL_SECONDS = 2
@@ -63,9 +63,9 @@ class MailDispatcher:
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
                 await self._runtime.services.mailer.send(_build_message(mail))
         except MailRejectedError:
-            logger.warning("mail was rejected permanently: mail_id=%s", mail.id)
+            logger.warning("mail_rejected", mail_id=mail.id)
         except Exception as error:
-            logger.warning("mail failed: mail_id=%s error_type=%s", mail.id, type(error).__name__)
+            logger.warning("mail_failed", mail_id=mail.id, error_type=type(error).__name__)
             needs_retry = True
 
         async with self._runtime.open_unit_of_work() as uow:

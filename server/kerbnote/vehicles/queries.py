@@ -5,7 +5,13 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, FromClause, Row, Select, or_, select, tuple_, union_all
 
-from kerbnote.access.queries import NO_START, OWNER_ROLE, ROLE_RANK, select_shared_vehicles, vehicle_access
+from kerbnote.access.queries import (
+    NO_START,
+    OWNER_ROLE,
+    ROLE_RANK,
+    select_shared_vehicles,
+    vehicle_access,
+)
 from kerbnote.access.roles import AccessRole
 from kerbnote.accounts.models import User
 from kerbnote.alerts.unread import select_vehicle_unread_count

@@ -1,0 +1,73 @@
+"""Lists alerts, newest first."""
+
+from uuid import UUID
+
+from sqlalchemy import CompoundSelect, Select, select, true, tuple_, union_all
+
+from kerbnote.access.queries import select_shared_vehicles
+from kerbnote.access.service import find_vehicle_grant
+from kerbnote.accounts.models import User
+from kerbnote.alerts import schemas
+from kerbnote.alerts.enums import AlertStatus
+from kerbnote.alerts.models import Alert
+from kerbnote.alerts.presentation import present_alert
+from kerbnote.alerts.unread import select_user_unread_count
+from kerbnote.core.database import inline_enum
+from kerbnote.core.errors import NotFoundError
+from kerbnote.core.pagination import decode_cursor, split_page
+from kerbnote.core.runtime import UnitOfWork
+from kerbnote.vehicles.models import Vehicle
+
+NEWEST_FIRST = (Alert.created_at.desc(), Alert.id.desc())
+
+
+async def list_alerts(
+    uow: UnitOfWork,
+    *,
+    user: User,
+    vehicle_id: UUID | None,
+    status: AlertStatus | None,
+    cursor: str | None,
+    limit: int,
+) -> schemas.AlertPage:
+    """List the alerts of one vehicle, or of all that the user owns, covers or drives."""
+    candidates = select(Alert.id).where(~Alert.is_hidden).order_by(*NEWEST_FIRST).limit(limit + 1)
+    if status:
+        candidates = candidates.where(Alert.status == inline_enum(status))
+    if cursor:
+        candidates = candidates.where(tuple_(Alert.created_at, Alert.id) < decode_cursor(cursor))
+
+    alert_ids: Select[UUID] | CompoundSelect[UUID]
+    if vehicle_id:
+        grant = await find_vehicle_grant(uow, user=user, vehicle_id=vehicle_id)
+        if grant is None:
+            raise NotFoundError("vehicle", vehicle_id)
+        alert_ids = candidates.where(
+            Alert.vehicle_id == vehicle_id, Alert.created_at >= grant.since
+        )
+    else:
+        # Each branch reads at most one page from an index.
+        shared = select_shared_vehicles(user.id)
+        shared_page = candidates.where(
+            Alert.vehicle_id == shared.c.vehicle_id, Alert.created_at >= shared.c.since
+        ).lateral()
+        alert_ids = union_all(
+            candidates.where(Alert.owner_id == user.id),
+            select(shared_page.c.id).select_from(shared).join(shared_page, true()),
+        )
+
+    page_ids = alert_ids.subquery()
+    rows = await uow.session.execute(
+        select(Alert, Vehicle.nickname)
+        .join(page_ids, page_ids.c.id == Alert.id)
+        .join(Vehicle, Vehicle.id == Alert.vehicle_id)
+        .order_by(*NEWEST_FIRST)
+        .limit(limit + 1)
+    )
+    alerts = [present_alert(alert, nickname, user.language, uow.now) for alert, nickname in rows]
+    items, next_cursor = split_page(alerts, limit)
+    return schemas.AlertPage(items=items, next_cursor=next_cursor)
+
+
+async def count_unread_alerts(uow: UnitOfWork, *, user: User) -> int:
+    return (await uow.session.execute(select(select_user_unread_count(user.id)))).scalar_one()

@@ -1,0 +1,69 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, exists, select, tuple_
+from sqlalchemy.dialects.postgresql import insert
+
+from kerbnote.access.service import VehicleGrant
+from kerbnote.accounts.models import User
+from kerbnote.alerts.models import Alert
+from kerbnote.blocks import schemas
+from kerbnote.blocks.models import Block
+from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
+from kerbnote.core.pagination import decode_cursor, split_page
+from kerbnote.core.runtime import UnitOfWork
+
+
+async def is_scanner_blocked(uow: UnitOfWork, *, alert: Alert) -> bool:
+    return bool(await uow.session.scalar(select(exists().where(_match_sender(alert)))))
+
+
+async def block_scanner(uow: UnitOfWork, *, alert: Alert, grant: VehicleGrant) -> None:
+    grant.require_management()
+    if alert.scanner_hash is None:
+        raise ApiError(ErrorCode.TEST_ALERT_NOT_BLOCKABLE, f"alert id={alert.id} has no scanner")
+    if await is_scanner_blocked(uow, alert=alert):
+        return
+    await uow.session.execute(
+        insert(Block)
+        .values(
+            owner_id=alert.owner_id,
+            scanner_hash=alert.scanner_hash,
+            scanner_key=alert.scanner_key,
+            vehicle_nickname=grant.vehicle.nickname,
+            category=alert.category,
+            created_at=uow.now,
+        )
+        .on_conflict_do_nothing()
+    )
+
+
+async def unblock_scanner(uow: UnitOfWork, *, alert: Alert, grant: VehicleGrant) -> None:
+    grant.require_management()
+    await uow.session.execute(delete(Block).where(_match_sender(alert)))
+
+
+async def list_blocks(
+    uow: UnitOfWork, *, user: User, cursor: str | None, limit: int
+) -> schemas.BlockPage:
+    statement = select(Block).where(Block.owner_id == user.id)
+    if cursor:
+        statement = statement.where(tuple_(Block.created_at, Block.id) < decode_cursor(cursor))
+    blocks = await uow.session.scalars(
+        statement.order_by(Block.created_at.desc(), Block.id.desc()).limit(limit + 1)
+    )
+    items, next_cursor = split_page([schemas.Block.model_validate(row) for row in blocks], limit)
+    return schemas.BlockPage(items=items, next_cursor=next_cursor)
+
+
+async def delete_block(uow: UnitOfWork, *, user: User, block_id: UUID) -> None:
+    block = await uow.session.get(Block, block_id)
+    if block is None or block.owner_id != user.id:
+        raise NotFoundError("block", block_id)
+    await uow.session.delete(block)
+
+
+def _match_sender(alert: Alert) -> ColumnElement[bool]:
+    is_same_scanner = Block.scanner_hash == alert.scanner_hash
+    if alert.scanner_key:
+        is_same_scanner |= Block.scanner_key == alert.scanner_key
+    return (Block.owner_id == alert.owner_id) & is_same_scanner

@@ -1,0 +1,13 @@
+from alembic import command
+from alembic.config import Config
+
+
+def create_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "kerbnote:migrations")
+    return config
+
+
+def upgrade_database(database_url: str) -> None:
+    """Apply every pending migration. Runs its own event loop."""
+    command.upgrade(create_alembic_config(database_url), "head")

@@ -1,0 +1,90 @@
+"""Everyone who sees a vehicle's alerts, with the preferences that apply to each."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from itertools import groupby
+from operator import attrgetter
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, bindparam, exists, func, select
+
+from kerbnote.access.queries import vehicle_access
+from kerbnote.access.roles import AccessRole
+from kerbnote.accounts.models import User
+from kerbnote.core.runtime import UnitOfWork
+from kerbnote.devices.models import Device
+from kerbnote.fleet.models import Fleet
+from kerbnote.preferences.models import Preferences
+from kerbnote.preferences.quiet_hours import QuietHours
+from kerbnote.tiers.entitlements import Feature, has_feature
+
+
+@dataclass(frozen=True, slots=True)
+class AudienceMember:
+    user_id: UUID
+    device_ids: list[str]
+    receives_alerts: bool
+    receives_reminders: bool
+    receives_escalation: bool
+    quiet_hours: QuietHours | None
+
+
+_access = vehicle_access.c
+_SELECT_AUDIENCE = (
+    select(
+        _access.user_id,
+        _access.role,
+        _access.notify_all_alerts,
+        _access.notify_unanswered_emergencies,
+        User.tier,
+        Preferences.reminders,
+        Preferences.quiet_start,
+        Preferences.quiet_end,
+        Preferences.quiet_days,
+        Preferences.timezone,
+        exists()
+        .where(Fleet.owner_id == _access.user_id, Fleet.notify_only_unassigned)
+        .label("notify_only_unassigned"),
+        select(func.array_agg(Device.id))
+        .where(Device.user_id == _access.user_id)
+        .scalar_subquery()
+        .label("device_ids"),
+    )
+    .join(User, User.id == _access.user_id)
+    .join(Preferences, Preferences.user_id == _access.user_id)
+    .where(_access.vehicle_id == bindparam("vehicle_id"), _access.since <= bindparam("at"))
+    .order_by(_access.user_id)
+)
+
+
+async def load_audience(uow: UnitOfWork, vehicle_id: UUID, *, at: datetime) -> list[AudienceMember]:
+    """Return the audience of an alert created `at` that time, one member for each user."""
+    connection = await uow.session.connection()
+    rows = (await connection.execute(_SELECT_AUDIENCE, {"vehicle_id": vehicle_id, "at": at})).all()
+    has_driver = any(row.role == AccessRole.DRIVER for row in rows)
+    return [
+        _build_member(list(user_rows), has_driver=has_driver)
+        for _, user_rows in groupby(rows, attrgetter("user_id"))
+    ]
+
+
+def _build_member(rows: list[Row[*tuple[Any, ...]]], *, has_driver: bool) -> AudienceMember:
+    """Merge one user's relationships: a manager may also drive the vehicle."""
+    receives_alerts = any(
+        row.notify_all_alerts
+        and not (row.role == AccessRole.OWNER and row.notify_only_unassigned and has_driver)
+        for row in rows
+    )
+    user = rows[0]
+    quiet_hours = None
+    if user.quiet_start is not None and has_feature(user.tier, Feature.QUIET_HOURS):
+        quiet_hours = QuietHours(user.quiet_start, user.quiet_end, user.quiet_days, user.timezone)
+    return AudienceMember(
+        user_id=user.user_id,
+        device_ids=user.device_ids or [],
+        receives_alerts=receives_alerts,
+        receives_reminders=receives_alerts and user.reminders,
+        receives_escalation=any(row.notify_unanswered_emergencies for row in rows),
+        quiet_hours=quiet_hours,
+    )

@@ -1,0 +1,29 @@
+from kerbnote.accounts.router import router as accounts_router
+from kerbnote.alerts.router import router as alerts_router
+from kerbnote.auth.router import router as auth_router
+from kerbnote.blocks.router import router as blocks_router
+from kerbnote.devices.router import router as devices_router
+from kerbnote.health.router import router as health_router
+from kerbnote.live.router import router as live_router
+from kerbnote.preferences.router import router as preferences_router
+from kerbnote.scanner.router import router as scanner_router
+from kerbnote.tiers.router import router as tiers_router
+from kerbnote.vehicles.router import router as vehicles_router
+
+# Routes are matched in order, so the busiest come first.
+ROUTERS = (
+    scanner_router,
+    alerts_router,
+    live_router,
+    accounts_router,
+    auth_router,
+    blocks_router,
+    devices_router,
+    health_router,
+    preferences_router,
+    tiers_router,
+    vehicles_router,
+)
+
+# Paths that accept more than the default body size.
+MAX_BODY_BYTES_BY_PATH: dict[str, int] = {}

@@ -1,0 +1,116 @@
+"""Recognises a scanner again without storing its cookie or address."""
+
+import secrets
+from dataclasses import dataclass
+from datetime import date, timedelta
+from uuid import UUID
+
+from itsdangerous import BadSignature, Signer
+from sqlalchemy import ColumnElement, LargeBinary, SQLColumnExpression, bindparam, select
+from sqlalchemy.dialects.postgresql import insert
+from starlette.requests import Request
+
+from kerbnote.core.client_address import get_client_address
+from kerbnote.core.hashing import compute_digest, compute_secret_digest
+from kerbnote.core.runtime import UnitOfWork
+from kerbnote.core.settings import Settings
+from kerbnote.scanner.models import DailySalt
+
+COOKIE_NAME = "scanner"
+
+
+@dataclass(frozen=True, slots=True)
+class Visitor:
+    """A request's raw identifiers. They stay in memory."""
+
+    cookie_id: str | None
+    address: str
+    # Today's and yesterday's, so that a rolling limit continues across midnight.
+    salts: tuple[bytes, ...]
+
+
+@dataclass(frozen=True, slots=True)
+class ScannerIdentity:
+    """A visitor's hashes for one vehicle. The field names are also SQL parameter names."""
+
+    scanner_hash: bytes
+    previous_scanner_hash: bytes
+    address_hash: bytes
+    previous_address_hash: bytes
+    # Stable across days and networks. Null without a cookie.
+    scanner_key: bytes | None
+
+    def to_parameters(self) -> dict[str, bytes | None]:
+        return {f"identity_{name}": getattr(self, name) for name in self.__slots__}
+
+
+def match_scanner(
+    hash_column: SQLColumnExpression[bytes | None], key_column: SQLColumnExpression[bytes | None]
+) -> ColumnElement[bool]:
+    """Match rows of the scanner whose `ScannerIdentity.to_parameters()` are bound."""
+    return hash_column.in_(_bind_both_days("scanner_hash")) | (
+        key_column == bindparam("identity_scanner_key", type_=LargeBinary)
+    )
+
+
+def match_address(hash_column: SQLColumnExpression[bytes | None]) -> ColumnElement[bool]:
+    return hash_column.in_(_bind_both_days("address_hash"))
+
+
+def create_cookie(settings: Settings) -> tuple[str, str]:
+    """Return a new cookie ID and its signed cookie value."""
+    cookie_id = secrets.token_urlsafe(16)
+    return cookie_id, _create_signer(settings).sign(cookie_id).decode()
+
+
+async def read_visitor(uow: UnitOfWork, request: Request) -> Visitor:
+    """Call this before other statements: the first call of a day commits that day's salt."""
+    try:
+        cookie = request.cookies.get(COOKIE_NAME, "")
+        cookie_id = _create_signer(uow.settings).unsign(cookie).decode()
+    except BadSignature:
+        cookie_id = None
+    return Visitor(cookie_id, get_client_address(request), await _get_salts(uow))
+
+
+def identify_scanner(
+    settings: Settings, visitor: Visitor, *, owner_id: UUID, vehicle_id: UUID
+) -> ScannerIdentity:
+    """Hash per owner or vehicle, so that stored rows cannot trace a person between owners."""
+    cookie_id, address = visitor.cookie_id, visitor.address
+    scanner_hashes = [compute_digest(salt, owner_id, cookie_id, address) for salt in visitor.salts]
+    address_hashes = [compute_digest(salt, vehicle_id, address) for salt in visitor.salts]
+    key = compute_secret_digest(settings, "scanner_key", owner_id, cookie_id) if cookie_id else None
+    return ScannerIdentity(
+        scanner_hashes[0], scanner_hashes[-1], address_hashes[0], address_hashes[-1], key
+    )
+
+
+def _bind_both_days(name: str) -> list[ColumnElement[bytes]]:
+    return [bindparam(f"identity_{day}{name}", type_=LargeBinary) for day in ("", "previous_")]
+
+
+def _create_signer(settings: Settings) -> Signer:
+    return Signer(settings.secret_key.get_secret_value(), salt="scanner_cookie")
+
+
+async def _get_salts(uow: UnitOfWork) -> tuple[bytes, ...]:
+    today = uow.now.date()
+    salts = uow.runtime.salts_by_day.get(today)
+    if salts is None:
+        salts = await _load_salts(uow, today)
+        uow.runtime.salts_by_day = {today: salts}
+    return salts
+
+
+async def _load_salts(uow: UnitOfWork, today: date) -> tuple[bytes, ...]:
+    await uow.session.execute(
+        insert(DailySalt).values(day=today, salt=secrets.token_bytes(32)).on_conflict_do_nothing()
+    )
+    salts = await uow.session.scalars(
+        select(DailySalt.salt)
+        .where(DailySalt.day.between(today - timedelta(days=1), today))
+        .order_by(DailySalt.day.desc())
+    )
+    await uow.commit()
+    return tuple(salts)
