@@ -1,0 +1,1 @@
+export { PdfScreen as default } from '@/features/vehicles/pdf/PdfScreen';

@@ -1,0 +1,66 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Vehicle } from '@/api';
+import { Icon, QrTile, ScalePressable, showToast, Text } from '@/components';
+import { useTranslation } from '@/locales';
+import { sizes, spacing } from '@/theme';
+
+import { formatShortCode } from '../shared/formatShortCode';
+import { VehicleCardFrame } from '../shared/VehicleCard';
+
+export const CODE_CARD_HEIGHT = 336;
+
+export function CodeCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { t } = useTranslation();
+  const shortCode = formatShortCode(vehicle.shortCode);
+
+  async function copyShortCode(): Promise<void> {
+    await setStringAsync(shortCode);
+    showToast(t('vehicles.code.copied'));
+  }
+
+  return (
+    <VehicleCardFrame
+      vehicle={vehicle}
+      accessory={
+        vehicle.plate && (
+          <Text variant="label" align="right" style={styles.plate}>
+            {vehicle.plate}
+          </Text>
+        )
+      }
+    >
+      <View style={styles.code}>
+        <QrTile
+          value={vehicle.qrUrl}
+          size={208}
+          label={t('vehicles.code.image', { nickname: vehicle.nickname })}
+        />
+        <ScalePressable
+          aria-label={t('vehicles.code.copy', { shortCode })}
+          onPress={copyShortCode}
+          style={styles.copyButton}
+        >
+          <Text variant="code" maxFontSizeMultiplier={1.5} style={styles.shortCode}>
+            {shortCode}
+          </Text>
+          <Icon name="content-copy" size={18} />
+        </ScalePressable>
+      </View>
+    </VehicleCardFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  plate: { maxWidth: '38%', letterSpacing: 1 },
+  code: { alignItems: 'center', gap: spacing.xs, marginBottom: -spacing.sm },
+  copyButton: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  shortCode: { fontSize: 20, letterSpacing: 2.5 },
+});

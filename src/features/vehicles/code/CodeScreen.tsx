@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useEntitlements, type Vehicle } from '@/api';
+import { Banner, Button, IconButton, LinkRow, Panel, Screen } from '@/components';
+import { LinkedStickers } from '@/features/linkSticker';
+import { TestAlertRow } from '@/features/notifications';
+import { useTranslation } from '@/locales';
+
+import { CODE_CARD_HEIGHT, CodeCard } from './CodeCard';
+import { RegenerateRow } from './RegenerateRow';
+import { useMaximumBrightness } from './useMaximumBrightness';
+import { PausedBanner } from '../shared/PausedBanner';
+import { getUnreadLabel } from '../shared/VehicleCard';
+import { VehicleLoader } from '../shared/VehicleLoader';
+
+function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { t } = useTranslation();
+  const entitlements = useEntitlements();
+  const { id, active, canManage } = vehicle;
+  const isOwner = vehicle.role === 'owner';
+  return (
+    <>
+      {canManage && (
+        <Panel>
+          {isOwner && active && (
+            <LinkRow
+              icon="sticker-outline"
+              label={t('vehicles.code.orderSticker')}
+              badge={entitlements?.stickerOrders === false ? t('common.tier.premium') : undefined}
+              onPress={() => router.push(`/vehicles/${id}/order`)}
+            />
+          )}
+          {active && <TestAlertRow vehicleId={id} />}
+          <RegenerateRow vehicleId={id} />
+        </Panel>
+      )}
+      <Panel>
+        <LinkRow
+          icon="bell-outline"
+          label={t('vehicles.menu.showAlerts')}
+          value={getUnreadLabel(t, vehicle)}
+          onPress={() => router.push(`/alerts?vehicleId=${id}`)}
+        />
+        {isOwner && (
+          <>
+            <LinkRow
+              icon="chart-bar"
+              label={t('vehicles.code.analytics')}
+              badge={entitlements?.analytics === false ? t('common.tier.ultimate') : undefined}
+              onPress={() => router.push(`/analytics?vehicleId=${id}`)}
+            />
+            <LinkRow
+              icon="palette-outline"
+              label={t('vehicles.code.pageTheme')}
+              badge={entitlements?.pageThemes === false ? t('common.tier.ultimate') : undefined}
+              onPress={() => router.push(`/page-theme?vehicleId=${id}`)}
+            />
+          </>
+        )}
+      </Panel>
+      {canManage ? (
+        <LinkedStickers vehicleId={id} />
+      ) : (
+        <Banner message={t('vehicles.code.readOnly')} />
+      )}
+    </>
+  );
+}
+
+export function CodeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const title = t('vehicles.code.title');
+  useMaximumBrightness();
+  return (
+    <VehicleLoader title={title} skeletonHeight={CODE_CARD_HEIGHT}>
+      {(vehicle, refetch) => (
+        <Screen
+          title={title}
+          onRefresh={refetch}
+          actions={
+            vehicle.canManage && (
+              <IconButton
+                icon="pencil-outline"
+                label={t('vehicles.edit')}
+                onPress={() => router.push(`/vehicles/${vehicle.id}/edit`)}
+              />
+            )
+          }
+        >
+          {!vehicle.active && (
+            <PausedBanner title={t('vehicles.paused.title')} isOwner={vehicle.role === 'owner'} />
+          )}
+          <CodeCard vehicle={vehicle} />
+          <Button
+            icon="file-download-outline"
+            label={t('vehicles.code.download')}
+            onPress={() => router.push(`/vehicles/${vehicle.id}/pdf`)}
+          />
+          <CodeActions vehicle={vehicle} />
+        </Screen>
+      )}
+    </VehicleLoader>
+  );
+}

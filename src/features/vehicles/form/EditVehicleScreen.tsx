@@ -1,0 +1,37 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useUpdateVehicleMutation } from '@/api';
+import { navigateBack, showToast } from '@/components';
+import { useTranslation } from '@/locales';
+
+import { VehicleForm } from './VehicleForm';
+import { VEHICLE_CARD_HEIGHT } from '../shared/VehicleCard';
+import { VehicleLoader } from '../shared/VehicleLoader';
+
+export function EditVehicleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [updateVehicle] = useUpdateVehicleMutation();
+  const title = t('vehicles.edit');
+  return (
+    <VehicleLoader title={title} skeletonHeight={VEHICLE_CARD_HEIGHT}>
+      {(vehicle) =>
+        vehicle.canManage ? (
+          <VehicleForm
+            title={title}
+            vehicle={vehicle}
+            onSave={(vehicleUpdate) =>
+              updateVehicle({ vehicleId: vehicle.id, vehicleUpdate }).unwrap()
+            }
+            onSaved={() => {
+              showToast(t('vehicles.form.saved'));
+              navigateBack();
+            }}
+          />
+        ) : (
+          <Redirect href={`/vehicles/${vehicle.id}`} />
+        )
+      }
+    </VehicleLoader>
+  );
+}

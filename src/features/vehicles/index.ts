@@ -1,0 +1,14 @@
+// The screens import other features, so routes import them directly and this file stays acyclic.
+export { VehicleFields } from './form/VehicleFields';
+export {
+  createVehicleSchema,
+  EMPTY_VEHICLE_VALUES,
+  getVehicleFieldErrors,
+  toVehicleInput,
+  type VehicleValues,
+} from './form/vehicleValues';
+export { formatShortCode } from './shared/formatShortCode';
+export { VehicleCard } from './shared/VehicleCard';
+export { VehicleDisc } from './shared/VehicleDisc';
+export { VehiclePickerSheet } from './shared/VehiclePickerSheet';
+export { useVehicle, useVehicleList } from './shared/vehicleQueries';

@@ -1,0 +1,82 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Vehicle } from '@/api';
+import { Button, Screen, showToast, Text } from '@/components';
+import { useTranslation } from '@/locales';
+import { useServices } from '@/services';
+import { fixedColors, radii, shadows } from '@/theme';
+
+import { A4_ASPECT_RATIO, createCardsHtml } from './createCardsHtml';
+import { formatShortCode } from '../shared/formatShortCode';
+import { VehicleLoader } from '../shared/VehicleLoader';
+
+type PdfAction = 'share' | 'print';
+
+function PdfPreview({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const { t, language } = useTranslation();
+  const { printer, HtmlViewer } = useServices();
+  const [runningAction, setRunningAction] = useState<PdfAction>();
+  const html = useMemo(() => createCardsHtml(vehicle, language), [vehicle, language]);
+  const fileName = `Kerbnote-${formatShortCode(vehicle.shortCode)}.pdf`;
+
+  async function runAction(action: PdfAction): Promise<void> {
+    setRunningAction(action);
+    try {
+      await (action === 'share' ? printer.share(html, fileName) : printer.print(html));
+    } catch {
+      showToast(t(`vehicles.pdf.${action}Failed`), 'error');
+    }
+    setRunningAction(undefined);
+  }
+
+  return (
+    <Screen
+      title={t('vehicles.pdf.title')}
+      footer={(['print', 'share'] as const).map((action) => (
+        <Button
+          key={action}
+          icon={action === 'print' ? 'printer-outline' : 'share-variant-outline'}
+          label={t(`vehicles.pdf.${action}`)}
+          variant={action === 'print' ? 'primary' : 'secondary'}
+          loading={runningAction === action}
+          disabled={runningAction !== undefined}
+          onPress={() => runAction(action)}
+        />
+      ))}
+    >
+      <View style={styles.paper}>
+        <HtmlViewer
+          html={html}
+          accessibilityLabel={t('vehicles.pdf.preview')}
+          style={styles.viewer}
+        />
+      </View>
+      <Text variant="secondary" align="center">
+        {t('vehicles.pdf.note')}
+      </Text>
+    </Screen>
+  );
+}
+
+export function PdfScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <VehicleLoader title={t('vehicles.pdf.title')} skeletonHeight={480}>
+      {(vehicle) => <PdfPreview vehicle={vehicle} />}
+    </VehicleLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: {
+    width: '100%',
+    aspectRatio: A4_ASPECT_RATIO,
+    borderRadius: radii.tile,
+    backgroundColor: fixedColors.white,
+    boxShadow: shadows.card,
+    // The web view would otherwise take the drags that scroll the screen.
+    pointerEvents: 'none',
+  },
+  viewer: { flex: 1, borderRadius: radii.tile, overflow: 'hidden' },
+});
