@@ -5,6 +5,7 @@ import { baseApi } from '@/api/baseApi';
 import { connectionSlice } from './connection';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
+import { tipSlice } from './tip';
 
 const deviceReducers = {
   api: baseApi.reducer,
@@ -14,7 +15,9 @@ const deviceReducers = {
 };
 
 /** These slices are reset on sign-out and when another account signs in. */
-const accountReducers = {};
+const accountReducers = {
+  tip: tipSlice.reducer,
+};
 
 const combinedReducer = combineReducers({ ...deviceReducers, ...accountReducers });
 

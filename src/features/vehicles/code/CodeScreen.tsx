@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 
 import { useEntitlements, type Vehicle } from '@/api';
 import { Banner, Button, IconButton, LinkRow, Panel, Screen } from '@/components';
-import { LinkedStickers } from '@/features/linkSticker';
-import { TestAlertRow } from '@/features/notifications';
 import { useTranslation } from '@/locales';
 
 import { CODE_CARD_HEIGHT, CodeCard } from './CodeCard';
@@ -31,7 +29,6 @@ function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
               onPress={() => router.push(`/vehicles/${id}/order`)}
             />
           )}
-          {active && <TestAlertRow vehicleId={id} />}
           <RegenerateRow vehicleId={id} />
         </Panel>
       )}
@@ -60,7 +57,7 @@ function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
         )}
       </Panel>
       {canManage ? (
-        <LinkedStickers vehicleId={id} />
+        null
       ) : (
         <Banner message={t('vehicles.code.readOnly')} />
       )}

@@ -34,7 +34,7 @@ function VehicleLimitBanner({ limit, tone }: VehicleLimitBannerProps): ReactElem
     <Banner
       tone={tone}
       icon="lock-outline"
-      message={t('vehicles.form.limit', { count: limit })}
+      message={t('errors.vehicle_limit_reached', { count: limit })}
       action={{ label: t('common.seePlans'), onPress: () => router.push('/plans') }}
     />
   );

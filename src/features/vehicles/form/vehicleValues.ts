@@ -1,7 +1,7 @@
 import type { FormikErrors } from 'formik';
 import { type AnyObjectSchema, object } from 'yup';
 
-import { getErrorDetails, getErrorMessage, type Vehicle, type VehicleCreate } from '@/api';
+import { getErrorMessage, getInvalidFields, type Vehicle, type VehicleCreate } from '@/api';
 import { createTextSchema } from '@/components';
 import type { Translate } from '@/locales';
 
@@ -57,7 +57,6 @@ export function toVehicleInput(values: VehicleValues): Required<VehicleCreate> {
 
 /** Returns the server's refusal of one field, or undefined if `error` is about something else. */
 export function getVehicleFieldErrors(error: unknown): FormikErrors<VehicleValues> | undefined {
-  const { field } = getErrorDetails(error);
-  if (typeof field !== 'string' || !(field in VEHICLE_TEXT_LIMITS)) return undefined;
-  return { [field]: getErrorMessage(error) };
+  const field = getInvalidFields(error).find((name) => name in VEHICLE_TEXT_LIMITS);
+  return field ? { [field]: getErrorMessage(error) } : undefined;
 }

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 
 import { useAccount } from '@/api';
 import { IconButton } from '@/components';
-import { useUnreadAlertCount } from '@/features/alerts';
 import { useTranslation } from '@/locales';
+
+import { useVehicleList } from '../shared/vehicleQueries';
 
 export function HomeActions(): ReactElement {
   const { t } = useTranslation();
-  const count = useUnreadAlertCount();
+  const count = useVehicleList().vehicles.reduce((sum, item) => sum + item.unreadCount, 0);
   const account = useAccount();
   return (
     <>

@@ -12,7 +12,6 @@ import {
   Skeleton,
   StatusMessage,
 } from '@/components';
-import { PushPermissionBanner } from '@/features/notifications';
 import { useTranslation } from '@/locales';
 
 import { HomeActions } from './HomeActions';
@@ -76,7 +75,6 @@ export function VehiclesScreen(): ReactElement {
       listHeader={
         !search && (
           <>
-            <PushPermissionBanner />
             {account?.vehicleChoicePending && (
               <PausedBanner isOwner title={t('vehicles.paused.someTitle')} />
             )}
