@@ -57,7 +57,7 @@ export async function startTemporaryServer({ seed }: { seed: boolean }): Promise
   const child = spawn(
     'poetry',
     [...DEV_SERVER_ARGUMENTS, '--temporary', ...(seed ? [] : ['--no-seed'])],
-    { env: { ...process.env, HOST: '127.0.0.1', PORT: String(port), PUBLIC_URL: url } },
+    { env: { ...process.env, BIND_HOST: '127.0.0.1', PORT: String(port), PUBLIC_URL: url } },
   );
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));

@@ -1,0 +1,749 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "alerts",
+  "account",
+  "auth",
+  "blocks",
+  "devices",
+  "health",
+  "preferences",
+  "plans",
+  "vehicles",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listAlerts: build.query<ListAlertsApiResponse, ListAlertsApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts`,
+          params: {
+            vehicleId: queryArg.vehicleId,
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["alerts"],
+      }),
+      getUnreadCount: build.query<
+        GetUnreadCountApiResponse,
+        GetUnreadCountApiArg
+      >({
+        query: () => ({ url: `/alerts/unread-count` }),
+        providesTags: ["alerts"],
+      }),
+      sendTestAlert: build.mutation<
+        SendTestAlertApiResponse,
+        SendTestAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/alerts/test`,
+          method: "POST",
+          body: queryArg.trialAlertRequest,
+        }),
+        invalidatesTags: ["alerts"],
+      }),
+      getAlert: build.query<GetAlertApiResponse, GetAlertApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts/${encodeURIComponent(String(queryArg.alertId))}`,
+        }),
+        providesTags: ["alerts"],
+      }),
+      acknowledgeAlert: build.mutation<
+        AcknowledgeAlertApiResponse,
+        AcknowledgeAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/alerts/${encodeURIComponent(String(queryArg.alertId))}/acknowledge`,
+          method: "POST",
+        }),
+        invalidatesTags: ["alerts"],
+      }),
+      replyToAlert: build.mutation<ReplyToAlertApiResponse, ReplyToAlertApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/alerts/${encodeURIComponent(String(queryArg.alertId))}/reply`,
+            method: "POST",
+            body: queryArg.replyRequest,
+          }),
+          invalidatesTags: ["alerts"],
+        },
+      ),
+      resolveAlert: build.mutation<ResolveAlertApiResponse, ResolveAlertApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/alerts/${encodeURIComponent(String(queryArg.alertId))}/resolve`,
+            method: "POST",
+          }),
+          invalidatesTags: ["alerts"],
+        },
+      ),
+      blockScanner: build.mutation<BlockScannerApiResponse, BlockScannerApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/alerts/${encodeURIComponent(String(queryArg.alertId))}/block`,
+            method: "POST",
+          }),
+          invalidatesTags: ["alerts"],
+        },
+      ),
+      unblockScanner: build.mutation<
+        UnblockScannerApiResponse,
+        UnblockScannerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/alerts/${encodeURIComponent(String(queryArg.alertId))}/unblock`,
+          method: "POST",
+        }),
+        invalidatesTags: ["alerts"],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/account` }),
+        providesTags: ["account"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account`,
+          method: "PATCH",
+          body: queryArg.accountUpdate,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/signup`,
+          method: "POST",
+          body: queryArg.signUpRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/signin`,
+          method: "POST",
+          body: queryArg.signInRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/signout`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      listBlocks: build.query<ListBlocksApiResponse, ListBlocksApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["blocks"],
+      }),
+      deleteBlock: build.mutation<DeleteBlockApiResponse, DeleteBlockApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.blockId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["blocks"],
+      }),
+      registerDevice: build.mutation<
+        RegisterDeviceApiResponse,
+        RegisterDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/devices`,
+          method: "POST",
+          body: queryArg.deviceRegistration,
+        }),
+        invalidatesTags: ["devices"],
+      }),
+      removeDevice: build.mutation<RemoveDeviceApiResponse, RemoveDeviceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/devices/${encodeURIComponent(String(queryArg.deviceId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["devices"],
+        },
+      ),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ["health"],
+      }),
+      getPreferences: build.query<
+        GetPreferencesApiResponse,
+        GetPreferencesApiArg
+      >({
+        query: () => ({ url: `/preferences` }),
+        providesTags: ["preferences"],
+      }),
+      updatePreferences: build.mutation<
+        UpdatePreferencesApiResponse,
+        UpdatePreferencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/preferences`,
+          method: "PATCH",
+          body: queryArg.preferencesUpdate,
+        }),
+        invalidatesTags: ["preferences"],
+      }),
+      listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
+        query: () => ({ url: `/plans` }),
+        providesTags: ["plans"],
+      }),
+      listVehicles: build.query<ListVehiclesApiResponse, ListVehiclesApiArg>({
+        query: (queryArg) => ({
+          url: `/vehicles`,
+          params: {
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["vehicles"],
+      }),
+      createVehicle: build.mutation<
+        CreateVehicleApiResponse,
+        CreateVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vehicles`,
+          method: "POST",
+          body: queryArg.vehicleCreate,
+        }),
+        invalidatesTags: ["vehicles"],
+      }),
+      chooseActiveVehicles: build.mutation<
+        ChooseActiveVehiclesApiResponse,
+        ChooseActiveVehiclesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/active-vehicles`,
+          method: "PUT",
+          body: queryArg.activeVehicleChoice,
+        }),
+        invalidatesTags: ["vehicles"],
+      }),
+      getVehicle: build.query<GetVehicleApiResponse, GetVehicleApiArg>({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
+        }),
+        providesTags: ["vehicles"],
+      }),
+      updateVehicle: build.mutation<
+        UpdateVehicleApiResponse,
+        UpdateVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
+          method: "PATCH",
+          body: queryArg.vehicleUpdate,
+        }),
+        invalidatesTags: ["vehicles"],
+      }),
+      deleteVehicle: build.mutation<
+        DeleteVehicleApiResponse,
+        DeleteVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["vehicles"],
+      }),
+      getRegenerationImpact: build.query<
+        GetRegenerationImpactApiResponse,
+        GetRegenerationImpactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/regeneration-impact`,
+        }),
+        providesTags: ["vehicles"],
+      }),
+      regenerateCode: build.mutation<
+        RegenerateCodeApiResponse,
+        RegenerateCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/regenerate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["vehicles"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type ListAlertsApiResponse =
+  /** status 200 Successful Response */ AlertPage;
+export type ListAlertsApiArg = {
+  vehicleId?: string | null;
+  status?: AlertStatus | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetUnreadCountApiResponse =
+  /** status 200 Successful Response */ UnreadCount;
+export type GetUnreadCountApiArg = void;
+export type SendTestAlertApiResponse =
+  /** status 201 Successful Response */ AlertDetail;
+export type SendTestAlertApiArg = {
+  trialAlertRequest: TrialAlertRequest;
+};
+export type GetAlertApiResponse =
+  /** status 200 Successful Response */ AlertDetail;
+export type GetAlertApiArg = {
+  alertId: string;
+};
+export type AcknowledgeAlertApiResponse =
+  /** status 200 Successful Response */ AlertDetail;
+export type AcknowledgeAlertApiArg = {
+  alertId: string;
+};
+export type ReplyToAlertApiResponse =
+  /** status 200 Successful Response */ AlertDetail;
+export type ReplyToAlertApiArg = {
+  alertId: string;
+  replyRequest: ReplyRequest;
+};
+export type ResolveAlertApiResponse =
+  /** status 200 Successful Response */ AlertDetail;
+export type ResolveAlertApiArg = {
+  alertId: string;
+};
+export type BlockScannerApiResponse =
+  /** status 200 Successful Response */ AlertDetail;
+export type BlockScannerApiArg = {
+  alertId: string;
+};
+export type UnblockScannerApiResponse =
+  /** status 200 Successful Response */ AlertDetail;
+export type UnblockScannerApiArg = {
+  alertId: string;
+};
+export type GetAccountApiResponse =
+  /** status 200 Successful Response */ Account;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse =
+  /** status 200 Successful Response */ Account;
+export type UpdateAccountApiArg = {
+  accountUpdate: AccountUpdate;
+};
+export type SignUpApiResponse =
+  /** status 201 Successful Response */ SessionResponse;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type SignInApiResponse =
+  /** status 200 Successful Response */ SessionResponse;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ListBlocksApiResponse =
+  /** status 200 Successful Response */ BlockPage;
+export type ListBlocksApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type DeleteBlockApiResponse = unknown;
+export type DeleteBlockApiArg = {
+  blockId: string;
+};
+export type RegisterDeviceApiResponse = unknown;
+export type RegisterDeviceApiArg = {
+  deviceRegistration: DeviceRegistration;
+};
+export type RemoveDeviceApiResponse = unknown;
+export type RemoveDeviceApiArg = {
+  deviceId: string;
+};
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type GetPreferencesApiResponse =
+  /** status 200 Successful Response */ Preferences;
+export type GetPreferencesApiArg = void;
+export type UpdatePreferencesApiResponse =
+  /** status 200 Successful Response */ Preferences;
+export type UpdatePreferencesApiArg = {
+  preferencesUpdate: PreferencesUpdate;
+};
+export type ListPlansApiResponse =
+  /** status 200 Successful Response */ PlanPage;
+export type ListPlansApiArg = void;
+export type ListVehiclesApiResponse =
+  /** status 200 Successful Response */ VehiclePage;
+export type ListVehiclesApiArg = {
+  search?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateVehicleApiResponse =
+  /** status 201 Successful Response */ Vehicle;
+export type CreateVehicleApiArg = {
+  vehicleCreate: VehicleCreate;
+};
+export type ChooseActiveVehiclesApiResponse = unknown;
+export type ChooseActiveVehiclesApiArg = {
+  activeVehicleChoice: ActiveVehicleChoice;
+};
+export type GetVehicleApiResponse =
+  /** status 200 Successful Response */ Vehicle;
+export type GetVehicleApiArg = {
+  vehicleId: string;
+};
+export type UpdateVehicleApiResponse =
+  /** status 200 Successful Response */ Vehicle;
+export type UpdateVehicleApiArg = {
+  vehicleId: string;
+  vehicleUpdate: VehicleUpdate;
+};
+export type DeleteVehicleApiResponse = unknown;
+export type DeleteVehicleApiArg = {
+  vehicleId: string;
+};
+export type GetRegenerationImpactApiResponse =
+  /** status 200 Successful Response */ RegenerationImpact;
+export type GetRegenerationImpactApiArg = {
+  vehicleId: string;
+};
+export type RegenerateCodeApiResponse =
+  /** status 200 Successful Response */ Vehicle;
+export type RegenerateCodeApiArg = {
+  vehicleId: string;
+};
+export type AlertCategory =
+  | "headlights_on"
+  | "window_open"
+  | "door_open"
+  | "bad_parking"
+  | "flat_tyre"
+  | "vehicle_damage"
+  | "alarm_sounding"
+  | "emergency";
+export type AlertStatus = "new" | "acknowledged" | "resolved" | "expired";
+export type ReplyPreset =
+  "on_my_way" | "five_minutes" | "thank_you" | "already_know";
+export type Alert = {
+  id: string;
+  vehicleId: string;
+  vehicleNickname: string;
+  category: AlertCategory;
+  status: AlertStatus;
+  createdAt: string;
+  scannedAt: string | null;
+  repeatedFlag: boolean;
+  isTest: boolean;
+  reminderCount: number;
+  nextReminderAt: string | null;
+  autoReplied: boolean;
+  autoReplyText: string | null;
+  replyPreset: ReplyPreset | null;
+  /** A preset is given in the account's language. */
+  replyText: string | null;
+  acknowledgedAt: string | null;
+  repliedAt: string | null;
+  resolvedAt: string | null;
+};
+export type AlertPage = {
+  items: Alert[];
+  nextCursor: string | null;
+};
+export type ErrorCode =
+  | "bad_request"
+  | "unauthenticated"
+  | "invalid_credentials"
+  | "feature_locked"
+  | "vehicle_limit_reached"
+  | "role_forbidden"
+  | "not_found"
+  | "method_not_allowed"
+  | "email_taken"
+  | "vehicle_paused"
+  | "test_alert_not_blockable"
+  | "body_too_large"
+  | "validation_failed"
+  | "public_text_has_email"
+  | "public_text_has_phone"
+  | "public_text_has_name"
+  | "quiet_hours_invalid"
+  | "emergency_not_mutable"
+  | "category_muted"
+  | "rate_limited"
+  | "internal_error"
+  | "service_unavailable";
+export type ErrorResponse = {
+  code: ErrorCode;
+  message: string;
+  details: {
+    [key: string]: unknown;
+  };
+};
+export type UnreadCount = {
+  /** Alerts with status=new, counted up to 100. */
+  count: number;
+};
+export type DeliveryState =
+  "sent" | "sending" | "failed" | "quiet_hours" | "no_devices";
+export type Delivery = {
+  state: DeliveryState;
+  deviceCount: number;
+  sentAt: string | null;
+};
+export type Actor = {
+  id: string;
+  name: string;
+};
+export type AlertDetail = {
+  id: string;
+  vehicleId: string;
+  vehicleNickname: string;
+  category: AlertCategory;
+  status: AlertStatus;
+  createdAt: string;
+  scannedAt: string | null;
+  repeatedFlag: boolean;
+  isTest: boolean;
+  reminderCount: number;
+  nextReminderAt: string | null;
+  autoReplied: boolean;
+  autoReplyText: string | null;
+  replyPreset: ReplyPreset | null;
+  /** A preset is given in the account's language. */
+  replyText: string | null;
+  acknowledgedAt: string | null;
+  repliedAt: string | null;
+  resolvedAt: string | null;
+  delivery: Delivery;
+  maxReminderCount: number;
+  acknowledgedBy: Actor | null;
+  repliedBy: Actor | null;
+  resolvedBy: Actor | null;
+  canBlock: boolean;
+  isBlocked: boolean;
+  serverTime: string;
+};
+export type TrialAlertRequest = {
+  vehicleId: string;
+  emergency?: boolean;
+};
+export type ReplyRequest = {
+  preset?: ReplyPreset | null;
+  quickReplyId?: string | null;
+};
+export type Language = "en" | "es" | "de" | "fr";
+export type Tier = "free" | "premium" | "ultimate" | "business";
+export type Entitlements = {
+  vehicleLimit: number | null;
+  stickerOrders: boolean;
+  autoReply: boolean;
+  quietHours: boolean;
+  scentGift: boolean;
+  customReplies: boolean;
+  categoryFilter: boolean;
+  emergencyNote: boolean;
+  recipients: boolean;
+  analytics: boolean;
+  pageThemes: boolean;
+  fleet: boolean;
+};
+export type AccessRole = "owner" | "manager" | "recipient" | "driver";
+export type Account = {
+  id: string;
+  name: string;
+  email: string;
+  emailConfirmed: boolean;
+  language: Language;
+  tipIndex: number;
+  tier: Tier;
+  tierRenewsAt: string | null;
+  entitlements: Entitlements;
+  vehicleChoicePending: boolean;
+  /** The fleet in which the user has the strongest role. */
+  fleetId: string | null;
+  fleetRole: AccessRole | null;
+  createdAt: string;
+};
+export type AccountUpdate = {
+  name?: string | null;
+  language?: Language | null;
+  tipIndex?: number | null;
+};
+export type SessionResponse = {
+  token: string;
+  user: Account;
+};
+export type SignUpRequest = {
+  name: string;
+  email: string;
+  password: string;
+  language?: Language;
+};
+export type SignInRequest = {
+  email: string;
+  password: string;
+};
+export type Block = {
+  id: string;
+  vehicleNickname: string;
+  category: AlertCategory;
+  createdAt: string;
+};
+export type BlockPage = {
+  items: Block[];
+  nextCursor: string | null;
+};
+export type Platform = "ios" | "android";
+export type DeviceRegistration = {
+  deviceId: string;
+  platform: Platform;
+  pushToken: string;
+  allowsCriticalAlerts?: boolean;
+};
+export type Health = {
+  status: "ok";
+};
+export type AutoReplyPreset =
+  "will_check_soon" | "unavailable" | "back_shortly";
+export type Preferences = {
+  siren: boolean;
+  reminders: boolean;
+  mutedCategories: AlertCategory[];
+  quietStart: string | null;
+  quietEnd: string | null;
+  quietDays: number[];
+  autoReplyPreset: AutoReplyPreset | null;
+  /** Replaces the preset if the tier includes it. */
+  autoReplyText: string | null;
+  timezone: string;
+};
+export type PreferencesUpdate = {
+  siren?: boolean | null;
+  reminders?: boolean | null;
+  mutedCategories?: AlertCategory[] | null;
+  quietStart?: string | null;
+  quietEnd?: string | null;
+  quietDays?: number[] | null;
+  autoReplyPreset?: AutoReplyPreset | null;
+  autoReplyText?: string | null;
+  timezone?: string | null;
+};
+export type Plan = {
+  tier: Tier;
+  entitlements: Entitlements;
+};
+export type PlanPage = {
+  items: Plan[];
+  nextCursor: string | null;
+};
+export type VehicleColour =
+  | "blue"
+  | "red"
+  | "green"
+  | "orange"
+  | "purple"
+  | "teal"
+  | "black"
+  | "grey"
+  | "brown"
+  | "white"
+  | "silver"
+  | "yellow";
+export type Vehicle = {
+  id: string;
+  nickname: string;
+  plate: string | null;
+  showPlate: boolean;
+  colour: VehicleColour | null;
+  emergencyNote: string | null;
+  themeId: number;
+  /** False while a downgrade has paused the vehicle. */
+  active: boolean;
+  qrToken: string;
+  qrUrl: string;
+  shortCode: string;
+  /** Alerts with status=new, counted up to 100. */
+  unreadCount: number;
+  role: AccessRole;
+  canManage: boolean;
+  ownerId: string;
+  ownerName: string;
+  createdAt: string;
+};
+export type VehiclePage = {
+  items: Vehicle[];
+  nextCursor: string | null;
+};
+export type VehicleCreate = {
+  nickname: string;
+  plate?: string | null;
+  showPlate?: boolean;
+  colour?: VehicleColour | null;
+  emergencyNote?: string | null;
+};
+export type ActiveVehicleChoice = {
+  vehicleIds: string[];
+};
+export type VehicleUpdate = {
+  nickname?: string | null;
+  plate?: string | null;
+  showPlate?: boolean | null;
+  colour?: VehicleColour | null;
+  emergencyNote?: string | null;
+  themeId?: number | null;
+};
+export type RegenerationImpact = {
+  stickerCount: number;
+  orderCount: number;
+};
+export const {
+  useListAlertsQuery,
+  useLazyListAlertsQuery,
+  useGetUnreadCountQuery,
+  useLazyGetUnreadCountQuery,
+  useSendTestAlertMutation,
+  useGetAlertQuery,
+  useLazyGetAlertQuery,
+  useAcknowledgeAlertMutation,
+  useReplyToAlertMutation,
+  useResolveAlertMutation,
+  useBlockScannerMutation,
+  useUnblockScannerMutation,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useUpdateAccountMutation,
+  useSignUpMutation,
+  useSignInMutation,
+  useSignOutMutation,
+  useListBlocksQuery,
+  useLazyListBlocksQuery,
+  useDeleteBlockMutation,
+  useRegisterDeviceMutation,
+  useRemoveDeviceMutation,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetPreferencesQuery,
+  useLazyGetPreferencesQuery,
+  useUpdatePreferencesMutation,
+  useListPlansQuery,
+  useLazyListPlansQuery,
+  useListVehiclesQuery,
+  useLazyListVehiclesQuery,
+  useCreateVehicleMutation,
+  useChooseActiveVehiclesMutation,
+  useGetVehicleQuery,
+  useLazyGetVehicleQuery,
+  useUpdateVehicleMutation,
+  useDeleteVehicleMutation,
+  useGetRegenerationImpactQuery,
+  useLazyGetRegenerationImpactQuery,
+  useRegenerateCodeMutation,
+} = injectedRtkApi;
