@@ -29,7 +29,10 @@ class EventRelay:
     async def relay_events(self) -> None:
         """Relay events over one connection. Raises when that connection is lost."""
         connection = await asyncpg.connect(
-            self._database_url, timeout=CONNECT_TIMEOUT_SECONDS, command_timeout=HEARTBEAT_SECONDS
+            self._database_url,
+            timeout=CONNECT_TIMEOUT_SECONDS,
+            command_timeout=HEARTBEAT_SECONDS,
+            server_settings={"application_name": CHANNEL},
         )
         own_pid = connection.get_server_pid()
 
