@@ -21,7 +21,7 @@ def get_database_url() -> str:
 def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and migrate it."""
     try:
-        asyncio.run(_execute_statement(database_url, "SELECT 1"))
+        asyncio.run(execute_statement(database_url, "SELECT 1"))
     except asyncpg.InvalidCatalogNameError:
         _administer_database(database_url, "CREATE DATABASE {name}")
     upgrade_database(database_url)
@@ -45,10 +45,10 @@ def _replace_database_name(database_url: str, name: str) -> str:
 def _administer_database(database_url: str, statement_template: str) -> None:
     quoted_name = '"{}"'.format(str(make_url(database_url).database).replace('"', '""'))
     maintenance_url = _replace_database_name(database_url, "postgres")
-    asyncio.run(_execute_statement(maintenance_url, statement_template.format(name=quoted_name)))
+    asyncio.run(execute_statement(maintenance_url, statement_template.format(name=quoted_name)))
 
 
-async def _execute_statement(database_url: str, statement: str) -> None:
+async def execute_statement(database_url: str, statement: str) -> None:
     connection = await asyncpg.connect(database_url)
     try:
         await connection.execute(statement)
