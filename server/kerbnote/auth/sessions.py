@@ -10,6 +10,7 @@ from kerbnote.auth.models import UserSession
 from kerbnote.core.errors import ApiError, ErrorCode
 from kerbnote.core.events import EventType, get_user_topic
 from kerbnote.core.runtime import UnitOfWork
+from kerbnote.core.settings import Settings
 
 # Owners may not open the app for months, and must then be able to answer an alert at once.
 SESSION_IDLE_LIFETIME = timedelta(days=365)
@@ -34,14 +35,17 @@ async def create_session(uow: UnitOfWork, *, user: User) -> str:
     user_session = UserSession(user_id=user.id, created_at=uow.now, last_used_at=uow.now)
     uow.session.add(user_session)
     await uow.session.flush()
-    claims = {"sub": str(user.id), "sid": str(user_session.id)}
-    return jwt.encode(claims, _load_signing_key(uow), JWT_ALGORITHM)
+    return sign_session_token(uow.settings, user_session.id)
+
+
+def sign_session_token(settings: Settings, session_id: UUID) -> str:
+    return jwt.encode({"sid": str(session_id)}, _load_signing_key(settings), JWT_ALGORITHM)
 
 
 async def authenticate_token(uow: UnitOfWork, token: str) -> Principal:
     """Return the token's principal and renew its session."""
     try:
-        claims = jwt.decode(token, _load_signing_key(uow), [JWT_ALGORITHM])
+        claims = jwt.decode(token, _load_signing_key(uow.settings), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session token is invalid") from error
 
@@ -62,5 +66,5 @@ async def revoke_sessions(uow: UnitOfWork, *conditions: ColumnElement[bool], use
     uow.publish_event(get_user_topic(user.id), {"type": EventType.SESSIONS_REVOKED})
 
 
-def _load_signing_key(uow: UnitOfWork) -> jwt.Key:
-    return jwt.Key.load(uow.settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), JWT_ALGORITHM)

@@ -1,0 +1,3 @@
+from kerbnote.cli import cli
+
+cli(prog_name="kerbnote")
