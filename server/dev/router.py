@@ -7,6 +7,7 @@ from fastapi import APIRouter, Query, Request
 from pydantic import AwareDatetime
 from sqlalchemy import select
 
+from dev.billing import grant_tier
 from dev.services import DevServices
 from dev.time_travel import move_clock
 from kerbnote.accounts.models import User
@@ -16,7 +17,6 @@ from kerbnote.core.fields import Email
 from kerbnote.core.schemas import Schema
 from kerbnote.push.messages import build_app_data
 from kerbnote.tiers.entitlements import Tier
-from kerbnote.tiers.service import change_tier
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 
@@ -89,5 +89,4 @@ async def set_tier(body: TierChange, uow: RequestUnitOfWork) -> None:
     user_id = await uow.session.scalar(select(User.id).where(User.email == body.email))
     if user_id is None:
         raise NotFoundError("user", body.email)
-    renews_at = None if body.tier is Tier.FREE else uow.now + timedelta(days=30)
-    await change_tier(uow, user_id=user_id, tier=body.tier, renews_at=renews_at)
+    await grant_tier(uow, user_id=user_id, tier=body.tier)

@@ -5,6 +5,7 @@ from datetime import timedelta
 from typing import NamedTuple
 
 from kerbnote.alerts import expiry, reminders
+from kerbnote.billing import recheck
 from kerbnote.core.runtime import Runtime
 
 
@@ -16,4 +17,5 @@ class Job(NamedTuple):
 JOBS = (
     Job(expiry.expire_alerts, reminders.JOB_INTERVAL),
     Job(reminders.enqueue_reminders, reminders.JOB_INTERVAL),
+    Job(recheck.recheck_subscriptions, recheck.JOB_INTERVAL),
 )

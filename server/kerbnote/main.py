@@ -3,6 +3,7 @@
 from fastapi import FastAPI
 
 from kerbnote.app import create_app
+from kerbnote.billing.stores.factory import create_stores
 from kerbnote.core.clock import SystemClock
 from kerbnote.core.settings import Settings
 from kerbnote.mail.smtp import SmtpMailer, SmtpSettings
@@ -21,6 +22,7 @@ def create_production_app() -> FastAPI:
         push_gateway=PlatformPushGateway(
             apns_settings=ApnsSettings(), fcm_settings=FcmSettings(), clock=clock
         ),
+        stores=create_stores(clock),
         mailer=SmtpMailer(SmtpSettings()),
     )
     return create_app(settings, services)

@@ -8,6 +8,7 @@ MODEL_MODULES = (
     "accounts.models",
     "alerts.models",
     "auth.models",
+    "billing.models",
     "blocks.models",
     "codes.models",
     "core.throttle",

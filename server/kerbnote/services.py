@@ -1,5 +1,7 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 
+from kerbnote.billing.stores.base import Store
 from kerbnote.core.clock import Clock
 from kerbnote.mail.mailer import Mailer
 from kerbnote.push.gateway import PushGateway
@@ -12,3 +14,5 @@ class Services:
     clock: Clock
     push_gateway: PushGateway
     mailer: Mailer
+    # Keyed by `billingProvider`.
+    stores: Mapping[str, Store]

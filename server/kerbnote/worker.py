@@ -49,6 +49,8 @@ class Worker:
             with suppress(*DATABASE_ERRORS):
                 await self.push_dispatcher.finish_sends()
             await self.runtime.services.push_gateway.aclose()
+            for store in self.runtime.services.stores.values():
+                await store.aclose()
             await self.runtime.engine.dispose()
 
     def _create_scheduler(self) -> AsyncIOScheduler:

@@ -3,10 +3,13 @@ export const addTagTypes = [
   "alerts",
   "account",
   "auth",
+  "billing",
   "blocks",
   "devices",
   "health",
+  "memberships",
   "preferences",
+  "recipients",
   "plans",
   "vehicles",
 ] as const;
@@ -135,6 +138,24 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/signout`, method: "POST" }),
         invalidatesTags: ["auth"],
       }),
+      getBillingStatus: build.query<
+        GetBillingStatusApiResponse,
+        GetBillingStatusApiArg
+      >({
+        query: () => ({ url: `/billing` }),
+        providesTags: ["billing"],
+      }),
+      verifyReceipt: build.mutation<
+        VerifyReceiptApiResponse,
+        VerifyReceiptApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/billing/verify`,
+          method: "POST",
+          body: queryArg.receiptVerification,
+        }),
+        invalidatesTags: ["billing"],
+      }),
       listBlocks: build.query<ListBlocksApiResponse, ListBlocksApiArg>({
         query: (queryArg) => ({
           url: `/blocks`,
@@ -176,6 +197,33 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      listMemberships: build.query<
+        ListMembershipsApiResponse,
+        ListMembershipsApiArg
+      >({
+        query: () => ({ url: `/memberships` }),
+        providesTags: ["memberships"],
+      }),
+      leaveMembership: build.mutation<
+        LeaveMembershipApiResponse,
+        LeaveMembershipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/memberships/${encodeURIComponent(String(queryArg.membershipId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["memberships"],
+      }),
+      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/accept`,
+            method: "POST",
+            body: queryArg.inviteAcceptance,
+          }),
+          invalidatesTags: ["memberships"],
+        },
+      ),
       getPreferences: build.query<
         GetPreferencesApiResponse,
         GetPreferencesApiArg
@@ -193,6 +241,55 @@ const injectedRtkApi = api
           body: queryArg.preferencesUpdate,
         }),
         invalidatesTags: ["preferences"],
+      }),
+      listRecipients: build.query<
+        ListRecipientsApiResponse,
+        ListRecipientsApiArg
+      >({
+        query: () => ({ url: `/recipients` }),
+        providesTags: ["recipients"],
+      }),
+      inviteRecipient: build.mutation<
+        InviteRecipientApiResponse,
+        InviteRecipientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipients`,
+          method: "POST",
+          body: queryArg.recipientCreate,
+        }),
+        invalidatesTags: ["recipients"],
+      }),
+      updateRecipient: build.mutation<
+        UpdateRecipientApiResponse,
+        UpdateRecipientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipients/${encodeURIComponent(String(queryArg.recipientId))}`,
+          method: "PATCH",
+          body: queryArg.recipientUpdate,
+        }),
+        invalidatesTags: ["recipients"],
+      }),
+      removeRecipient: build.mutation<
+        RemoveRecipientApiResponse,
+        RemoveRecipientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipients/${encodeURIComponent(String(queryArg.recipientId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["recipients"],
+      }),
+      resendRecipientInvite: build.mutation<
+        ResendRecipientInviteApiResponse,
+        ResendRecipientInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipients/${encodeURIComponent(String(queryArg.recipientId))}/resend`,
+          method: "POST",
+        }),
+        invalidatesTags: ["recipients"],
       }),
       listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
         query: () => ({ url: `/plans` }),
@@ -348,6 +445,14 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type GetBillingStatusApiResponse =
+  /** status 200 Successful Response */ BillingStatus;
+export type GetBillingStatusApiArg = void;
+export type VerifyReceiptApiResponse =
+  /** status 200 Successful Response */ BillingStatus;
+export type VerifyReceiptApiArg = {
+  receiptVerification: ReceiptVerification;
+};
 export type ListBlocksApiResponse =
   /** status 200 Successful Response */ BlockPage;
 export type ListBlocksApiArg = {
@@ -368,6 +473,18 @@ export type RemoveDeviceApiArg = {
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type ListMembershipsApiResponse =
+  /** status 200 Successful Response */ MembershipPage;
+export type ListMembershipsApiArg = void;
+export type LeaveMembershipApiResponse = unknown;
+export type LeaveMembershipApiArg = {
+  membershipId: string;
+};
+export type AcceptInviteApiResponse =
+  /** status 200 Successful Response */ Membership;
+export type AcceptInviteApiArg = {
+  inviteAcceptance: InviteAcceptance;
+};
 export type GetPreferencesApiResponse =
   /** status 200 Successful Response */ Preferences;
 export type GetPreferencesApiArg = void;
@@ -375,6 +492,29 @@ export type UpdatePreferencesApiResponse =
   /** status 200 Successful Response */ Preferences;
 export type UpdatePreferencesApiArg = {
   preferencesUpdate: PreferencesUpdate;
+};
+export type ListRecipientsApiResponse =
+  /** status 200 Successful Response */ RecipientPage;
+export type ListRecipientsApiArg = void;
+export type InviteRecipientApiResponse =
+  /** status 201 Successful Response */ Recipient;
+export type InviteRecipientApiArg = {
+  recipientCreate: RecipientCreate;
+};
+export type UpdateRecipientApiResponse =
+  /** status 200 Successful Response */ Recipient;
+export type UpdateRecipientApiArg = {
+  recipientId: string;
+  recipientUpdate: RecipientUpdate;
+};
+export type RemoveRecipientApiResponse = unknown;
+export type RemoveRecipientApiArg = {
+  recipientId: string;
+};
+export type ResendRecipientInviteApiResponse =
+  /** status 200 Successful Response */ Recipient;
+export type ResendRecipientInviteApiArg = {
+  recipientId: string;
 };
 export type ListPlansApiResponse =
   /** status 200 Successful Response */ PlanPage;
@@ -463,12 +603,17 @@ export type ErrorCode =
   | "invalid_credentials"
   | "feature_locked"
   | "vehicle_limit_reached"
+  | "recipient_limit_reached"
   | "role_forbidden"
   | "not_found"
   | "method_not_allowed"
   | "email_taken"
   | "vehicle_paused"
   | "test_alert_not_blockable"
+  | "already_invited"
+  | "already_member"
+  | "invite_already_accepted"
+  | "subscription_in_use"
   | "body_too_large"
   | "validation_failed"
   | "public_text_has_email"
@@ -477,9 +622,14 @@ export type ErrorCode =
   | "quiet_hours_invalid"
   | "emergency_not_mutable"
   | "category_muted"
+  | "invite_to_self"
+  | "invite_code_invalid"
+  | "invite_expired"
+  | "receipt_invalid"
   | "rate_limited"
   | "internal_error"
-  | "service_unavailable";
+  | "service_unavailable"
+  | "store_unavailable";
 export type ErrorResponse = {
   code: ErrorCode;
   message: string;
@@ -591,6 +741,27 @@ export type SignInRequest = {
   email: string;
   password: string;
 };
+export type SubscriptionStatus =
+  "pending" | "active" | "grace_period" | "on_hold" | "expired";
+export type Subscription = {
+  billingProvider: string;
+  tier: Tier;
+  status: SubscriptionStatus;
+  /** The end of the paid or grace period. */
+  expiresAt: string | null;
+  /** Null when automatic renewal is off. */
+  renewalTier: Tier | null;
+};
+export type BillingStatus = {
+  tier: Tier;
+  tierRenewsAt: string | null;
+  /** The subscription that grants the tier, else a pending or on-hold one. */
+  subscription: Subscription | null;
+};
+export type ReceiptVerification = {
+  billingProvider: string;
+  receipt: string;
+};
 export type Block = {
   id: string;
   vehicleNickname: string;
@@ -610,6 +781,42 @@ export type DeviceRegistration = {
 };
 export type Health = {
   status: "ok";
+};
+export type MembershipRole = "recipient" | "driver" | "manager";
+export type VehicleColour =
+  | "blue"
+  | "red"
+  | "green"
+  | "orange"
+  | "purple"
+  | "teal"
+  | "black"
+  | "grey"
+  | "brown"
+  | "white"
+  | "silver"
+  | "yellow";
+export type SharedVehicle = {
+  id: string;
+  nickname: string;
+  colour: VehicleColour | null;
+};
+export type Membership = {
+  id: string;
+  role: MembershipRole;
+  ownerName: string;
+  fleetName: string | null;
+  /** True while the owner's tier does not include the role. */
+  paused: boolean;
+  /** Empty for a manager, and while paused. */
+  vehicles: SharedVehicle[];
+};
+export type MembershipPage = {
+  items: Membership[];
+  nextCursor: string | null;
+};
+export type InviteAcceptance = {
+  code: string;
 };
 export type AutoReplyPreset =
   "will_check_soon" | "unavailable" | "back_shortly";
@@ -636,6 +843,29 @@ export type PreferencesUpdate = {
   autoReplyText?: string | null;
   timezone?: string | null;
 };
+export type MembershipStatus = "invited" | "active" | "removed";
+export type Recipient = {
+  id: string;
+  email: string;
+  /** The name of the account that accepted the invite. */
+  name: string | null;
+  status: MembershipStatus;
+  inviteExpiresAt: string | null;
+  inviteExpired: boolean;
+  vehicles: SharedVehicle[];
+};
+export type RecipientPage = {
+  items: Recipient[];
+  nextCursor: string | null;
+  recipientLimit: number;
+};
+export type RecipientCreate = {
+  email: string;
+  vehicleIds: string[];
+};
+export type RecipientUpdate = {
+  vehicleIds: string[];
+};
 export type Plan = {
   tier: Tier;
   entitlements: Entitlements;
@@ -644,19 +874,6 @@ export type PlanPage = {
   items: Plan[];
   nextCursor: string | null;
 };
-export type VehicleColour =
-  | "blue"
-  | "red"
-  | "green"
-  | "orange"
-  | "purple"
-  | "teal"
-  | "black"
-  | "grey"
-  | "brown"
-  | "white"
-  | "silver"
-  | "yellow";
 export type Vehicle = {
   id: string;
   nickname: string;
@@ -723,6 +940,9 @@ export const {
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,
+  useGetBillingStatusQuery,
+  useLazyGetBillingStatusQuery,
+  useVerifyReceiptMutation,
   useListBlocksQuery,
   useLazyListBlocksQuery,
   useDeleteBlockMutation,
@@ -730,9 +950,19 @@ export const {
   useRemoveDeviceMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useListMembershipsQuery,
+  useLazyListMembershipsQuery,
+  useLeaveMembershipMutation,
+  useAcceptInviteMutation,
   useGetPreferencesQuery,
   useLazyGetPreferencesQuery,
   useUpdatePreferencesMutation,
+  useListRecipientsQuery,
+  useLazyListRecipientsQuery,
+  useInviteRecipientMutation,
+  useUpdateRecipientMutation,
+  useRemoveRecipientMutation,
+  useResendRecipientInviteMutation,
   useListPlansQuery,
   useLazyListPlansQuery,
   useListVehiclesQuery,

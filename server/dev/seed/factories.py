@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
+from dev.billing import grant_tier
 from kerbnote.accounts.models import User
 from kerbnote.alerts.enums import AlertCategory, AlertStatus
 from kerbnote.alerts.models import Alert
@@ -12,7 +13,6 @@ from kerbnote.core.runtime import UnitOfWork
 from kerbnote.preferences.models import Preferences
 from kerbnote.scanner.models import ScanEvent
 from kerbnote.tiers.entitlements import Tier
-from kerbnote.tiers.service import change_tier
 from kerbnote.vehicles.models import Vehicle
 from kerbnote.vehicles.schemas import VehicleCreate
 from kerbnote.vehicles.service import create_vehicle
@@ -34,7 +34,7 @@ async def add_user(uow: UnitOfWork, login: str, name: str, tier: Tier = Tier.FRE
     await uow.session.flush()
     uow.session.add(Preferences(user_id=user.id))
     if tier is not Tier.FREE:
-        await change_tier(uow, user_id=user.id, tier=tier, renews_at=uow.now + timedelta(days=30))
+        await grant_tier(uow, user_id=user.id, tier=tier)
     return user
 
 

@@ -20,12 +20,17 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = "invalid_credentials", 401
     FEATURE_LOCKED = "feature_locked", 403
     VEHICLE_LIMIT_REACHED = "vehicle_limit_reached", 403
+    RECIPIENT_LIMIT_REACHED = "recipient_limit_reached", 403
     ROLE_FORBIDDEN = "role_forbidden", 403
     NOT_FOUND = "not_found", 404
     METHOD_NOT_ALLOWED = "method_not_allowed", 405
     EMAIL_TAKEN = "email_taken", 409
     VEHICLE_PAUSED = "vehicle_paused", 409
     TEST_ALERT_NOT_BLOCKABLE = "test_alert_not_blockable", 409
+    ALREADY_INVITED = "already_invited", 409
+    ALREADY_MEMBER = "already_member", 409
+    INVITE_ALREADY_ACCEPTED = "invite_already_accepted", 409
+    SUBSCRIPTION_IN_USE = "subscription_in_use", 409
     BODY_TOO_LARGE = "body_too_large", 413
     VALIDATION_FAILED = "validation_failed", 422
     PUBLIC_TEXT_HAS_EMAIL = "public_text_has_email", 422
@@ -34,9 +39,14 @@ class ErrorCode(StrEnum):
     QUIET_HOURS_INVALID = "quiet_hours_invalid", 422
     EMERGENCY_NOT_MUTABLE = "emergency_not_mutable", 422
     CATEGORY_MUTED = "category_muted", 422
+    INVITE_TO_SELF = "invite_to_self", 422
+    INVITE_CODE_INVALID = "invite_code_invalid", 422
+    INVITE_EXPIRED = "invite_expired", 422
+    RECEIPT_INVALID = "receipt_invalid", 422
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500
     SERVICE_UNAVAILABLE = "service_unavailable", 503
+    STORE_UNAVAILABLE = "store_unavailable", 503
 
 
 class ErrorResponse(Schema):

@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from httpx import ASGITransport, AsyncClient
 
+from dev.billing import grant_tier
 from dev.time_travel import move_clock
 from kerbnote.memberships.models import (
     Membership,
@@ -16,7 +17,6 @@ from kerbnote.memberships.models import (
 from kerbnote.scanner.identity import COOKIE_NAME, create_cookie
 from kerbnote.scanner.status_tokens import read_status_token
 from kerbnote.tiers.entitlements import Tier
-from kerbnote.tiers.service import change_tier
 
 PUBLIC_URL = "https://kerbnote.test"
 PASSWORD = "correct horse battery"
@@ -112,7 +112,7 @@ class Harness:
 
     async def set_tier(self, account, tier):
         async with self.runtime.open_unit_of_work() as uow:
-            await change_tier(uow, user_id=account.id, tier=Tier(tier), renews_at=None)
+            await grant_tier(uow, user_id=account.id, tier=Tier(tier))
 
     async def add_member(self, owner, role, vehicles=(), *, tier="free", **membership_fields):
         """Create an account that is already an active recipient, driver or manager of `owner`."""

@@ -1,0 +1,185 @@
+"""The one invite mechanism for recipients, drivers and managers."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import Text, any_, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from kerbnote.access.roles import REQUIRED_FEATURES
+from kerbnote.accounts.locking import lock_user
+from kerbnote.accounts.models import User
+from kerbnote.codes.tokens import normalize_short_code
+from kerbnote.core.errors import ApiError, ErrorCode
+from kerbnote.core.runtime import UnitOfWork
+from kerbnote.core.throttle import Throttle, consume_attempt
+from kerbnote.memberships.invite_codes import INVITE_LIFETIME, hash_invite_code, mail_invite_codes
+from kerbnote.memberships.models import Membership, MembershipRole, MembershipStatus
+from kerbnote.memberships.service import (
+    IS_CURRENT,
+    get_membership,
+    publish_membership_change,
+)
+from kerbnote.push.notices import send_notice
+from kerbnote.tiers.entitlements import require_feature
+
+# Pending invites count. Drivers and managers are unlimited.
+MAX_RECIPIENT_COUNT = 4
+
+INVITER_THROTTLE = Throttle("invites_per_account", max_attempts=300)
+ADDRESS_THROTTLE = Throttle("invites_per_address", max_attempts=5)
+ACCEPT_THROTTLE = Throttle("invite_code_attempts", max_attempts=10, window=timedelta(minutes=15))
+
+
+async def invite_member(
+    uow: UnitOfWork, *, owner: User, inviter: User, role: MembershipRole, email: str
+) -> Membership:
+    """Invite one address. The throttle commits, so call this before other writes."""
+    await _consume_invite_attempt(uow, inviter=inviter, email=email)
+    owner = await _lock_entitled_owner(uow, owner, role)
+    if email == owner.email:
+        raise ApiError(ErrorCode.INVITE_TO_SELF, "email is the address of the owner's account")
+    if await _find_membership_ids(uow, owner=owner, role=role, emails=[email]):
+        raise ApiError(ErrorCode.ALREADY_INVITED, f"email already has a membership as role={role}")
+    if role is MembershipRole.RECIPIENT:
+        await _check_recipient_limit(uow, owner)
+    (membership,) = await _create_invites(uow, owner, inviter, role, [email])
+    return membership
+
+
+async def invite_members(
+    uow: UnitOfWork, *, owner: User, inviter: User, role: MembershipRole, emails: Collection[str]
+) -> dict[str, UUID]:
+    """Invite the drivers or managers among `emails` who have no membership yet.
+
+    Returns the membership ID of each address except the owner's own. The caller throttles.
+    """
+    owner = await _lock_entitled_owner(uow, owner, role)
+    known_ids = await _find_membership_ids(uow, owner=owner, role=role, emails=emails)
+    new_emails = sorted(set(emails) - known_ids.keys() - {owner.email})
+    memberships = await _create_invites(uow, owner, inviter, role, new_emails)
+    return known_ids | {membership.email: membership.id for membership in memberships}
+
+
+async def resend_invite(
+    uow: UnitOfWork, *, owner: User, inviter: User, membership: Membership
+) -> None:
+    """Replace the code and restart its lifetime. The throttle commits."""
+    await _consume_invite_attempt(uow, inviter=inviter, email=membership.email)
+    await _lock_entitled_owner(uow, owner, membership.role)
+    membership = await get_membership(
+        uow, owner_id=owner.id, membership_id=membership.id, roles=[membership.role]
+    )
+    if membership.status is not MembershipStatus.INVITED:
+        raise ApiError(
+            ErrorCode.INVITE_ALREADY_ACCEPTED, f"membership id={membership.id} is already active"
+        )
+    await mail_invite_codes(uow, owner, inviter, membership.role, [membership])
+
+
+async def accept_invite(uow: UnitOfWork, *, user: User, code: str) -> Membership:
+    """Activate the membership that `code` was mailed for, whatever the user's own address."""
+    await consume_attempt(uow, ACCEPT_THROTTLE, user.id)
+    membership = await _lock_invite(uow, code)
+    if is_invite_expired(membership, uow.now):
+        raise ApiError(ErrorCode.INVITE_EXPIRED, f"code is older than {INVITE_LIFETIME.days} days")
+    if membership.owner_id == user.id:
+        raise ApiError(ErrorCode.INVITE_TO_SELF, "code belongs to an invite from this account")
+    existing_id = await uow.session.scalar(
+        select(Membership.id).where(
+            Membership.owner_id == membership.owner_id,
+            Membership.role == membership.role,
+            Membership.user_id == user.id,
+            IS_CURRENT,
+        )
+    )
+    if existing_id:
+        raise ApiError(
+            ErrorCode.ALREADY_MEMBER, f"account is already this owner's role={membership.role}"
+        )
+
+    membership.user_id = user.id
+    membership.status = MembershipStatus.ACTIVE
+    membership.accepted_at = uow.now
+    membership.invite_code_hash = membership.invite_expires_at = None
+    await publish_membership_change(uow, owner_id=membership.owner_id, member_id=user.id)
+    # A fleet's hundreds of acceptances show in its console instead.
+    if membership.role is MembershipRole.RECIPIENT:
+        await send_notice(
+            uow, [membership.owner_id], "memberships.accepted", "/recipients", name=user.name
+        )
+    return membership
+
+
+def is_invite_expired(membership: Membership, now: datetime) -> bool:
+    return membership.invite_expires_at is not None and membership.invite_expires_at <= now
+
+
+async def _consume_invite_attempt(uow: UnitOfWork, *, inviter: User, email: str) -> None:
+    await consume_attempt(uow, INVITER_THROTTLE, inviter.id)
+    await consume_attempt(uow, ADDRESS_THROTTLE, inviter.id, email)
+
+
+async def _lock_entitled_owner(uow: UnitOfWork, owner: User, role: MembershipRole) -> User:
+    owner = await lock_user(uow, owner.id)
+    require_feature(owner.tier, REQUIRED_FEATURES[role])
+    return owner
+
+
+async def _lock_invite(uow: UnitOfWork, code: str) -> Membership:
+    has_code = Membership.invite_code_hash == hash_invite_code(uow, normalize_short_code(code))
+    if owner_id := await uow.session.scalar(select(Membership.owner_id).where(has_code)):
+        await lock_user(uow, owner_id)
+    # Read under the owner's lock: a concurrent request may have used the code.
+    membership = await uow.session.scalar(select(Membership).where(has_code, IS_CURRENT))
+    if membership is None:
+        raise ApiError(ErrorCode.INVITE_CODE_INVALID, "code is unknown, used or replaced")
+    return membership
+
+
+async def _check_recipient_limit(uow: UnitOfWork, owner: User) -> None:
+    result = await uow.session.execute(
+        select(func.count()).where(
+            Membership.owner_id == owner.id, Membership.role == MembershipRole.RECIPIENT, IS_CURRENT
+        )
+    )
+    recipient_count = result.scalar_one()
+    if recipient_count >= MAX_RECIPIENT_COUNT:
+        raise ApiError(
+            ErrorCode.RECIPIENT_LIMIT_REACHED,
+            f"recipient_count={recipient_count} has reached recipient_limit={MAX_RECIPIENT_COUNT}",
+            {"recipientLimit": MAX_RECIPIENT_COUNT},
+        )
+
+
+async def _find_membership_ids(
+    uow: UnitOfWork, *, owner: User, role: MembershipRole, emails: Collection[str]
+) -> dict[str, UUID]:
+    """Map each of `emails` to a membership that was mailed to it or accepted by its account."""
+    addresses = any_(literal(list(emails), ARRAY(Text)))
+    rows = await uow.session.execute(
+        select(Membership.id, Membership.email, User.email)
+        .outerjoin(User, User.id == Membership.user_id)
+        .where(Membership.owner_id == owner.id, Membership.role == role, IS_CURRENT)
+        .where((Membership.email == addresses) | (User.email == addresses))
+    )
+    requested_emails = set(emails)
+    return {
+        email: membership_id
+        for membership_id, invited_email, account_email in rows
+        for email in requested_emails & {invited_email, account_email}
+    }
+
+
+async def _create_invites(
+    uow: UnitOfWork, owner: User, inviter: User, role: MembershipRole, emails: Sequence[str]
+) -> list[Membership]:
+    memberships = [
+        Membership(id=uuid4(), owner_id=owner.id, role=role, email=email, created_at=uow.now)
+        for email in emails
+    ]
+    await mail_invite_codes(uow, owner, inviter, role, memberships)
+    uow.session.add_all(memberships)
+    await publish_membership_change(uow, owner_id=owner.id)
+    return memberships
