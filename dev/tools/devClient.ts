@@ -24,6 +24,9 @@ export interface RecordedPush {
   alertId: string;
   category: AlertCategory;
   sound: string;
+  deviceId: string;
+  title: string;
+  body: string;
 }
 
 /** A passer-by's browser. Pass one object to several `sendAlert` calls to be the same scanner. */
@@ -91,7 +94,7 @@ export class DevClient {
     const headers = { 'User-Agent': 'Mozilla/5.0', Cookie: scanner.cookie ?? '' };
     const page = await fetch(qrUrl, { headers });
     scanner.cookie ??= page.headers.get('Set-Cookie')?.split(';')[0];
-    const submissionId = (await page.text()).match(/name="?submissionId"? value="?([\w.-]+)/)?.[1];
+    await page.text();
 
     const response = await fetch(qrUrl, {
       method: 'POST',
@@ -100,7 +103,7 @@ export class DevClient {
         'Content-Type': 'application/x-www-form-urlencoded',
         Cookie: scanner.cookie ?? '',
       },
-      body: `category=${category}&submissionId=${submissionId}`,
+      body: `category=${category}&submissionId=${randomUUID()}`,
     });
     if (!response.ok) throw new Error(`POST ${qrUrl} returned ${response.status}`);
     return response.url;

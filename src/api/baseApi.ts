@@ -1,5 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { REHYDRATE, type RehydrateAction } from 'redux-persist';
+import { REHYDRATE } from 'redux-persist';
 
 import { baseQuery } from './baseQuery';
 
@@ -12,7 +12,5 @@ export const baseApi = createApi({
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   extractRehydrationInfo: (action) =>
-    action.type === REHYDRATE
-      ? ((action as RehydrateAction).payload as { api?: never } | undefined)?.api
-      : undefined,
+    action.type === REHYDRATE ? (action.payload as { api?: never } | undefined)?.api : undefined,
 });

@@ -1,8 +1,8 @@
 import { type InfiniteData, QueryStatus } from '@reduxjs/toolkit/query';
 
-import type { baseApi } from './baseApi';
+import type { api } from './generated';
 
-type ApiState = ReturnType<typeof baseApi.reducer>;
+type ApiState = ReturnType<typeof api.reducer>;
 
 /** Responses with one of these tags are stored, so that their screens open offline. */
 const PERSISTED_TAGS = [

@@ -1,6 +1,6 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
-import { baseApi } from '@/api/baseApi';
+import { api } from '@/api/generated';
 
 import { connectionSlice } from './connection';
 import { sessionSlice } from './session';
@@ -8,7 +8,7 @@ import { settingsSlice } from './settings';
 import { tipSlice } from './tip';
 
 const deviceReducers = {
-  api: baseApi.reducer,
+  api: api.reducer,
   connection: connectionSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,

@@ -2,6 +2,7 @@ export {
   createEmailSchema,
   createNameSchema,
   createNewPasswordSchema,
+  createPasswordSchema,
   EMAIL_INPUT_PROPS,
   MIN_PASSWORD_LENGTH,
 } from './credentialFields';
