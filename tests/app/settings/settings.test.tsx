@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp, server } from '../../support';
+
+test('the dark appearance applies at once and survives a restart', async () => {
+  const app = await renderApp({
+    account: await server.createAccount(),
+    path: '/account/appearance',
+  });
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({ color: '#FFFFFF' });
+  await app.restart('/account/appearance');
+
+  expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+test('the language follows the phone by default', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/account/language' });
+
+  expect(await screen.findByRole('radio', { name: 'Same as phone' })).toBeChecked();
+});
+
+test('choosing German translates the screens behind too', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/account/language' });
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Deutsch' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Zurück' }));
+
+  expect(await screen.findByRole('heading', { name: 'Fahrzeuge' })).toBeOnTheScreen();
+});
