@@ -1,5 +1,6 @@
 // The screens import other features, so routes import them directly and this file stays acyclic.
 export { VehicleFields } from './form/VehicleFields';
+export { VehicleForm } from './form/VehicleForm';
 export {
   createVehicleSchema,
   EMPTY_VEHICLE_VALUES,
