@@ -38,6 +38,13 @@ def is_database_unavailable(error: Exception) -> bool:
     return isinstance(error, DATABASE_ERRORS)
 
 
+def report_database_outage(error: Exception) -> None:
+    """Log `error` if the database is unavailable, and raise it otherwise."""
+    if not is_database_unavailable(error):
+        raise error
+    logger.warning("database_unavailable", error_type=type(error).__name__)
+
+
 def build_error_response(error: ApiError) -> JSONResponse:
     response = JSONResponse(
         {"code": error.code, "message": error.message, "details": error.details},
@@ -84,9 +91,7 @@ async def _handle_http_error(request: Request, error: HTTPException) -> JSONResp
 
 
 async def _handle_database_error(request: Request, error: Exception) -> JSONResponse:
-    if not is_database_unavailable(error):
-        raise error
-    logger.warning("database_unavailable", error_type=type(error).__name__)
+    report_database_outage(error)
     return build_error_response(ApiError(ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable"))
 
 

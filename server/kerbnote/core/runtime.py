@@ -23,6 +23,7 @@ class Runtime:
         # For single statements, which need no BEGIN and COMMIT round trips.
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.events = EventBus()
+        self.long_poll_count = 0
         self.push_wakeup = asyncio.Event()
         self.mail_wakeup = asyncio.Event()
         self.salts_by_day: dict[date, tuple[bytes, ...]] = {}

@@ -15,6 +15,9 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str
     bcrypt_rounds: int = Field(default=12, ge=4)
+    # Shorter than the graceful shutdown period and than a reverse proxy's read timeout.
+    long_poll_timeout_seconds: float = Field(default=15, gt=0)
+    max_long_polls_per_worker: int = Field(default=5000, ge=0)
     signups_per_address_per_hour: int = 60
     signins_per_address_per_hour: int = 300
 

@@ -9,6 +9,7 @@ from itsdangerous import BadSignature, Signer
 from sqlalchemy import ColumnElement, LargeBinary, SQLColumnExpression, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from starlette.requests import Request
+from starlette.responses import Response
 
 from kerbnote.core.client_address import get_client_address
 from kerbnote.core.hashing import compute_digest, compute_secret_digest
@@ -17,6 +18,7 @@ from kerbnote.core.settings import Settings
 from kerbnote.scanner.models import DailySalt
 
 COOKIE_NAME = "scanner"
+COOKIE_LIFETIME = timedelta(days=365)
 
 
 @dataclass(frozen=True, slots=True)
@@ -61,6 +63,18 @@ def create_cookie(settings: Settings) -> tuple[str, str]:
     """Return a new cookie ID and its signed cookie value."""
     cookie_id = secrets.token_urlsafe(16)
     return cookie_id, _create_signer(settings).sign(cookie_id).decode()
+
+
+def set_cookie(response: Response, settings: Settings, cookie_value: str) -> None:
+    response.set_cookie(
+        COOKIE_NAME,
+        cookie_value,
+        max_age=int(COOKIE_LIFETIME.total_seconds()),
+        path="/s",
+        secure=settings.public_url.startswith("https:"),
+        httponly=True,
+        samesite="lax",
+    )
 
 
 async def read_visitor(uow: UnitOfWork, request: Request) -> Visitor:

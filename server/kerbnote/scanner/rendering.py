@@ -1,5 +1,6 @@
 """Turns a template into a response with the public pages' security headers."""
 
+import gzip
 from functools import partial
 
 from jinja2 import Environment, PackageLoader, StrictUndefined
@@ -9,7 +10,8 @@ from starlette.responses import HTMLResponse
 from kerbnote.core.i18n import Language, get_locale, translate
 from kerbnote.scanner.assets import build_stylesheet, load_script
 from kerbnote.scanner.language import add_selected_language, resolve_language
-from kerbnote.scanner.themes import DEFAULT_THEME_ID, ColorScheme
+from kerbnote.scanner.themes import ColorScheme
+from kerbnote.vehicles.models import DEFAULT_THEME_ID
 
 PRIVACY_HEADERS = {
     "Cache-Control": "no-store",
@@ -77,4 +79,10 @@ def render_page(
         style=build_stylesheet(theme_id, None).csp_source,
         script=script.csp_source if script else "'none'",
     )
-    return HTMLResponse(html, status_code, {**PRIVACY_HEADERS, "Content-Security-Policy": policy})
+    headers = {**PRIVACY_HEADERS, "Content-Security-Policy": policy, "Vary": "Accept-Encoding"}
+    body = html.encode()
+    # Compressed here because a middleware would add its cost to every API request.
+    if "gzip" in request.headers.get("accept-encoding", ""):
+        body = gzip.compress(body, compresslevel=6)
+        headers["Content-Encoding"] = "gzip"
+    return HTMLResponse(body, status_code, headers)

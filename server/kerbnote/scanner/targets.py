@@ -14,7 +14,7 @@ from kerbnote.codes.models import Code
 from kerbnote.codes.tokens import QR_TOKEN_PATTERN
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.preferences.models import Preferences
-from kerbnote.tiers.entitlements import Feature, has_feature
+from kerbnote.tiers.entitlements import Feature, Tier, has_feature
 from kerbnote.vehicles.models import DEFAULT_THEME_ID, Vehicle
 
 
@@ -92,6 +92,10 @@ async def resolve_target(uow: UnitOfWork, qr_token: str, *, lock_vehicle: bool =
     return build_target(row)
 
 
+def resolve_theme_id(tier: Tier, stored_theme_id: int) -> int:
+    return stored_theme_id if has_feature(tier, Feature.PAGE_THEMES) else DEFAULT_THEME_ID
+
+
 def build_target(row: Row[*tuple[Any, ...]]) -> Target:
     tier = row.tier
     muted_categories = row.muted_categories if has_feature(tier, Feature.CATEGORY_FILTER) else ()
@@ -103,7 +107,7 @@ def build_target(row: Row[*tuple[Any, ...]]) -> Target:
         nickname=row.nickname,
         plate=row.plate if row.show_plate else None,
         emergency_note=row.emergency_note if has_feature(tier, Feature.EMERGENCY_NOTE) else None,
-        theme_id=row.theme_id if has_feature(tier, Feature.PAGE_THEMES) else DEFAULT_THEME_ID,
+        theme_id=resolve_theme_id(tier, row.theme_id),
         categories=[category for category in AlertCategory if category not in muted_categories],
         auto_reply_preset=row.auto_reply_preset if uses_preset else None,
         auto_reply_text=reply_text,

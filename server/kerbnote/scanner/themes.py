@@ -38,8 +38,6 @@ class Theme:
     dark: Palette
 
 
-DEFAULT_THEME_ID = 0
-
 # Vehicles store the index as `theme_id`, so append only.
 THEMES = (
     Theme(

@@ -5,9 +5,9 @@
 <div class="card countdown"><p>{{ t("scanner.wait.time_left") }}</p><p id="countdown" role="timer" data-seconds="{{ wait_seconds }}">{{ "%d:%02d" % (wait_seconds // 60, wait_seconds % 60) }}</p></div>
 {% endif %}
 <form method="post">
-<input type="hidden" name="submissionId" value="{{ submission_id }}">
-<input type="hidden" name="category" value="{{ category }}">
-<button class="button">{{ t("scanner.send_category", category=t("alerts.category." ~ category)) }}</button>
+<input type="hidden" name="submissionId" value="{{ submission.submission_id }}">
+<input type="hidden" name="category" value="{{ submission.category }}">
+<button class="button">{{ t("scanner.send_category", category=t("alerts.category." ~ submission.category)) }}</button>
 </form>
 <p class="hint"><a href="">{{ t("scanner.change_category") }}</a></p>
 {% endblock %}

@@ -7,15 +7,16 @@
 {% endif %}
 {% endblock %}
 {% block content %}
+{% set progress = status.progress %}
 <header class="result">
 {{ disc("check") }}
 <h1>{{ t("scanner.status.title") }}</h1>
-<p>{{ t("alerts.category." ~ category) }} · <bdi>{{ nickname }}</bdi></p>
+<p>{{ t("alerts.category." ~ status.category) }} · <bdi>{{ status.nickname }}</bdi></p>
 </header>
 {# The script reveals the hidden parts, so a screen reader announces only what is new. #}
 <div id="status" class="stack" aria-live="polite" data-poll-url="{{ poll_url }}" data-version="{{ progress.version }}" data-poll-seconds="{{ poll_seconds }}">
 <ul class="card">
-<li>{{ icon("sent") }}{{ t("scanner.status.sent") }}<time datetime="{{ sent_at.isoformat() }}">{{ format_age(sent_at) }}</time></li>
+<li>{{ icon("sent") }}{{ t("scanner.status.sent") }}<time datetime="{{ status.sent_at.isoformat() }}">{{ format_age(status.sent_at) }}</time></li>
 {% if progress.seen_at %}
 <li id="seen">{{ icon("seen") }}{{ t("scanner.status.seen") }}<time datetime="{{ progress.seen_at.isoformat() }}">{{ format_age(progress.seen_at) }}</time></li>
 {% else %}
