@@ -1,5 +1,6 @@
 from kerbnote.accounts.router import router as accounts_router
 from kerbnote.alerts.router import router as alerts_router
+from kerbnote.analytics.router import router as analytics_router
 from kerbnote.auth.router import router as auth_router
 from kerbnote.billing.router import router as billing_router
 from kerbnote.blocks.router import router as blocks_router
@@ -7,7 +8,9 @@ from kerbnote.devices.router import router as devices_router
 from kerbnote.health.router import router as health_router
 from kerbnote.live.router import router as live_router
 from kerbnote.memberships.router import router as memberships_router
+from kerbnote.page_themes.router import router as page_themes_router
 from kerbnote.preferences.router import router as preferences_router
+from kerbnote.quick_replies.router import router as quick_replies_router
 from kerbnote.recipients.router import router as recipients_router
 from kerbnote.scanner.router import router as scanner_router
 from kerbnote.tiers.router import router as tiers_router
@@ -19,13 +22,16 @@ ROUTERS = (
     alerts_router,
     live_router,
     accounts_router,
+    analytics_router,
     auth_router,
     billing_router,
     blocks_router,
     devices_router,
     health_router,
     memberships_router,
+    page_themes_router,
     preferences_router,
+    quick_replies_router,
     recipients_router,
     tiers_router,
     vehicles_router,

@@ -2,13 +2,16 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "alerts",
   "account",
+  "analytics",
   "auth",
   "billing",
   "blocks",
   "devices",
   "health",
   "memberships",
+  "page_themes",
   "preferences",
+  "quick_replies",
   "recipients",
   "plans",
   "vehicles",
@@ -118,6 +121,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["account"],
       }),
+      getAnalytics: build.query<GetAnalyticsApiResponse, GetAnalyticsApiArg>({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/analytics`,
+        }),
+        providesTags: ["analytics"],
+      }),
       signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
         query: (queryArg) => ({
           url: `/auth/signup`,
@@ -224,6 +233,18 @@ const injectedRtkApi = api
           invalidatesTags: ["memberships"],
         },
       ),
+      listPageThemes: build.query<
+        ListPageThemesApiResponse,
+        ListPageThemesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/page-themes`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["page_themes"],
+      }),
       getPreferences: build.query<
         GetPreferencesApiResponse,
         GetPreferencesApiArg
@@ -241,6 +262,56 @@ const injectedRtkApi = api
           body: queryArg.preferencesUpdate,
         }),
         invalidatesTags: ["preferences"],
+      }),
+      listQuickReplies: build.query<
+        ListQuickRepliesApiResponse,
+        ListQuickRepliesApiArg
+      >({
+        query: () => ({ url: `/quick-replies` }),
+        providesTags: ["quick_replies"],
+      }),
+      createQuickReply: build.mutation<
+        CreateQuickReplyApiResponse,
+        CreateQuickReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/quick-replies`,
+          method: "POST",
+          body: queryArg.quickReplyInput,
+        }),
+        invalidatesTags: ["quick_replies"],
+      }),
+      updateQuickReply: build.mutation<
+        UpdateQuickReplyApiResponse,
+        UpdateQuickReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/quick-replies/${encodeURIComponent(String(queryArg.replyId))}`,
+          method: "PATCH",
+          body: queryArg.quickReplyInput,
+        }),
+        invalidatesTags: ["quick_replies"],
+      }),
+      deleteQuickReply: build.mutation<
+        DeleteQuickReplyApiResponse,
+        DeleteQuickReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/quick-replies/${encodeURIComponent(String(queryArg.replyId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["quick_replies"],
+      }),
+      reorderQuickReplies: build.mutation<
+        ReorderQuickRepliesApiResponse,
+        ReorderQuickRepliesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/quick-reply-order`,
+          method: "PUT",
+          body: queryArg.quickReplyOrder,
+        }),
+        invalidatesTags: ["quick_replies"],
       }),
       listRecipients: build.query<
         ListRecipientsApiResponse,
@@ -433,6 +504,11 @@ export type UpdateAccountApiResponse =
 export type UpdateAccountApiArg = {
   accountUpdate: AccountUpdate;
 };
+export type GetAnalyticsApiResponse =
+  /** status 200 Successful Response */ Analytics;
+export type GetAnalyticsApiArg = {
+  vehicleId: string;
+};
 export type SignUpApiResponse =
   /** status 201 Successful Response */ SessionResponse;
 export type SignUpApiArg = {
@@ -485,6 +561,12 @@ export type AcceptInviteApiResponse =
 export type AcceptInviteApiArg = {
   inviteAcceptance: InviteAcceptance;
 };
+export type ListPageThemesApiResponse =
+  /** status 200 Successful Response */ PageThemePage;
+export type ListPageThemesApiArg = {
+  vehicleId: string;
+  language?: Language;
+};
 export type GetPreferencesApiResponse =
   /** status 200 Successful Response */ Preferences;
 export type GetPreferencesApiArg = void;
@@ -492,6 +574,28 @@ export type UpdatePreferencesApiResponse =
   /** status 200 Successful Response */ Preferences;
 export type UpdatePreferencesApiArg = {
   preferencesUpdate: PreferencesUpdate;
+};
+export type ListQuickRepliesApiResponse =
+  /** status 200 Successful Response */ QuickReplyPage;
+export type ListQuickRepliesApiArg = void;
+export type CreateQuickReplyApiResponse =
+  /** status 201 Successful Response */ QuickReply;
+export type CreateQuickReplyApiArg = {
+  quickReplyInput: QuickReplyInput;
+};
+export type UpdateQuickReplyApiResponse =
+  /** status 200 Successful Response */ QuickReply;
+export type UpdateQuickReplyApiArg = {
+  replyId: string;
+  quickReplyInput: QuickReplyInput;
+};
+export type DeleteQuickReplyApiResponse = unknown;
+export type DeleteQuickReplyApiArg = {
+  replyId: string;
+};
+export type ReorderQuickRepliesApiResponse = unknown;
+export type ReorderQuickRepliesApiArg = {
+  quickReplyOrder: QuickReplyOrder;
 };
 export type ListRecipientsApiResponse =
   /** status 200 Successful Response */ RecipientPage;
@@ -604,10 +708,12 @@ export type ErrorCode =
   | "feature_locked"
   | "vehicle_limit_reached"
   | "recipient_limit_reached"
+  | "quick_reply_limit_reached"
   | "role_forbidden"
   | "not_found"
   | "method_not_allowed"
   | "email_taken"
+  | "quick_reply_duplicate"
   | "vehicle_paused"
   | "test_alert_not_blockable"
   | "already_invited"
@@ -727,6 +833,25 @@ export type AccountUpdate = {
   language?: Language | null;
   tipIndex?: number | null;
 };
+export type DayCount = {
+  date: string;
+  scanCount: number;
+  alertCount: number;
+};
+export type CategoryCount = {
+  category: AlertCategory;
+  alertCount: number;
+};
+export type Analytics = {
+  /** The owner's time zone, which defines the days. */
+  timezone: string;
+  scanCount: number;
+  alertCount: number;
+  /** Every day of the period, ending today. */
+  days: DayCount[];
+  /** Those with alerts, most frequent first. */
+  categories: CategoryCount[];
+};
 export type SessionResponse = {
   token: string;
   user: Account;
@@ -818,6 +943,22 @@ export type MembershipPage = {
 export type InviteAcceptance = {
   code: string;
 };
+export type ThemeName =
+  "classic" | "roadworks" | "motorway" | "heritage" | "neon" | "blossom";
+export type PageTheme = {
+  /** The value of a vehicle's themeId. */
+  id: number;
+  name: ThemeName;
+  backgroundColor: string;
+  primaryColor: string;
+  /** The vehicle's scanner page, inert and without its code. */
+  lightHtml: string;
+  darkHtml: string;
+};
+export type PageThemePage = {
+  items: PageTheme[];
+  nextCursor: string | null;
+};
 export type AutoReplyPreset =
   "will_check_soon" | "unavailable" | "back_shortly";
 export type Preferences = {
@@ -842,6 +983,22 @@ export type PreferencesUpdate = {
   autoReplyPreset?: AutoReplyPreset | null;
   autoReplyText?: string | null;
   timezone?: string | null;
+};
+export type QuickReply = {
+  id: string;
+  text: string;
+  order: number;
+};
+export type QuickReplyPage = {
+  items: QuickReply[];
+  nextCursor: string | null;
+};
+export type QuickReplyInput = {
+  text: string;
+};
+export type QuickReplyOrder = {
+  /** Omitted replies follow, in their old order. */
+  ids: string[];
 };
 export type MembershipStatus = "invited" | "active" | "removed";
 export type Recipient = {
@@ -937,6 +1094,8 @@ export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,
+  useGetAnalyticsQuery,
+  useLazyGetAnalyticsQuery,
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,
@@ -954,9 +1113,17 @@ export const {
   useLazyListMembershipsQuery,
   useLeaveMembershipMutation,
   useAcceptInviteMutation,
+  useListPageThemesQuery,
+  useLazyListPageThemesQuery,
   useGetPreferencesQuery,
   useLazyGetPreferencesQuery,
   useUpdatePreferencesMutation,
+  useListQuickRepliesQuery,
+  useLazyListQuickRepliesQuery,
+  useCreateQuickReplyMutation,
+  useUpdateQuickReplyMutation,
+  useDeleteQuickReplyMutation,
+  useReorderQuickRepliesMutation,
   useListRecipientsQuery,
   useLazyListRecipientsQuery,
   useInviteRecipientMutation,

@@ -21,10 +21,12 @@ class ErrorCode(StrEnum):
     FEATURE_LOCKED = "feature_locked", 403
     VEHICLE_LIMIT_REACHED = "vehicle_limit_reached", 403
     RECIPIENT_LIMIT_REACHED = "recipient_limit_reached", 403
+    QUICK_REPLY_LIMIT_REACHED = "quick_reply_limit_reached", 403
     ROLE_FORBIDDEN = "role_forbidden", 403
     NOT_FOUND = "not_found", 404
     METHOD_NOT_ALLOWED = "method_not_allowed", 405
     EMAIL_TAKEN = "email_taken", 409
+    QUICK_REPLY_DUPLICATE = "quick_reply_duplicate", 409
     VEHICLE_PAUSED = "vehicle_paused", 409
     TEST_ALERT_NOT_BLOCKABLE = "test_alert_not_blockable", 409
     ALREADY_INVITED = "already_invited", 409

@@ -18,10 +18,11 @@ from kerbnote.core.error_handlers import (
 from kerbnote.core.errors import ApiError
 from kerbnote.core.i18n import Language, get_locale, translate
 from kerbnote.scanner.language import LANGUAGE_PARAMETER, resolve_language
-from kerbnote.scanner.rendering import PRIVACY_HEADERS, render_page
+from kerbnote.scanner.rendering import PRIVACY_HEADERS, render_html, render_page
 from kerbnote.scanner.schemas import Submission
 from kerbnote.scanner.status import Status
 from kerbnote.scanner.targets import InactiveCodeError, InactiveCodeState, Target
+from kerbnote.scanner.themes import ColorScheme
 
 POLL_DURATION = timedelta(minutes=2)
 NO_SCRIPT_REFRESH_SECONDS = 15
@@ -69,6 +70,23 @@ def render_form(request: Request, target: Target, error: FormError | None = None
         vehicle=target,
         submission_id=secrets.token_urlsafe(16),
         error_key=error and f"scanner.form.{error}",
+    )
+
+
+def render_form_preview(
+    target: Target, language: Language, theme_id: int, color_scheme: ColorScheme
+) -> str:
+    return render_html(
+        "form.html",
+        language=language,
+        theme_id=theme_id,
+        color_scheme=color_scheme,
+        is_preview=True,
+        script=None,
+        build_url=lambda path: path,
+        vehicle=target,
+        submission_id="",
+        error_key=None,
     )
 
 
