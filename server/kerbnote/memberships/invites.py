@@ -40,7 +40,7 @@ async def invite_member(
     owner = await _lock_entitled_owner(uow, owner, role)
     if email == owner.email:
         raise ApiError(ErrorCode.INVITE_TO_SELF, "email is the address of the owner's account")
-    if await _find_membership_ids(uow, owner=owner, role=role, emails=[email]):
+    if await find_membership_ids(uow, owner=owner, role=role, emails=[email]):
         raise ApiError(ErrorCode.ALREADY_INVITED, f"email already has a membership as role={role}")
     if role is MembershipRole.RECIPIENT:
         await _check_recipient_limit(uow, owner)
@@ -56,7 +56,7 @@ async def invite_members(
     Returns the membership ID of each address except the owner's own. The caller throttles.
     """
     owner = await _lock_entitled_owner(uow, owner, role)
-    known_ids = await _find_membership_ids(uow, owner=owner, role=role, emails=emails)
+    known_ids = await find_membership_ids(uow, owner=owner, role=role, emails=emails)
     new_emails = sorted(set(emails) - known_ids.keys() - {owner.email})
     memberships = await _create_invites(uow, owner, inviter, role, new_emails)
     return known_ids | {membership.email: membership.id for membership in memberships}
@@ -112,6 +112,25 @@ async def accept_invite(uow: UnitOfWork, *, user: User, code: str) -> Membership
     return membership
 
 
+async def find_membership_ids(
+    uow: UnitOfWork, *, owner: User, role: MembershipRole, emails: Collection[str]
+) -> dict[str, UUID]:
+    """Map each of `emails` to a membership that was mailed to it or accepted by its account."""
+    addresses = any_(literal(list(emails), ARRAY(Text)))
+    rows = await uow.session.execute(
+        select(Membership.id, Membership.email, User.email)
+        .outerjoin(User, User.id == Membership.user_id)
+        .where(Membership.owner_id == owner.id, Membership.role == role, IS_CURRENT)
+        .where((Membership.email == addresses) | (User.email == addresses))
+    )
+    requested_emails = set(emails)
+    return {
+        email: membership_id
+        for membership_id, invited_email, account_email in rows
+        for email in requested_emails & {invited_email, account_email}
+    }
+
+
 def is_invite_expired(membership: Membership, now: datetime) -> bool:
     return membership.invite_expires_at is not None and membership.invite_expires_at <= now
 
@@ -151,25 +170,6 @@ async def _check_recipient_limit(uow: UnitOfWork, owner: User) -> None:
             f"recipient_count={recipient_count} has reached recipient_limit={MAX_RECIPIENT_COUNT}",
             {"recipientLimit": MAX_RECIPIENT_COUNT},
         )
-
-
-async def _find_membership_ids(
-    uow: UnitOfWork, *, owner: User, role: MembershipRole, emails: Collection[str]
-) -> dict[str, UUID]:
-    """Map each of `emails` to a membership that was mailed to it or accepted by its account."""
-    addresses = any_(literal(list(emails), ARRAY(Text)))
-    rows = await uow.session.execute(
-        select(Membership.id, Membership.email, User.email)
-        .outerjoin(User, User.id == Membership.user_id)
-        .where(Membership.owner_id == owner.id, Membership.role == role, IS_CURRENT)
-        .where((Membership.email == addresses) | (User.email == addresses))
-    )
-    requested_emails = set(emails)
-    return {
-        email: membership_id
-        for membership_id, invited_email, account_email in rows
-        for email in requested_emails & {invited_email, account_email}
-    }
 
 
 async def _create_invites(

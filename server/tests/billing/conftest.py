@@ -1,5 +1,6 @@
 import pytest
 
+from kerbnote.billing.stores.factory import create_stores
 from tests.support.app_store import FakeAppStore
 from tests.support.google_play import FakeGooglePlay
 from tests.support.loopback import serve_asgi
@@ -24,3 +25,13 @@ async def store_environment(app_store, google_play, monkeypatch, tmp_path):
         for name, value in environment.items():
             monkeypatch.setenv(name, value)
         yield
+
+
+@pytest.fixture
+async def production_stores(harness, store_environment):
+    """Replace the dev store with the production clients, which talk to the fake stores."""
+    harness.services.stores.clear()
+    harness.services.stores.update(create_stores(harness.clock))
+    yield
+    for store in harness.services.stores.values():
+        await store.aclose()

@@ -24,6 +24,7 @@ class FakeGooglePlay:
         self.oauth = FakeGoogleOAuth(scope="https://www.googleapis.com/auth/androidpublisher")
         self.purchases = {}
         self.error_status_code = None
+        self.read_count = 0
         self.app = Starlette(
             routes=[
                 self.oauth.route,
@@ -76,6 +77,7 @@ class FakeGooglePlay:
         return Route(f"{PURCHASES_PATH}/{path}", handle_request, methods=[method])
 
     async def _get(self, request, purchase):
+        self.read_count += 1
         return JSONResponse(purchase)
 
     async def _acknowledge(self, request, purchase):

@@ -10,7 +10,7 @@
 </header>
 {% if code %}
 <div class="stack">
-<a class="button" href="kerbnote://invite?code={{ code }}">{{ t("memberships.page.open") }}</a>
+<a class="button" href="kerbnote://invite/{{ code }}">{{ t("memberships.page.open") }}</a>
 <div class="card reply"><p>{{ t("memberships.page.code") }}</p><h2>{{ code }}</h2></div>
 <p class="hint">{{ t("memberships.page.fallback") }}</p>
 </div>
