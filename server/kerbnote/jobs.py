@@ -4,9 +4,10 @@ from collections.abc import Awaitable, Callable
 from datetime import timedelta
 from typing import NamedTuple
 
-from kerbnote.alerts import expiry, reminders
+from kerbnote.alerts import emergency_mail, expiry, reminders
 from kerbnote.billing import recheck
 from kerbnote.core.runtime import Runtime
+from kerbnote.privacy import retention
 
 
 class Job(NamedTuple):
@@ -17,5 +18,7 @@ class Job(NamedTuple):
 JOBS = (
     Job(expiry.expire_alerts, reminders.JOB_INTERVAL),
     Job(reminders.enqueue_reminders, reminders.JOB_INTERVAL),
+    Job(emergency_mail.mail_undelivered_emergencies, emergency_mail.JOB_INTERVAL),
+    Job(retention.delete_expired_data, retention.JOB_INTERVAL),
     Job(recheck.recheck_subscriptions, recheck.JOB_INTERVAL),
 )

@@ -2,14 +2,17 @@ from kerbnote.accounts.router import router as accounts_router
 from kerbnote.alerts.router import router as alerts_router
 from kerbnote.analytics.router import router as analytics_router
 from kerbnote.auth.router import router as auth_router
+from kerbnote.auth.security_router import router as security_router
 from kerbnote.billing.router import router as billing_router
 from kerbnote.blocks.router import router as blocks_router
 from kerbnote.devices.router import router as devices_router
 from kerbnote.health.router import router as health_router
 from kerbnote.live.router import router as live_router
 from kerbnote.memberships.router import router as memberships_router
+from kerbnote.observability.router import router as metrics_router
 from kerbnote.page_themes.router import router as page_themes_router
 from kerbnote.preferences.router import router as preferences_router
+from kerbnote.privacy.router import router as privacy_router
 from kerbnote.quick_replies.router import router as quick_replies_router
 from kerbnote.recipients.router import router as recipients_router
 from kerbnote.scanner.router import router as scanner_router
@@ -28,9 +31,12 @@ ROUTERS = (
     blocks_router,
     devices_router,
     health_router,
+    metrics_router,
     memberships_router,
     page_themes_router,
     preferences_router,
+    privacy_router,
+    security_router,
     quick_replies_router,
     recipients_router,
     tiers_router,

@@ -2,6 +2,8 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "alerts",
   "account",
+  "account_deletion",
+  "account_data",
   "analytics",
   "auth",
   "billing",
@@ -11,6 +13,7 @@ export const addTagTypes = [
   "memberships",
   "page_themes",
   "preferences",
+  "sessions",
   "quick_replies",
   "recipients",
   "plans",
@@ -110,6 +113,13 @@ const injectedRtkApi = api
         query: () => ({ url: `/account` }),
         providesTags: ["account"],
       }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/account`, method: "DELETE" }),
+        invalidatesTags: ["account_deletion"],
+      }),
       updateAccount: build.mutation<
         UpdateAccountApiResponse,
         UpdateAccountApiArg
@@ -120,6 +130,20 @@ const injectedRtkApi = api
           body: queryArg.accountUpdate,
         }),
         invalidatesTags: ["account"],
+      }),
+      exportAccount: build.mutation<
+        ExportAccountApiResponse,
+        ExportAccountApiArg
+      >({
+        query: () => ({ url: `/account/export`, method: "POST" }),
+        invalidatesTags: ["account_data"],
+      }),
+      getDeletionImpact: build.query<
+        GetDeletionImpactApiResponse,
+        GetDeletionImpactApiArg
+      >({
+        query: () => ({ url: `/account/deletion-impact` }),
+        providesTags: ["account_data"],
       }),
       getAnalytics: build.query<GetAnalyticsApiResponse, GetAnalyticsApiArg>({
         query: (queryArg) => ({
@@ -145,6 +169,28 @@ const injectedRtkApi = api
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/signout`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset/request`,
+          method: "POST",
+          body: queryArg.passwordResetRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      resetPassword: build.mutation<
+        ResetPasswordApiResponse,
+        ResetPasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset`,
+          method: "POST",
+          body: queryArg.passwordReset,
+        }),
         invalidatesTags: ["auth"],
       }),
       getBillingStatus: build.query<
@@ -262,6 +308,72 @@ const injectedRtkApi = api
           body: queryArg.preferencesUpdate,
         }),
         invalidatesTags: ["preferences"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/password`,
+          method: "PUT",
+          body: queryArg.passwordChange,
+        }),
+        invalidatesTags: ["sessions"],
+      }),
+      changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
+        query: (queryArg) => ({
+          url: `/account/email`,
+          method: "PUT",
+          body: queryArg.emailChange,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      requestEmailConfirmation: build.mutation<
+        RequestEmailConfirmationApiResponse,
+        RequestEmailConfirmationApiArg
+      >({
+        query: () => ({
+          url: `/account/email/confirmation/request`,
+          method: "POST",
+        }),
+        invalidatesTags: ["account"],
+      }),
+      confirmEmail: build.mutation<ConfirmEmailApiResponse, ConfirmEmailApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/account/email/confirmation`,
+            method: "POST",
+            body: queryArg.emailConfirmation,
+          }),
+          invalidatesTags: ["account"],
+        },
+      ),
+      listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
+        query: (queryArg) => ({
+          url: `/account/sessions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sessions"],
+      }),
+      revokeOtherSessions: build.mutation<
+        RevokeOtherSessionsApiResponse,
+        RevokeOtherSessionsApiArg
+      >({
+        query: () => ({ url: `/account/sessions`, method: "DELETE" }),
+        invalidatesTags: ["sessions"],
+      }),
+      revokeSession: build.mutation<
+        RevokeSessionApiResponse,
+        RevokeSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["sessions"],
       }),
       listQuickReplies: build.query<
         ListQuickRepliesApiResponse,
@@ -499,11 +611,19 @@ export type UnblockScannerApiArg = {
 export type GetAccountApiResponse =
   /** status 200 Successful Response */ Account;
 export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type UpdateAccountApiResponse =
   /** status 200 Successful Response */ Account;
 export type UpdateAccountApiArg = {
   accountUpdate: AccountUpdate;
 };
+export type ExportAccountApiResponse =
+  /** status 200 Successful Response */ AccountExport;
+export type ExportAccountApiArg = void;
+export type GetDeletionImpactApiResponse =
+  /** status 200 Successful Response */ DeletionImpact;
+export type GetDeletionImpactApiArg = void;
 export type GetAnalyticsApiResponse =
   /** status 200 Successful Response */ Analytics;
 export type GetAnalyticsApiArg = {
@@ -521,6 +641,15 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type ResetPasswordApiResponse =
+  /** status 200 Successful Response */ SessionResponse;
+export type ResetPasswordApiArg = {
+  passwordReset: PasswordReset;
+};
 export type GetBillingStatusApiResponse =
   /** status 200 Successful Response */ BillingStatus;
 export type GetBillingStatusApiArg = void;
@@ -574,6 +703,34 @@ export type UpdatePreferencesApiResponse =
   /** status 200 Successful Response */ Preferences;
 export type UpdatePreferencesApiArg = {
   preferencesUpdate: PreferencesUpdate;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type ChangeEmailApiResponse =
+  /** status 200 Successful Response */ Account;
+export type ChangeEmailApiArg = {
+  emailChange: EmailChange;
+};
+export type RequestEmailConfirmationApiResponse = unknown;
+export type RequestEmailConfirmationApiArg = void;
+export type ConfirmEmailApiResponse =
+  /** status 200 Successful Response */ Account;
+export type ConfirmEmailApiArg = {
+  emailConfirmation: EmailConfirmation;
+};
+export type ListSessionsApiResponse =
+  /** status 200 Successful Response */ SignedInDevicePage;
+export type ListSessionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RevokeOtherSessionsApiResponse = unknown;
+export type RevokeOtherSessionsApiArg = void;
+export type RevokeSessionApiResponse = unknown;
+export type RevokeSessionApiArg = {
+  sessionId: string;
 };
 export type ListQuickRepliesApiResponse =
   /** status 200 Successful Response */ QuickReplyPage;
@@ -705,6 +862,7 @@ export type ErrorCode =
   | "bad_request"
   | "unauthenticated"
   | "invalid_credentials"
+  | "password_incorrect"
   | "feature_locked"
   | "vehicle_limit_reached"
   | "recipient_limit_reached"
@@ -722,6 +880,7 @@ export type ErrorCode =
   | "subscription_in_use"
   | "body_too_large"
   | "validation_failed"
+  | "code_invalid"
   | "public_text_has_email"
   | "public_text_has_phone"
   | "public_text_has_name"
@@ -833,6 +992,107 @@ export type AccountUpdate = {
   language?: Language | null;
   tipIndex?: number | null;
 };
+export type SubscriptionStatus =
+  "pending" | "active" | "grace_period" | "on_hold" | "expired";
+export type SubscriptionRecord = {
+  billingProvider: string;
+  tier: Tier;
+  status: SubscriptionStatus;
+  /** The end of the paid or grace period. */
+  expiresAt: string | null;
+  /** Null when automatic renewal is off. */
+  renewalTier: Tier | null;
+  transactionId: string | null;
+  createdAt: string;
+};
+export type AutoReplyPreset =
+  "will_check_soon" | "unavailable" | "back_shortly";
+export type Preferences = {
+  siren: boolean;
+  reminders: boolean;
+  mutedCategories: AlertCategory[];
+  quietStart: string | null;
+  quietEnd: string | null;
+  quietDays: number[];
+  autoReplyPreset: AutoReplyPreset | null;
+  /** Replaces the preset if the tier includes it. */
+  autoReplyText: string | null;
+  timezone: string;
+};
+export type VehicleColour =
+  | "blue"
+  | "red"
+  | "green"
+  | "orange"
+  | "purple"
+  | "teal"
+  | "black"
+  | "grey"
+  | "brown"
+  | "white"
+  | "silver"
+  | "yellow";
+export type ExportedVehicle = {
+  id: string;
+  nickname: string;
+  plate: string | null;
+  showPlate: boolean;
+  colour: VehicleColour | null;
+  emergencyNote: string | null;
+  themeId: number;
+  active: boolean;
+  shortCodes: string[] | null;
+  scanCount: number;
+  createdAt: string;
+  deletedAt: string | null;
+};
+export type Block = {
+  id: string;
+  vehicleNickname: string;
+  category: AlertCategory;
+  createdAt: string;
+};
+export type MembershipRole = "recipient" | "driver" | "manager";
+export type MembershipStatus = "invited" | "active" | "removed";
+export type ExportedMembership = {
+  role: MembershipRole;
+  email: string;
+  status: MembershipStatus;
+  vehicleIds: string[] | null;
+  createdAt: string;
+  acceptedAt: string | null;
+};
+export type ExportedSession = {
+  deviceName: string | null;
+  createdAt: string;
+  lastUsedAt: string;
+};
+export type AccountExport = {
+  formatVersion: 1;
+  exportedAt: string;
+  account: Account;
+  subscriptions: SubscriptionRecord[];
+  preferences: Preferences;
+  quickReplies: string[];
+  fleetName: string | null;
+  vehicles: ExportedVehicle[];
+  alerts: Alert[];
+  /** Older alerts past the export's limit. */
+  omittedAlertCount: number;
+  blocks: Block[];
+  sentInvites: ExportedMembership[];
+  acceptedInvites: ExportedMembership[];
+  sessions: ExportedSession[];
+};
+export type DeletionImpact = {
+  vehicleCount: number;
+  recipientCount: number;
+  ownsFleet: boolean;
+  /** Drivers and managers who lose access. */
+  fleetMemberCount: number;
+  /** The user is a recipient, driver or manager. */
+  hasSharedAccess: boolean;
+};
 export type DayCount = {
   date: string;
   scanCount: number;
@@ -861,13 +1121,22 @@ export type SignUpRequest = {
   email: string;
   password: string;
   language?: Language;
+  deviceName?: string | null;
 };
 export type SignInRequest = {
   email: string;
   password: string;
+  deviceName?: string | null;
 };
-export type SubscriptionStatus =
-  "pending" | "active" | "grace_period" | "on_hold" | "expired";
+export type PasswordResetRequest = {
+  email: string;
+};
+export type PasswordReset = {
+  email: string;
+  code: string;
+  password: string;
+  deviceName?: string | null;
+};
 export type Subscription = {
   billingProvider: string;
   tier: Tier;
@@ -887,12 +1156,6 @@ export type ReceiptVerification = {
   billingProvider: string;
   receipt: string;
 };
-export type Block = {
-  id: string;
-  vehicleNickname: string;
-  category: AlertCategory;
-  createdAt: string;
-};
 export type BlockPage = {
   items: Block[];
   nextCursor: string | null;
@@ -907,20 +1170,6 @@ export type DeviceRegistration = {
 export type Health = {
   status: "ok";
 };
-export type MembershipRole = "recipient" | "driver" | "manager";
-export type VehicleColour =
-  | "blue"
-  | "red"
-  | "green"
-  | "orange"
-  | "purple"
-  | "teal"
-  | "black"
-  | "grey"
-  | "brown"
-  | "white"
-  | "silver"
-  | "yellow";
 export type SharedVehicle = {
   id: string;
   nickname: string;
@@ -959,20 +1208,6 @@ export type PageThemePage = {
   items: PageTheme[];
   nextCursor: string | null;
 };
-export type AutoReplyPreset =
-  "will_check_soon" | "unavailable" | "back_shortly";
-export type Preferences = {
-  siren: boolean;
-  reminders: boolean;
-  mutedCategories: AlertCategory[];
-  quietStart: string | null;
-  quietEnd: string | null;
-  quietDays: number[];
-  autoReplyPreset: AutoReplyPreset | null;
-  /** Replaces the preset if the tier includes it. */
-  autoReplyText: string | null;
-  timezone: string;
-};
 export type PreferencesUpdate = {
   siren?: boolean | null;
   reminders?: boolean | null;
@@ -983,6 +1218,31 @@ export type PreferencesUpdate = {
   autoReplyPreset?: AutoReplyPreset | null;
   autoReplyText?: string | null;
   timezone?: string | null;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type EmailChange = {
+  currentPassword: string;
+  email: string;
+};
+export type EmailConfirmation = {
+  code: string;
+};
+export type SignedInDevice = {
+  /** The session's ID. */
+  id: string;
+  name: string | null;
+  /** Null if the device receives no pushes. */
+  pushPlatform: Platform | null;
+  isCurrent: boolean;
+  createdAt: string;
+  lastUsedAt: string;
+};
+export type SignedInDevicePage = {
+  items: SignedInDevice[];
+  nextCursor: string | null;
 };
 export type QuickReply = {
   id: string;
@@ -1000,7 +1260,6 @@ export type QuickReplyOrder = {
   /** Omitted replies follow, in their old order. */
   ids: string[];
 };
-export type MembershipStatus = "invited" | "active" | "removed";
 export type Recipient = {
   id: string;
   email: string;
@@ -1093,12 +1352,18 @@ export const {
   useUnblockScannerMutation,
   useGetAccountQuery,
   useLazyGetAccountQuery,
+  useDeleteAccountMutation,
   useUpdateAccountMutation,
+  useExportAccountMutation,
+  useGetDeletionImpactQuery,
+  useLazyGetDeletionImpactQuery,
   useGetAnalyticsQuery,
   useLazyGetAnalyticsQuery,
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
   useGetBillingStatusQuery,
   useLazyGetBillingStatusQuery,
   useVerifyReceiptMutation,
@@ -1118,6 +1383,14 @@ export const {
   useGetPreferencesQuery,
   useLazyGetPreferencesQuery,
   useUpdatePreferencesMutation,
+  useChangePasswordMutation,
+  useChangeEmailMutation,
+  useRequestEmailConfirmationMutation,
+  useConfirmEmailMutation,
+  useListSessionsQuery,
+  useLazyListSessionsQuery,
+  useRevokeOtherSessionsMutation,
+  useRevokeSessionMutation,
   useListQuickRepliesQuery,
   useLazyListQuickRepliesQuery,
   useCreateQuickReplyMutation,

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kerbnote.core.database import Base
@@ -10,6 +11,7 @@ from kerbnote.tiers.entitlements import Tier
 
 class User(Base):
     __tablename__ = "users"
+    __table_args__ = (Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     name: Mapped[str]
@@ -23,4 +25,5 @@ class User(Base):
     tip_index: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime]
     email_confirmed_at: Mapped[datetime | None]
+    # From then on the row holds no personal data, and only anchors what is kept for 30 days.
     deleted_at: Mapped[datetime | None]

@@ -34,3 +34,11 @@ class AccountUpdate(Schema):
     name: AccountName | None = None
     language: Language | None = None
     tip_index: Annotated[int, Field(ge=0, le=1_000_000)] | None = None
+
+
+class DeletionImpact(Schema):
+    vehicle_count: int
+    recipient_count: int
+    owns_fleet: bool
+    fleet_member_count: int = Field(description="Drivers and managers who lose access.")
+    has_shared_access: bool = Field(description="The user is a recipient, driver or manager.")

@@ -22,6 +22,14 @@ class Alert(Base):
             postgresql_where=text("status = 'new' AND NOT is_hidden"),
         ),
         Index("ix_alerts_expiry", "created_at", postgresql_where=text("status = 'new'")),
+        Index(
+            "ix_alerts_emergency_mail",
+            "created_at",
+            postgresql_where=text(
+                "status = 'new' AND category = 'emergency' AND emergency_mail_count IS NULL"
+            ),
+        ),
+        Index("ix_alerts_retention", "created_at", postgresql_using="brin"),
         Index(None, "next_reminder_at", postgresql_where=text("next_reminder_at IS NOT NULL")),
     )
 
@@ -46,6 +54,8 @@ class Alert(Base):
     reminder_count: Mapped[int] = mapped_column(SmallInteger, default=0)
     last_reminder_at: Mapped[datetime | None]
     next_reminder_at: Mapped[datetime | None]
+    # People e-mailed because no push was accepted. Null until that is decided.
+    emergency_mail_count: Mapped[int | None] = mapped_column(SmallInteger)
 
     auto_reply_preset: Mapped[AutoReplyPreset | None]
     auto_reply_text: Mapped[str | None]
@@ -63,3 +73,8 @@ class Alert(Base):
 
 IS_NEW = Alert.status == inline_enum(AlertStatus.NEW)
 IS_UNREAD = IS_NEW & ~Alert.is_hidden
+AWAITS_EMERGENCY_MAIL = (
+    IS_UNREAD
+    & (Alert.category == inline_enum(AlertCategory.EMERGENCY))
+    & Alert.emergency_mail_count.is_(None)
+)

@@ -30,9 +30,11 @@ class Principal:
     session_id: UUID
 
 
-async def create_session(uow: UnitOfWork, *, user: User) -> str:
+async def create_session(uow: UnitOfWork, *, user: User, device_name: str | None = None) -> str:
     """Store a session and return its signed token."""
-    user_session = UserSession(user_id=user.id, created_at=uow.now, last_used_at=uow.now)
+    user_session = UserSession(
+        user_id=user.id, device_name=device_name, created_at=uow.now, last_used_at=uow.now
+    )
     uow.session.add(user_session)
     await uow.session.flush()
     return sign_session_token(uow.settings, user_session.id)

@@ -18,6 +18,7 @@ class ErrorCode(StrEnum):
     BAD_REQUEST = "bad_request", 400
     UNAUTHENTICATED = "unauthenticated", 401
     INVALID_CREDENTIALS = "invalid_credentials", 401
+    PASSWORD_INCORRECT = "password_incorrect", 401
     FEATURE_LOCKED = "feature_locked", 403
     VEHICLE_LIMIT_REACHED = "vehicle_limit_reached", 403
     RECIPIENT_LIMIT_REACHED = "recipient_limit_reached", 403
@@ -35,6 +36,7 @@ class ErrorCode(StrEnum):
     SUBSCRIPTION_IN_USE = "subscription_in_use", 409
     BODY_TOO_LARGE = "body_too_large", 413
     VALIDATION_FAILED = "validation_failed", 422
+    CODE_INVALID = "code_invalid", 422
     PUBLIC_TEXT_HAS_EMAIL = "public_text_has_email", 422
     PUBLIC_TEXT_HAS_PHONE = "public_text_has_phone", 422
     PUBLIC_TEXT_HAS_NAME = "public_text_has_name", 422

@@ -14,6 +14,8 @@ class Settings(DatabaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     public_url: str
+    privacy_contact: str | None = None
+    metrics_token: SecretStr | None = Field(default=None, min_length=16)
     bcrypt_rounds: int = Field(default=12, ge=4)
     # Shorter than the graceful shutdown period and than a reverse proxy's read timeout.
     long_poll_timeout_seconds: float = Field(default=15, gt=0)

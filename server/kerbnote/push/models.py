@@ -34,6 +34,7 @@ class PushDelivery(Base):
     __table_args__ = (
         UniqueConstraint("alert_id", "kind", "reminder_index", "device_id"),
         Index("ix_push_outbox_due", "send_at", postgresql_where=text("state = 'pending'")),
+        Index(None, "finished_at", postgresql_where=text("finished_at IS NOT NULL")),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)

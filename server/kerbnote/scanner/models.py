@@ -16,7 +16,10 @@ class DailySalt(Base):
 
 class ScanEvent(Base):
     __tablename__ = "scan_events"
-    __table_args__ = (Index(None, "vehicle_id", "at"),)
+    __table_args__ = (
+        Index(None, "vehicle_id", "at"),
+        Index(None, "at", postgresql_using="brin"),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id", ondelete="CASCADE"))

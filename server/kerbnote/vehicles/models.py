@@ -28,7 +28,10 @@ class VehicleColour(StrEnum):
 
 class Vehicle(Base):
     __tablename__ = "vehicles"
-    __table_args__ = (Index(None, "owner_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "owner_id", "created_at", "id"),
+        Index(None, "deleted_at", postgresql_where="deleted_at IS NOT NULL"),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))

@@ -1,12 +1,13 @@
 from typing import Any
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 
 from kerbnote.access.service import VehicleGrant, list_viewer_ids
 from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
 from kerbnote.alerts.enums import AlertStatus
 from kerbnote.alerts.models import IS_NEW, Alert
+from kerbnote.codes.models import Code
 from kerbnote.codes.service import count_linked_stickers, create_codes, revoke_vehicle_codes
 from kerbnote.core.errors import NotFoundError
 from kerbnote.core.public_text import check_public_text
@@ -69,19 +70,26 @@ async def delete_vehicle(uow: UnitOfWork, *, vehicle: Vehicle) -> None:
     """Revoke the vehicle's codes and close its open alerts, which stay in the owner's inbox."""
     owner = await lock_vehicle_owner(uow, vehicle)
     await _publish_vehicle_change(uow, vehicle)
-    vehicle.deleted_at = uow.now
-    vehicle.active = False
-    vehicle.plate = vehicle.emergency_note = None
-    await revoke_vehicle_codes(uow, vehicle_id=vehicle.id)
-    await uow.session.execute(
-        delete(VehicleAssignment).where(VehicleAssignment.vehicle_id == vehicle.id)
-    )
-    await uow.session.execute(
-        update(Alert)
-        .where(Alert.vehicle_id == vehicle.id, IS_NEW)
-        .values(status=AlertStatus.RESOLVED, resolved_at=uow.now, next_reminder_at=None)
-    )
+    await retire_vehicles(uow, Vehicle.id == vehicle.id)
     await apply_vehicle_limit(uow, owner)
+
+
+async def retire_vehicles(uow: UnitOfWork, condition: ColumnElement[bool]) -> None:
+    """Mark the vehicles that match `condition` as deleted. Lock their owner first."""
+    ids = select(Vehicle.id).where(condition)
+    for statement in (
+        update(Vehicle)
+        .where(condition, Vehicle.deleted_at.is_(None))
+        .values(deleted_at=uow.now, active=False, plate=None, emergency_note=None),
+        update(Code)
+        .where(Code.vehicle_id.in_(ids), Code.revoked_at.is_(None))
+        .values(revoked_at=uow.now),
+        delete(VehicleAssignment).where(VehicleAssignment.vehicle_id.in_(ids)),
+        update(Alert)
+        .where(Alert.vehicle_id.in_(ids), IS_NEW)
+        .values(status=AlertStatus.RESOLVED, resolved_at=uow.now, next_reminder_at=None),
+    ):
+        await uow.session.execute(statement)
 
 
 async def lock_vehicle_owner(uow: UnitOfWork, vehicle: Vehicle) -> User:

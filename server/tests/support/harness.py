@@ -5,9 +5,12 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import delete
 
 from dev.billing import grant_tier
 from dev.time_travel import move_clock
+from kerbnote.core.i18n import Language, translate
+from kerbnote.mail.models import QueuedMail
 from kerbnote.memberships.models import (
     Membership,
     MembershipRole,
@@ -99,11 +102,16 @@ class Harness:
             "/auth/signup", name=name, email=email, password=PASSWORD
         )
         account = Account(self.app, session)
+        await self._discard_confirmation_mail(email)
         if tier != "free":
             await self.set_tier(account, tier)
         if device:
             await account.register_device()
         return account
+
+    async def _discard_confirmation_mail(self, email):
+        subject = translate(Language.EN, "account.email_confirmation.subject")
+        await self.execute(delete(QueuedMail).filter_by(recipient=email, subject=subject))
 
     async def sign_in(self, account):
         """Return a second session of `account`."""

@@ -1,0 +1,120 @@
+import pytest
+from sqlalchemy import func, select
+
+from kerbnote.alerts.models import Alert
+from kerbnote.blocks.models import Block
+from kerbnote.memberships.models import Membership
+from tests.support.harness import PASSWORD
+
+
+async def count_rows(harness, model):
+    return (await harness.execute(select(func.count()).select_from(model))).scalar_one()
+
+
+async def test_deletion_ends_every_session(harness, owner):
+    other_session = await harness.sign_in(owner)
+
+    await owner.request_json("DELETE", "/account")
+
+    assert (await owner.get("/account")).status_code == 401
+    assert (await other_session.get("/account")).status_code == 401
+
+
+async def test_deleted_account_cannot_sign_in(harness, owner):
+    await owner.request_json("DELETE", "/account")
+
+    body = {"email": owner.email, "password": PASSWORD}
+    assert (await harness.anonymous.post("/auth/signin", json=body)).status_code == 401
+
+
+async def test_address_can_sign_up_again_with_an_empty_account(harness, owner, vehicle):
+    await owner.request_json("DELETE", "/account")
+
+    new_account = await harness.create_account(email=owner.email)
+
+    assert (await new_account.get_json("/vehicles"))["items"] == []
+
+
+async def test_deletion_deactivates_the_codes(harness, owner, vehicle):
+    await owner.request_json("DELETE", "/account")
+
+    response = await harness.create_scanner().submit_alert(vehicle)
+
+    assert "This code is no longer active" in response.text
+
+
+async def test_deletion_stops_emergency_reminders(harness, owner, vehicle):
+    await harness.send_alert(vehicle, "emergency")
+
+    await owner.request_json("DELETE", "/account")
+    await harness.advance_clock(minutes=10)
+
+    assert len(await harness.list_pushes()) == 1
+
+
+async def test_deletion_leaves_another_account_unchanged(harness, owner, vehicle):
+    await (await harness.create_account()).request_json("DELETE", "/account")
+
+    await harness.send_alert(vehicle)
+
+    assert len(await harness.list_pushes(owner)) == 1
+
+
+@pytest.mark.parametrize(("days", "expected_count"), [(29, 1), (30, 0)])
+async def test_alerts_and_blocks_are_deleted_after_30_days(
+    harness, owner, vehicle, days, expected_count
+):
+    await owner.post_json(f"/alerts/{await harness.send_alert(vehicle)}/block")
+    await owner.request_json("DELETE", "/account")
+
+    harness.skip_time(days=days)
+    await harness.advance_clock(seconds=0)
+
+    assert await count_rows(harness, Alert) == expected_count
+    assert await count_rows(harness, Block) == expected_count
+
+
+@pytest.mark.parametrize("role", ["driver", "manager"])
+async def test_fleet_member_loses_access_and_is_told(harness, role):
+    owner = await harness.create_account(tier="business")
+    vehicle = await owner.create_vehicle()
+    member = await harness.add_member(owner, role, [vehicle] if role == "driver" else [])
+
+    await owner.request_json("DELETE", "/account")
+
+    assert (await member.get(f"/vehicles/{vehicle['id']}")).status_code == 404
+    assert (await member.get_json("/account"))["fleetId"] is None
+    assert [push.title for push in await harness.list_pushes(member)] == [
+        "Shared alerts have stopped"
+    ]
+
+
+async def test_deleted_recipient_leaves_the_owner_and_the_alert(harness):
+    owner = await harness.create_account(tier="ultimate")
+    vehicle = await owner.create_vehicle()
+    recipient = await harness.add_member(owner, "recipient", [vehicle])
+    alert_id = await harness.send_alert(vehicle)
+    await recipient.post_json(f"/alerts/{alert_id}/acknowledge")
+
+    await recipient.request_json("DELETE", "/account")
+
+    assert await count_rows(harness, Membership) == 0
+    assert (await owner.get_json(f"/alerts/{alert_id}"))["status"] == "acknowledged"
+
+
+async def test_impact_counts_what_a_fleet_owner_would_lose(harness):
+    owner = await harness.create_account(tier="business")
+    vehicles = [await owner.create_vehicle(), await owner.create_vehicle()]
+    await harness.add_member(owner, "driver", vehicles)
+    await harness.add_member(owner, "manager")
+    await harness.add_member(owner, "recipient", vehicles)
+
+    impact = await owner.get_json("/account/deletion-impact")
+
+    assert impact == {
+        "vehicleCount": 2,
+        "recipientCount": 1,
+        "ownsFleet": True,
+        "fleetMemberCount": 2,
+        "hasSharedAccess": False,
+    }
