@@ -15,9 +15,17 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      // Signing fails with this entitlement until Apple has granted it to the team.
+      ...(process.env.CRITICAL_ALERTS === '1' && {
+        'com.apple.developer.usernotifications.critical-alerts': true,
+      }),
+    },
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // The cache holds plates and alerts, and is useless without the token in the keystore.
     allowBackup: false,
     adaptiveIcon: {
@@ -39,7 +47,14 @@ const config: ExpoConfig = {
       { isStoreBuild: process.env.STORE_BUILD === '1' },
     ],
     ['expo-localization', { supportedLocales: ['en', 'es', 'de', 'fr'] }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOUR }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: BRAND_COLOUR,
+        sounds: ['./assets/siren.wav'],
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -4,8 +4,12 @@ import { registerApp } from '@/registerApp';
 import { createDeviceServices } from '@/services/device';
 
 import { createFakeBilling } from './fakeBilling';
+import { createRecordedPushGateway } from './push/recordedPushGateway';
+
+const deviceServices = createDeviceServices();
 
 registerApp({
-  ...createDeviceServices(),
+  ...deviceServices,
   billing: createFakeBilling(),
+  push: createRecordedPushGateway(deviceServices.push, deviceServices.apiUrl),
 });

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './alerts';
 export * from './errors';
 export * from './generated';
 export * from './pagination';

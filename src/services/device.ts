@@ -6,6 +6,7 @@ import { DeviceHtmlViewer } from './htmlViewer/device';
 import { deviceKeychain } from './keychain/device';
 import { createDeviceNetwork } from './network/device';
 import { devicePrinter } from './printer/device';
+import { createDevicePushGateway } from './push/device';
 import { createDeviceStorage } from './storage/device';
 import type { Services } from './types';
 
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
     keychain: deviceKeychain,
     network: createDeviceNetwork(),
     printer: devicePrinter,
+    push: createDevicePushGateway(),
     storage: createDeviceStorage(),
   };
 }

@@ -4,6 +4,7 @@ import type { HtmlViewer } from './htmlViewer/types';
 import type { Keychain } from './keychain/types';
 import type { Network } from './network/types';
 import type { Printer } from './printer/types';
+import type { PushGateway } from './push/types';
 import type { Storage } from './storage/types';
 
 /** What an entry point hands to `registerApp`. */
@@ -16,5 +17,6 @@ export interface Services {
   keychain: Keychain;
   network: Network;
   printer: Printer;
+  push: PushGateway;
   storage: Storage;
 }

@@ -12,8 +12,11 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { baseApi } from '@/api/baseApi';
 import type { Services } from '@/services';
 
+import { addQueueListener, createReplayQueue } from './alerts/queueReplay';
 import { watchDevice } from './deviceEvents';
 import { createPersistConfig } from './persistence';
+import { createPushHandlers } from './push/handlers';
+import { addUnregistrationListener } from './push/registration';
 import { rootReducer, type RootState } from './rootReducer';
 import { addSessionListeners } from './sessionThunks';
 
@@ -34,7 +37,10 @@ export type AppStore = Store<RootState> & {
 
 export function createStore(services: Services): AppStore {
   const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({ extra: services });
+  const replayQueue = createReplayQueue();
   addSessionListeners(listeners.startListening);
+  addQueueListener(listeners.startListening, replayQueue);
+  addUnregistrationListener(listeners.startListening);
 
   const store = configureStore({
     reducer: persistReducer(createPersistConfig(services.storage), rootReducer),
@@ -54,7 +60,7 @@ export function createStore(services: Services): AppStore {
   const persistor = persistStore(store, null, () => resolveRehydration());
   const stopWatchingDevice = watchDevice(store.dispatch, services.network);
 
-  return {
+  const appStore: AppStore = {
     ...(store as Store<RootState>),
     rehydration,
     flush: persistor.flush,
@@ -65,4 +71,6 @@ export function createStore(services: Services): AppStore {
       await persistor.flush();
     },
   };
+  services.push.setHandlers(createPushHandlers(appStore, services.push, replayQueue));
+  return appStore;
 }

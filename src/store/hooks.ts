@@ -13,6 +13,10 @@ export function useIsOnline(): boolean {
   return useAppSelector(selectIsOnline);
 }
 
+export function useIsInForeground(): boolean {
+  return useAppSelector((state) => state.api.config.focused);
+}
+
 export function useIsRehydrated(): boolean {
   const store = useAppStore();
   const [isRehydrated, setIsRehydrated] = useState(false);

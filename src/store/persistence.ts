@@ -28,7 +28,7 @@ export function createPersistConfig(storage: Storage): PersistConfig<RootState> 
       setItem: async (key: string, value: string) => storage.set(key, value),
       removeItem: async (key: string) => storage.remove(key),
     },
-    blacklist: ['connection', 'tip'],
+    blacklist: ['connection', 'push', 'tip'],
     transforms: [createTransform(getPersistedCache, null, { whitelist: ['api'] })],
     // A field that a later release adds to a slice keeps its initial value.
     stateReconciler: autoMergeLevel2,

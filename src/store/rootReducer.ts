@@ -2,7 +2,10 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 
 import { api } from '@/api/generated';
 
+import { actionQueueSlice } from './alerts/actionQueue';
 import { connectionSlice } from './connection';
+import { deviceSlice } from './device';
+import { pushSlice } from './push/pushState';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
 import { tipSlice } from './tip';
@@ -10,12 +13,15 @@ import { tipSlice } from './tip';
 const deviceReducers = {
   api: api.reducer,
   connection: connectionSlice.reducer,
+  device: deviceSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
 };
 
 /** These slices are reset on sign-out and when another account signs in. */
 const accountReducers = {
+  actionQueue: actionQueueSlice.reducer,
+  push: pushSlice.reducer,
   tip: tipSlice.reducer,
 };
 

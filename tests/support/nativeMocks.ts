@@ -15,3 +15,5 @@ jest.mock('expo-localization', () => {
   const mocks = { getLocales: jest.fn(() => locales), getCalendars: jest.fn(() => calendars) };
   return { ...mocks, useLocales: mocks.getLocales, useCalendars: mocks.getCalendars };
 });
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Services } from '@/services';
 
 import { createFakeBilling } from '../../dev/fakeBilling';
+import { createMemoryPushGateway } from '../../dev/push/memoryPushGateway';
 
 function createMemoryStorage() {
   const items = new Map<string, string>();
@@ -54,6 +55,7 @@ export function createTestServices(apiUrl: string) {
       share: jest.fn(async (_html: string, _fileName: string) => {}),
       shareText: jest.fn(async (_text: string, _fileName: string, _mimeType: string) => {}),
     },
+    push: createMemoryPushGateway(),
     storage: createMemoryStorage(),
   } satisfies Services;
 }

@@ -5,6 +5,7 @@ import { previewNetwork } from './network';
 import { previewPrinter } from './printer';
 import { previewKeychain, previewStorage } from './storage';
 import { createFakeBilling } from '../../fakeBilling';
+import { createMemoryPushGateway } from '../../push/memoryPushGateway';
 
 export function createPreviewServices(): Services {
   return {
@@ -16,6 +17,7 @@ export function createPreviewServices(): Services {
     keychain: previewKeychain,
     network: previewNetwork,
     printer: previewPrinter,
+    push: createMemoryPushGateway(JSON.parse(localStorage.getItem('pushPermission') ?? '{}')),
     storage: previewStorage,
   };
 }

@@ -1,9 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { useAlertSession } from '@/features/alerts';
+import { PushSession } from '@/features/notifications';
+
 import { ScreenStack } from './ScreenStack';
 import { useDeviceSettingsSync } from './useDeviceSettingsSync';
 
 export function SignedInLayout(): ReactElement {
   useDeviceSettingsSync();
-  return <ScreenStack />;
+  useAlertSession();
+  return (
+    <>
+      <ScreenStack />
+      <PushSession />
+    </>
+  );
 }

@@ -1,0 +1,1 @@
+export { AlertDetailScreen as default } from '@/features/alerts/detail/AlertDetailScreen';

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import type { ReplyPreset, ReplyRequest } from '@/api';
+import { Chip, ChipRow, Section } from '@/components';
+import { useTranslation } from '@/locales';
+
+import type { AlertActions } from './useAlertActions';
+
+const PRESETS: ReplyPreset[] = ['on_my_way', 'five_minutes', 'thank_you', 'already_know'];
+
+interface QuickRepliesProps {
+  alertId: string;
+  actions: AlertActions;
+}
+
+export function QuickReplies({ alertId, actions }: QuickRepliesProps): ReactElement {
+  const { t } = useTranslation();
+  const options: { reply: ReplyRequest; text: string }[] = [
+    ...PRESETS.map((preset) => ({ reply: { preset }, text: t(`common.replyPreset.${preset}`) })),
+  ];
+
+  return (
+    <Section title={t('alerts.detail.quickReply')} footer={t('alerts.detail.quickReplyHint')}>
+      <ChipRow wrap>
+        {options.map(({ reply, text }) => (
+          <Chip
+            key={reply.quickReplyId ?? reply.preset}
+            label={text}
+            selected={text === actions.replyText}
+            onPress={() => actions.perform({ type: 'reply', alertId, reply, text })}
+          />
+        ))}
+      </ChipRow>
+    </Section>
+  );
+}

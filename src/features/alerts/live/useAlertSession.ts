@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+
+import { alertApi, getErrorMessage, useGetUnreadCountQuery } from '@/api';
+import { showToast } from '@/components';
+import { useTranslation } from '@/locales';
+import { useServices } from '@/services';
+import { refusalsReported, selectRefusedActions, useAppDispatch, useAppSelector } from '@/store';
+
+import { useLiveUpdates } from './useLiveUpdates';
+import { useUnreadAlertCount } from '../shared/useUnreadAlertCount';
+
+function useIconBadge(): void {
+  const { push } = useServices();
+  const unreadCount = useUnreadAlertCount();
+  const { fulfilledTimeStamp = 0 } = useGetUnreadCountQuery();
+  const [launchTime] = useState(Date.now);
+
+  useEffect(() => {
+    // A count from an earlier run predates the pushes since, and on Android zero clears the tray.
+    if (unreadCount !== undefined && fulfilledTimeStamp >= launchTime) {
+      void push.setBadgeCount(unreadCount);
+    }
+  }, [fulfilledTimeStamp, launchTime, push, unreadCount]);
+}
+
+function useRefusalReports(): void {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const refusals = useAppSelector(selectRefusedActions);
+
+  useEffect(() => {
+    if (refusals.length === 0) return;
+    const messages = refusals.map(
+      ({ action, error }) => `${t(`alerts.refused.${action.type}`)} ${getErrorMessage(error)}`,
+    );
+    showToast([...new Set(messages)].join('\n'), 'error');
+    dispatch(refusalsReported());
+  }, [dispatch, refusals, t]);
+}
+
+/** What alerts need for as long as someone is signed in, whichever screen is open. */
+export function useAlertSession(): void {
+  // A subscription keeps the inbox cached and current, so that it opens offline.
+  alertApi.endpoints.listInboxPages.useInfiniteQuerySubscription();
+  useLiveUpdates();
+  useIconBadge();
+  useRefusalReports();
+}

@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+
+import { Banner } from '@/components';
+import { useTranslation } from '@/locales';
+import { useServices } from '@/services';
+import {
+  requestPushPermission,
+  selectPushPermission,
+  selectRegistrationStatus,
+  syncPushRegistration,
+  useAppDispatch,
+  useAppSelector,
+  useIsOnline,
+} from '@/store';
+
+/** Stays for as long as this phone cannot get pushes. */
+export function PushPermissionBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { push } = useServices();
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const status = useAppSelector(selectPushPermission)?.status;
+  const hasFailed = useAppSelector(selectRegistrationStatus) === 'failed';
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  async function retryRegistration(): Promise<void> {
+    setIsRetrying(true);
+    await dispatch(syncPushRegistration());
+    setIsRetrying(false);
+  }
+
+  if (status === 'requestable' || status === 'denied') {
+    return (
+      <Banner
+        tone="warning"
+        icon="bell-off-outline"
+        title={t('notifications.banner.title')}
+        message={t('notifications.banner.message')}
+        action={
+          status === 'denied'
+            ? { label: t('common.openSettings'), onPress: () => push.openSettings('notifications') }
+            : { label: t('notifications.turnOn'), onPress: () => dispatch(requestPushPermission()) }
+        }
+      />
+    );
+  }
+  if (!hasFailed || !isOnline) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="bell-alert-outline"
+      title={t('notifications.failed.title')}
+      message={t('notifications.failed.message')}
+      action={{ label: t('common.retry'), loading: isRetrying, onPress: retryRegistration }}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export { PushPermissionBanner } from './PushPermissionBanner';
+export { PushSession } from './PushSession';
+export { SirenWarning } from './SirenWarning';
+export { TestAlertRow } from './TestAlertRow';
