@@ -8,6 +8,7 @@ import { createDeviceNetwork } from './network/device';
 import { devicePrinter } from './printer/device';
 import { createDevicePushGateway } from './push/device';
 import { createDeviceStorage } from './storage/device';
+import { deviceTimePicker } from './timePicker/device';
 import type { Services } from './types';
 
 function getApiUrl(): string {
@@ -27,5 +28,6 @@ export function createDeviceServices(): Services {
     printer: devicePrinter,
     push: createDevicePushGateway(),
     storage: createDeviceStorage(),
+    timePicker: deviceTimePicker,
   };
 }

@@ -6,6 +6,7 @@ import type { Network } from './network/types';
 import type { Printer } from './printer/types';
 import type { PushGateway } from './push/types';
 import type { Storage } from './storage/types';
+import type { TimePicker } from './timePicker/types';
 
 /** What an entry point hands to `registerApp`. */
 export interface Services {
@@ -19,4 +20,5 @@ export interface Services {
   printer: Printer;
   push: PushGateway;
   storage: Storage;
+  timePicker: TimePicker;
 }

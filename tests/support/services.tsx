@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import type { Services } from '@/services';
 
@@ -57,6 +57,12 @@ export function createTestServices(apiUrl: string) {
     },
     push: createMemoryPushGateway(),
     storage: createMemoryStorage(),
+    timePicker: {
+      presentation: 'inline',
+      Wheel: ({ label, value, onChange }) => (
+        <TextInput aria-label={label} value={value} onChangeText={onChange} />
+      ),
+    } as Services['timePicker'],
   } satisfies Services;
 }
 

@@ -4,6 +4,7 @@ import { PreviewHtmlViewer } from './htmlViewer';
 import { previewNetwork } from './network';
 import { previewPrinter } from './printer';
 import { previewKeychain, previewStorage } from './storage';
+import { previewTimePicker } from './timePicker';
 import { createFakeBilling } from '../../fakeBilling';
 import { createMemoryPushGateway } from '../../push/memoryPushGateway';
 
@@ -19,5 +20,6 @@ export function createPreviewServices(): Services {
     printer: previewPrinter,
     push: createMemoryPushGateway(JSON.parse(localStorage.getItem('pushPermission') ?? '{}')),
     storage: previewStorage,
+    timePicker: previewTimePicker,
   };
 }
