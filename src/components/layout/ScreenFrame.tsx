@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -42,6 +43,10 @@ export function ScreenFrame({
       <View style={styles.fill}>{children}</View>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }} onLayout={onFooterLayout}>
+          <LinearGradient
+            colors={[`${colors.background}00`, colors.background]}
+            style={styles.fade}
+          />
           <View style={[styles.footer, background, { paddingBottom: insets.bottom + spacing.md }]}>
             {footer}
           </View>
@@ -70,5 +75,14 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  // Shows that the content continues below the footer's edge.
+  fade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/locales';
 import { spacing } from '@/theme';
+import { toggleItem } from '@/utils/toggleItem';
 
 import { Sheet, SheetFrame, SheetHeader, type SheetProps } from './Sheet';
 import { Button } from '../buttons/Button';
@@ -179,11 +180,7 @@ export function MultiPickerSheet<Value>({
       {...props}
       role="checkbox"
       selectedValues={values}
-      onToggle={(value) =>
-        onChange(
-          values.includes(value) ? values.filter((item) => item !== value) : [...values, value],
-        )
-      }
+      onToggle={(value) => onChange(toggleItem(values, value))}
     />
   );
 }

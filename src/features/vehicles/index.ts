@@ -12,4 +12,5 @@ export { formatShortCode } from './shared/formatShortCode';
 export { VehicleCard } from './shared/VehicleCard';
 export { VehicleDisc } from './shared/VehicleDisc';
 export { VehiclePickerSheet } from './shared/VehiclePickerSheet';
+export { VehicleScope, type VehicleScreenProps } from './shared/VehicleScope';
 export { useVehicle, useVehicleList } from './shared/vehicleQueries';

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import { useEntitlements, type Vehicle } from '@/api';
 import { Banner, Button, IconButton, LinkRow, Panel, Screen } from '@/components';
+import { PushPermissionBanner, TestAlertRow } from '@/features/notifications';
 import { useTranslation } from '@/locales';
 
 import { CODE_CARD_HEIGHT, CodeCard } from './CodeCard';
 import { RegenerateRow } from './RegenerateRow';
 import { useMaximumBrightness } from './useMaximumBrightness';
 import { PausedBanner } from '../shared/PausedBanner';
-import { getUnreadLabel } from '../shared/VehicleCard';
 import { VehicleLoader } from '../shared/VehicleLoader';
 
 function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
@@ -29,6 +29,7 @@ function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
               onPress={() => router.push(`/vehicles/${id}/order`)}
             />
           )}
+          {active && <TestAlertRow vehicleId={id} />}
           <RegenerateRow vehicleId={id} />
         </Panel>
       )}
@@ -36,7 +37,6 @@ function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <LinkRow
           icon="bell-outline"
           label={t('vehicles.menu.showAlerts')}
-          value={getUnreadLabel(t, vehicle)}
           onPress={() => router.push(`/alerts?vehicleId=${id}`)}
         />
         {isOwner && (
@@ -56,11 +56,7 @@ function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
           </>
         )}
       </Panel>
-      {canManage ? (
-        null
-      ) : (
-        <Banner message={t('vehicles.code.readOnly')} />
-      )}
+      {canManage ? null : <Banner message={t('vehicles.code.readOnly')} />}
     </>
   );
 }
@@ -94,6 +90,7 @@ export function CodeScreen(): ReactElement {
             label={t('vehicles.code.download')}
             onPress={() => router.push(`/vehicles/${vehicle.id}/pdf`)}
           />
+          <PushPermissionBanner />
           <CodeActions vehicle={vehicle} />
         </Screen>
       )}

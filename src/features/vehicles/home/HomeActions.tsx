@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 
 import { useAccount } from '@/api';
 import { IconButton } from '@/components';
+import { useUnreadAlertCount } from '@/features/alerts';
 import { useTranslation } from '@/locales';
-
-import { useVehicleList } from '../shared/vehicleQueries';
 
 export function HomeActions(): ReactElement {
   const { t } = useTranslation();
-  const count = useVehicleList().vehicles.reduce((sum, item) => sum + item.unreadCount, 0);
+  const count = useUnreadAlertCount() ?? 0;
   const account = useAccount();
   return (
     <>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Vehicle } from '@/api';
 import { IconButton, ScalePressable } from '@/components';
 import { useTranslation } from '@/locales';
+import { selectQueuedAnswerCount, useAppSelector } from '@/store';
 import { motion } from '@/theme';
 
 import {
@@ -21,10 +22,13 @@ interface VehicleListItemProps {
 }
 
 export const VehicleListItem = memo(function VehicleListItem({
-  vehicle,
+  vehicle: savedVehicle,
   onOpenMenu,
 }: VehicleListItemProps): ReactElement {
   const { t } = useTranslation();
+  const answeredCount = useAppSelector((state) => selectQueuedAnswerCount(state, savedVehicle.id));
+  const unreadCount = Math.max(0, savedVehicle.unreadCount - answeredCount);
+  const vehicle = { ...savedVehicle, unreadCount };
   const labelParts = [
     vehicle.nickname,
     vehicle.plate,

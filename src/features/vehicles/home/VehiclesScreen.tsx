@@ -2,24 +2,16 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useAccount, type Vehicle } from '@/api';
-import {
-  EmptyCard,
-  Fab,
-  Icon,
-  ListScreen,
-  QrTile,
-  SearchField,
-  Skeleton,
-  StatusMessage,
-} from '@/components';
+import { EmptyCard, Fab, Icon, ListScreen, QrTile, SearchField, StatusMessage } from '@/components';
+import { PushPermissionBanner } from '@/features/notifications';
 import { useTranslation } from '@/locales';
 
 import { HomeActions } from './HomeActions';
 import { TipBanner } from './TipBanner';
+import { VehicleCardSkeleton } from './VehicleCardSkeleton';
 import { VehicleListItem } from './VehicleListItem';
 import { VehicleMenu } from './VehicleMenu';
 import { PausedBanner } from '../shared/PausedBanner';
-import { VEHICLE_CARD_HEIGHT } from '../shared/VehicleCard';
 import { useVehicleList } from '../shared/vehicleQueries';
 
 function openAddVehicle(): void {
@@ -75,6 +67,7 @@ export function VehiclesScreen(): ReactElement {
       listHeader={
         !search && (
           <>
+            <PushPermissionBanner />
             {account?.vehicleChoicePending && (
               <PausedBanner isOwner title={t('vehicles.paused.someTitle')} />
             )}
@@ -91,7 +84,7 @@ export function VehiclesScreen(): ReactElement {
       onEndReached={loadMore}
       isLoadingMore={isLoadingMore}
       skeleton={[0, 1, 2].map((index) => (
-        <Skeleton key={index} height={VEHICLE_CARD_HEIGHT} />
+        <VehicleCardSkeleton key={index} />
       ))}
       empty={
         search ? (

@@ -33,6 +33,7 @@ function PdfPreview({ vehicle }: { vehicle: Vehicle }): ReactElement {
   return (
     <Screen
       title={t('vehicles.pdf.title')}
+      subtitle={t('vehicles.pdf.subtitle')}
       footer={(['print', 'share'] as const).map((action) => (
         <Button
           key={action}

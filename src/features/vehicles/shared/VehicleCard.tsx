@@ -7,7 +7,7 @@ import { type Translate, useTranslation } from '@/locales';
 import { fixedColors, getVehicleGradient, type Gradient, radii, spacing } from '@/theme';
 
 export const VEHICLE_CARD_HEIGHT = 200;
-const QR_TILE_SIZE = 72;
+export const QR_TILE_SIZE = 72;
 /** The server stops counting here. */
 const MAX_UNREAD_COUNT = 100;
 
@@ -55,15 +55,16 @@ export function VehicleCardFrame({
 }: VehicleCardFrameProps): ReactElement {
   const { t } = useTranslation();
   const sharingLabel = getSharingLabel(t, vehicle);
+  const gradient = getCardGradient(vehicle);
   const isPaused = vehicle.active === false;
   return (
-    <GradientCard gradient={getCardGradient(vehicle)} style={styles.card}>
+    <GradientCard gradient={gradient} style={styles.card}>
       <View style={styles.header}>
         <IconDisc
           icon={isPaused ? 'pause' : 'car-side'}
           size={40}
-          color={fixedColors.ink}
-          background={fixedColors.white}
+          color={gradient.stops[0]}
+          background={gradient.foreground}
         />
         <View style={styles.grow}>
           <Text variant="heading">{vehicle.nickname}</Text>
