@@ -1,0 +1,1 @@
+export { BlockedScannersScreen as default } from '@/features/account';

@@ -1,0 +1,9 @@
+export { DeleteAccountScreen } from './data/DeleteAccountScreen';
+export { ChangeEmailScreen } from './forms/ChangeEmailScreen';
+export { ChangePasswordScreen } from './forms/ChangePasswordScreen';
+export { ConfirmEmailScreen } from './forms/ConfirmEmailScreen';
+export { ForgotPasswordScreen } from './forms/ForgotPasswordScreen';
+export { ProfileScreen } from './forms/ProfileScreen';
+export { BlockedScannersScreen } from './lists/BlockedScannersScreen';
+export { DevicesScreen } from './lists/DevicesScreen';
+export { AccountScreen } from './overview/AccountScreen';

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+
+import { type Entitlements, type Tier, useAccount } from '@/api';
+import { Panel, Section } from '@/components';
+import { useTranslation } from '@/locales';
+
+import { RouteRow } from './RouteRow';
+
+/** The links to the plan and to the features that it includes or would unlock. */
+export function FeatureSections(): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const getLockBadge = (feature: keyof Entitlements, tier: Tier): string | undefined =>
+    account?.entitlements[feature] === false ? t(`common.tier.${tier}`) : undefined;
+
+  return (
+    <>
+      <Section title={t('account.sections.plan')}>
+        <Panel>
+          <RouteRow
+            route="/plans"
+            icon="star-circle-outline"
+            label={t('account.links.plan')}
+            value={account && t(`common.tier.${account.tier}`)}
+          />
+          <RouteRow
+            route="/orders"
+            icon="sticker-outline"
+            label={t('account.links.orders')}
+            badge={getLockBadge('stickerOrders', 'premium')}
+          />
+          <RouteRow
+            route="/account/gift"
+            icon="gift-outline"
+            label={t('account.links.gift')}
+            badge={getLockBadge('scentGift', 'premium')}
+          />
+        </Panel>
+      </Section>
+
+      <Section title={t('account.sections.alerts')}>
+        <Panel>
+          <RouteRow
+            route="/preferences"
+            icon="bell-outline"
+            label={t('account.links.notifications')}
+          />
+          <RouteRow
+            route="/quick-replies"
+            icon="message-reply-text-outline"
+            label={t('account.links.quickReplies')}
+            badge={getLockBadge('customReplies', 'ultimate')}
+          />
+          <RouteRow
+            route="/recipients"
+            icon="account-multiple-outline"
+            label={t('account.links.recipients')}
+            badge={getLockBadge('recipients', 'ultimate')}
+          />
+          <RouteRow route="/invite" icon="email-open-outline" label={t('account.links.invites')} />
+        </Panel>
+      </Section>
+
+      <Section title={t('account.sections.scanning')}>
+        <Panel>
+          <RouteRow
+            route="/page-theme"
+            icon="palette-outline"
+            label={t('account.links.pageTheme')}
+            badge={getLockBadge('pageThemes', 'ultimate')}
+          />
+          <RouteRow
+            route="/analytics"
+            icon="chart-bar"
+            label={t('account.links.analytics')}
+            badge={getLockBadge('analytics', 'ultimate')}
+          />
+          <RouteRow route="/account/blocked" icon="cancel" label={t('account.blocked.title')} />
+        </Panel>
+      </Section>
+    </>
+  );
+}
