@@ -25,7 +25,7 @@ async def prepare_sample_data(runtime: Runtime) -> None:
     await seed_database(runtime)
     async with runtime.open_unit_of_work() as uow:
         print(await summarize_seed(uow), flush=True)
-    await runtime.engine.dispose()
+    await runtime.close_connections()
 
 
 def run_dev_server(

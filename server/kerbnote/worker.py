@@ -4,10 +4,14 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from datetime import UTC, datetime
+from functools import partial
+from uuid import UUID
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from kerbnote.alerts.submission import AlertSubmission, store_submissions
 from kerbnote.core.background import repeat_forever
+from kerbnote.core.batching import Batcher
 from kerbnote.core.error_handlers import DATABASE_ERRORS
 from kerbnote.core.event_relay import EventRelay
 from kerbnote.core.runtime import Runtime
@@ -21,6 +25,9 @@ RELAY_STARTUP_TIMEOUT_SECONDS = 2
 class Worker:
     def __init__(self, runtime: Runtime) -> None:
         self.runtime = runtime
+        self.submission_batcher = Batcher[AlertSubmission, UUID](
+            partial(store_submissions, runtime)
+        )
         self.push_dispatcher = PushDispatcher(runtime)
         self.mail_dispatcher = MailDispatcher(runtime)
 
@@ -51,7 +58,7 @@ class Worker:
             await self.runtime.services.push_gateway.aclose()
             for store in self.runtime.services.stores.values():
                 await store.aclose()
-            await self.runtime.engine.dispose()
+            await self.runtime.close_connections()
 
     def _create_scheduler(self) -> AsyncIOScheduler:
         scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})

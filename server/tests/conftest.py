@@ -31,7 +31,7 @@ async def shared_app(database_url):
     app_settings = create_dev_settings(database_url=database_url, public_url=PUBLIC_URL)
     app = create_app(app_settings, create_dev_services(FrozenClock()))
     yield app
-    await app.state.runtime.engine.dispose()
+    await app.state.runtime.close_connections()
 
 
 @pytest.fixture
@@ -41,6 +41,7 @@ async def harness(shared_app, database_url):
     app_settings = create_dev_settings(database_url=database_url, public_url=PUBLIC_URL)
     runtime = Runtime(app_settings, create_dev_services(FrozenClock()))
     runtime.engine = previous_runtime.engine
+    runtime.pipeline_engine = previous_runtime.pipeline_engine
     runtime.autocommit_engine = previous_runtime.autocommit_engine
     shared_app.state.runtime = runtime
     shared_app.state.worker = Worker(runtime)

@@ -3,11 +3,12 @@
 from kerbnote.access.service import list_viewer_ids
 from kerbnote.alerts.detail import AlertAccess
 from kerbnote.alerts.enums import AlertStatus
+from kerbnote.alerts.events import publish_alert_event
 from kerbnote.alerts.models import Alert
 from kerbnote.alerts.reminders import stop_reminders
 from kerbnote.alerts.schemas import ReplyRequest
 from kerbnote.core.errors import NotFoundError
-from kerbnote.core.events import Event, EventType, get_alert_topic, get_user_topic
+from kerbnote.core.events import EventType
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.quick_replies.models import QuickReply
 from kerbnote.tiers.entitlements import Feature, require_feature
@@ -55,11 +56,10 @@ def _mark_seen(uow: UnitOfWork, access: AlertAccess) -> None:
 
 
 async def _publish_change(uow: UnitOfWork, alert: Alert) -> None:
-    event: Event = {
-        "type": EventType.ALERT_CHANGED,
-        "alertId": str(alert.id),
-        "vehicleId": str(alert.vehicle_id),
-    }
-    uow.publish_event(get_alert_topic(alert.id), event)
-    for user_id in await list_viewer_ids(uow, vehicle_id=alert.vehicle_id, at=alert.created_at):
-        uow.publish_event(get_user_topic(user_id), event)
+    publish_alert_event(
+        uow,
+        EventType.ALERT_CHANGED,
+        alert_id=alert.id,
+        vehicle_id=alert.vehicle_id,
+        user_ids=await list_viewer_ids(uow, vehicle_id=alert.vehicle_id, at=alert.created_at),
+    )

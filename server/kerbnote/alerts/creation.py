@@ -1,111 +1,96 @@
-"""Inserts an alert and its outbox rows in one statement."""
+"""Inserts alerts and their outbox rows in one statement."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, fields
-from datetime import timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, insert, literal_column, select, true, update
+from sqlalchemy import select, true, update
 
 from kerbnote.alerts.enums import AlertCategory, AlertStatus, AutoReplyPreset
+from kerbnote.alerts.events import publish_alert_event
 from kerbnote.alerts.models import Alert
 from kerbnote.alerts.reminders import REMINDER_INTERVAL
-from kerbnote.core.database import inline_enum
-from kerbnote.core.events import EventType, get_user_topic
+from kerbnote.core.events import EventType
+from kerbnote.core.row_parameter import RowParameter
 from kerbnote.core.runtime import UnitOfWork
-from kerbnote.push.audience import load_audience
-from kerbnote.push.outbox import INSERT_DELIVERIES, bind_deliveries
+from kerbnote.push.audience import load_audiences
+from kerbnote.push.outbox import INSERT_DELIVERIES, NEW_DELIVERIES
 from kerbnote.push.routing import plan_initial_deliveries
-from kerbnote.scanner.identity import ScannerIdentity, match_scanner
 from kerbnote.scanner.models import ScanEvent
 
-# A scan older than this is not shown as the one that led to the alert.
-MAX_SCAN_AGE = timedelta(hours=1)
 
-
-@dataclass(frozen=True, slots=True, kw_only=True)
+@dataclass(slots=True, kw_only=True)
 class NewAlert:
+    """The columns of a new `Alert`."""
+
     id: UUID
     vehicle_id: UUID
     owner_id: UUID
     category: AlertCategory
+    created_at: datetime
+    status: AlertStatus = AlertStatus.NEW
+    scanned_at: datetime | None = None
+    scanner_hash: bytes | None = None
+    scanner_key: bytes | None = None
+    address_hash: bytes | None = None
     repeated_flag: bool = False
     is_hidden: bool = False
     is_test: bool = False
+    reminder_count: int = 0
+    next_reminder_at: datetime | None = None
     auto_reply_preset: AutoReplyPreset | None = None
     auto_reply_text: str | None = None
 
 
-_FIELD_NAMES = [field.name for field in fields(NewAlert)]
-_NO_IDENTITY = dict.fromkeys(f"identity_{field.name}" for field in fields(ScannerIdentity))
+@dataclass(frozen=True, slots=True)
+class ConvertedScan:
+    """A scan that led to an alert."""
 
-_candidate_scans = (
-    select(ScanEvent.id, ScanEvent.vehicle_id, ScanEvent.at)
-    .where(match_scanner(ScanEvent.scanner_hash, ScanEvent.scanner_key))
-    .cte("candidate_scans")
-    # Prevents a plan that reads all of a busy vehicle's scans through its own index.
-    .prefix_with("MATERIALIZED")
-)
-_latest_scan_id = (
-    select(_candidate_scans.c.id)
-    .where(
-        _candidate_scans.c.vehicle_id == bindparam("new_vehicle_id"),
-        _candidate_scans.c.at > bindparam("earliest_scan_at"),
-    )
-    .order_by(_candidate_scans.c.at.desc())
-    .limit(literal_column("1"))
-    .scalar_subquery()
-)
-_marked_scan = (
+    id: int
+    scanner_hash: bytes
+
+
+_NEW_ALERTS = RowParameter.from_model("new_alerts", Alert, [item.name for item in fields(NewAlert)])
+_SCANS = RowParameter.from_model("scans", ScanEvent, ["id", "scanner_hash"])
+_MARK_SCANS = (
     update(ScanEvent)
-    .where(ScanEvent.id == _latest_scan_id)
+    .where(ScanEvent.id == _SCANS.table.c.id)
     # A first visit is stored under the cookieless hash, which other new browsers share.
-    .values(sent_alert=true(), scanner_hash=bindparam("identity_scanner_hash"))
-    .returning(ScanEvent.at)
-    .cte("marked_scan")
+    .values(sent_alert=true(), scanner_hash=_SCANS.table.c.scanner_hash)
 )
-_inserted_alert = (
-    insert(Alert)
-    .values(
-        **{name: bindparam(f"new_{name}") for name in _FIELD_NAMES},
-        status=inline_enum(AlertStatus.NEW),
-        created_at=bindparam("now"),
-        scanned_at=select(_marked_scan.c.at).scalar_subquery(),
-        scanner_hash=bindparam("identity_scanner_hash"),
-        scanner_key=bindparam("identity_scanner_key"),
-        address_hash=bindparam("identity_address_hash"),
-        reminder_count=literal_column("0"),
-        next_reminder_at=bindparam("first_reminder_at"),
-    )
-    .returning(Alert.id)
-    .cte("inserted_alert")
+_INSERT_ALERTS = select(true()).add_cte(
+    _NEW_ALERTS.build_insert(Alert).cte("inserted_alerts"),
+    INSERT_DELIVERIES.cte("inserted_deliveries"),
+    _MARK_SCANS.cte("marked_scans"),
 )
-_INSERT_ALERT = select(_inserted_alert.c.id).add_cte(INSERT_DELIVERIES.cte("inserted_deliveries"))
 
 
-async def create_alert(uow: UnitOfWork, alert: NewAlert, identity: ScannerIdentity | None) -> None:
-    audience = [] if alert.is_hidden else await load_audience(uow, alert.vehicle_id, at=uow.now)
-    deliveries = plan_initial_deliveries(audience, alert.id, alert.category, uow.now)
-    needs_reminders = alert.category is AlertCategory.EMERGENCY and any(
-        member.receives_reminders for member in audience
-    )
-    parameters = {
-        **{f"new_{name}": getattr(alert, name) for name in _FIELD_NAMES},
-        **(identity.to_parameters() if identity else _NO_IDENTITY),
-        **bind_deliveries(deliveries),
-        "now": uow.now,
-        "earliest_scan_at": uow.now - MAX_SCAN_AGE,
-        "first_reminder_at": uow.now + REMINDER_INTERVAL if needs_reminders else None,
-    }
-    connection = await uow.session.connection()
-    await connection.execute(_INSERT_ALERT, parameters)
-
-    for member in audience:
-        uow.publish_event(
-            get_user_topic(member.user_id),
-            {
-                "type": EventType.ALERT_CREATED,
-                "alertId": str(alert.id),
-                "vehicleId": str(alert.vehicle_id),
-            },
+async def create_alerts(
+    uow: UnitOfWork, alerts: Sequence[NewAlert], scans: Sequence[ConvertedScan] = ()
+) -> None:
+    audiences = await load_audiences(uow, {alert.vehicle_id for alert in alerts}, at=uow.now)
+    deliveries = []
+    for alert in alerts:
+        audience = [] if alert.is_hidden else audiences[alert.vehicle_id]
+        deliveries += plan_initial_deliveries(audience, alert.id, alert.category, uow.now)
+        if alert.category is AlertCategory.EMERGENCY and any(
+            member.receives_reminders for member in audience
+        ):
+            alert.next_reminder_at = uow.now + REMINDER_INTERVAL
+        publish_alert_event(
+            uow,
+            EventType.ALERT_CREATED,
+            alert_id=alert.id,
+            vehicle_id=alert.vehicle_id,
+            user_ids=[member.user_id for member in audience],
         )
+
+    connection = await uow.session.connection()
+    await connection.execute(
+        _INSERT_ALERTS,
+        _NEW_ALERTS.bind_rows(alerts)
+        | NEW_DELIVERIES.bind_rows(deliveries)
+        | _SCANS.bind_rows(scans),
+    )
     uow.call_after_commit(uow.runtime.push_wakeup.set)

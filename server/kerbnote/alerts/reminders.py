@@ -8,7 +8,7 @@ from kerbnote.alerts.models import Alert
 from kerbnote.core.runtime import Runtime, UnitOfWork
 from kerbnote.push.audience import load_audience
 from kerbnote.push.models import PushDelivery, PushKind
-from kerbnote.push.outbox import INSERT_DELIVERIES, bind_deliveries
+from kerbnote.push.outbox import INSERT_DELIVERIES, NEW_DELIVERIES
 from kerbnote.push.routing import plan_reminder_deliveries
 
 REMINDER_INTERVAL = timedelta(minutes=2)
@@ -70,7 +70,7 @@ async def _schedule_reminder(uow: UnitOfWork, alert: Alert) -> None:
     alert.next_reminder_at = None if is_last else send_at + REMINDER_INTERVAL
     deliveries = plan_reminder_deliveries(audience, alert.id, alert.reminder_count, send_at)
     connection = await uow.session.connection()
-    await connection.execute(INSERT_DELIVERIES, bind_deliveries(deliveries))
+    await connection.execute(INSERT_DELIVERIES, NEW_DELIVERIES.bind_rows(deliveries))
     uow.call_after_commit(uow.runtime.push_wakeup.set)
 
 

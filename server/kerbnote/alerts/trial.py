@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 
 from kerbnote.access.service import get_management_grant
 from kerbnote.accounts.models import User
-from kerbnote.alerts.creation import NewAlert, create_alert
+from kerbnote.alerts.creation import NewAlert, create_alerts
 from kerbnote.alerts.enums import AlertCategory
 from kerbnote.alerts.schemas import TrialAlertRequest
 from kerbnote.core.errors import ApiError, ErrorCode
@@ -24,7 +24,8 @@ async def send_test_alert(uow: UnitOfWork, *, user: User, request: TrialAlertReq
         vehicle_id=vehicle.id,
         owner_id=vehicle.owner_id,
         category=AlertCategory.EMERGENCY if request.emergency else AlertCategory.HEADLIGHTS_ON,
+        created_at=uow.now,
         is_test=True,
     )
-    await create_alert(uow, alert, identity=None)
+    await create_alerts(uow, [alert])
     return alert.id

@@ -15,10 +15,9 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
-from kerbnote.core.settings import DatabaseSettings
-
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+PREPARED_STATEMENT_CACHE_SIZE = 300
 
 
 class Base(DeclarativeBase):
@@ -55,12 +54,17 @@ def build_driver_url(database_url: str) -> URL:
     return url.set(drivername="postgresql+asyncpg", query=query)
 
 
-def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_engine(database_url: str, *, pool_size: int, **server_settings: str) -> AsyncEngine:
     return create_async_engine(
-        build_driver_url(settings.database_url),
-        pool_size=settings.database_pool_size,
+        build_driver_url(database_url),
+        pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+            # Compiling a query to machine code takes longer than any query here runs.
+            "server_settings": {"jit": "off", **server_settings},
+        },
     )

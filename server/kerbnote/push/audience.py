@@ -1,5 +1,6 @@
 """Everyone who sees a vehicle's alerts, with the preferences that apply to each."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 from itertools import groupby
@@ -7,7 +8,8 @@ from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, exists, func, select
+from sqlalchemy import Row, Uuid, any_, bindparam, exists, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from kerbnote.access.queries import vehicle_access
 from kerbnote.access.roles import AccessRole
@@ -33,6 +35,7 @@ class AudienceMember:
 _access = vehicle_access.c
 _SELECT_AUDIENCE = (
     select(
+        _access.vehicle_id,
         _access.user_id,
         _access.role,
         _access.notify_all_alerts,
@@ -53,15 +56,31 @@ _SELECT_AUDIENCE = (
     )
     .join(User, User.id == _access.user_id)
     .join(Preferences, Preferences.user_id == _access.user_id)
-    .where(_access.vehicle_id == bindparam("vehicle_id"), _access.since <= bindparam("at"))
-    .order_by(_access.user_id)
+    .where(
+        _access.vehicle_id == any_(bindparam("vehicle_ids", type_=ARRAY(Uuid))),
+        _access.since <= bindparam("at"),
+    )
+    .order_by(_access.vehicle_id, _access.user_id)
 )
 
 
-async def load_audience(uow: UnitOfWork, vehicle_id: UUID, *, at: datetime) -> list[AudienceMember]:
-    """Return the audience of an alert created `at` that time, one member for each user."""
+async def load_audiences(
+    uow: UnitOfWork, vehicle_ids: Collection[UUID], *, at: datetime
+) -> dict[UUID, list[AudienceMember]]:
+    """Return, by vehicle, the audience of an alert created `at` that time."""
     connection = await uow.session.connection()
-    rows = (await connection.execute(_SELECT_AUDIENCE, {"vehicle_id": vehicle_id, "at": at})).all()
+    rows = await connection.execute(_SELECT_AUDIENCE, {"vehicle_ids": list(vehicle_ids), "at": at})
+    return {
+        vehicle_id: _build_audience(list(vehicle_rows))
+        for vehicle_id, vehicle_rows in groupby(rows, attrgetter("vehicle_id"))
+    }
+
+
+async def load_audience(uow: UnitOfWork, vehicle_id: UUID, *, at: datetime) -> list[AudienceMember]:
+    return (await load_audiences(uow, [vehicle_id], at=at))[vehicle_id]
+
+
+def _build_audience(rows: list[Row[*tuple[Any, ...]]]) -> list[AudienceMember]:
     has_driver = any(row.role == AccessRole.DRIVER for row in rows)
     return [
         _build_member(list(user_rows), has_driver=has_driver)

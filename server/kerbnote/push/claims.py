@@ -95,7 +95,8 @@ _CLAIM_DELIVERIES = (
 
 async def claim_deliveries(runtime: Runtime) -> list[Claim]:
     now = runtime.services.clock.now()
-    async with runtime.autocommit_engine.connect() as connection:
+    async with runtime.pipeline_engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
         rows = await connection.execute(_CLAIM_DELIVERIES, {"now": now, "lease_end": now + LEASE})
     return [
         Claim(row.id, row.attempt_count, _build_push(row) if _is_deliverable(row) else None)

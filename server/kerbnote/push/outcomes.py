@@ -2,12 +2,11 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
-from sqlalchemy import BigInteger, DateTime, Text, bindparam, delete, func, update
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.types import TypeEngine
+from sqlalchemy import delete, update
 
+from kerbnote.core.row_parameter import RowParameter
 from kerbnote.core.runtime import Runtime
 from kerbnote.devices.models import Device
 from kerbnote.push.claims import Claim
@@ -18,7 +17,7 @@ RETRY_DELAYS_SECONDS = (10, 30, 60)
 
 
 class AttemptOutcome(NamedTuple):
-    delivery_id: int
+    id: int
     state: PushState
     send_at: datetime
     finished_at: datetime | None
@@ -26,28 +25,12 @@ class AttemptOutcome(NamedTuple):
     invalid_push_token: str | None = None
 
 
-_COLUMN_NAMES = ("delivery_id", "state", "send_at", "finished_at", "error_code")
-_COLUMN_TYPES: tuple[TypeEngine[Any], ...] = (
-    BigInteger(),
-    Text(),
-    DateTime(timezone=True),
-    DateTime(timezone=True),
-    Text(),
-)
-_outcomes = (
-    func.unnest(
-        *(
-            bindparam(f"outcome_{name}", type_=ARRAY(column_type, dimensions=1))
-            for name, column_type in zip(_COLUMN_NAMES, _COLUMN_TYPES, strict=True)
-        )
-    )
-    .table_valued(*_COLUMN_NAMES)
-    .render_derived("outcomes")
-)
+_CHANGED_COLUMNS = ("state", "send_at", "finished_at", "error_code")
+_OUTCOMES = RowParameter.from_model("outcomes", PushDelivery, ("id", *_CHANGED_COLUMNS))
 _UPDATE_DELIVERIES = (
     update(PushDelivery)
-    .where(PushDelivery.id == _outcomes.c.delivery_id, PushDelivery.finished_at.is_(None))
-    .values({name: _outcomes.c[name] for name in _COLUMN_NAMES[1:]})
+    .where(PushDelivery.id == _OUTCOMES.table.c.id, PushDelivery.finished_at.is_(None))
+    .values({name: _OUTCOMES.table.c[name] for name in _CHANGED_COLUMNS})
 )
 
 
@@ -72,12 +55,9 @@ def decide_outcome(claim: Claim, result: PushResult | None, now: datetime) -> At
 
 
 async def record_outcomes(runtime: Runtime, outcomes: Sequence[AttemptOutcome]) -> None:
-    parameters = {
-        f"outcome_{name}": [getattr(outcome, name) for outcome in outcomes]
-        for name in _COLUMN_NAMES
-    }
     invalid_tokens = [item.invalid_push_token for item in outcomes if item.invalid_push_token]
-    async with runtime.autocommit_engine.connect() as connection:
-        await connection.execute(_UPDATE_DELIVERIES, parameters)
+    async with runtime.pipeline_engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        await connection.execute(_UPDATE_DELIVERIES, _OUTCOMES.bind_rows(outcomes))
         if invalid_tokens:
             await connection.execute(delete(Device).where(Device.push_token.in_(invalid_tokens)))

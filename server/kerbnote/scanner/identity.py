@@ -3,6 +3,8 @@
 import secrets
 from dataclasses import dataclass
 from datetime import date, timedelta
+from types import SimpleNamespace
+from typing import Any
 from uuid import UUID
 
 from itsdangerous import BadSignature, Signer
@@ -13,7 +15,7 @@ from starlette.responses import Response
 
 from kerbnote.core.client_address import get_client_address
 from kerbnote.core.hashing import compute_digest, compute_secret_digest
-from kerbnote.core.runtime import UnitOfWork
+from kerbnote.core.runtime import Runtime, UnitOfWork
 from kerbnote.core.settings import Settings
 from kerbnote.scanner.models import DailySalt
 
@@ -33,7 +35,7 @@ class Visitor:
 
 @dataclass(frozen=True, slots=True)
 class ScannerIdentity:
-    """A visitor's hashes for one vehicle. The field names are also SQL parameter names."""
+    """A visitor's hashes for one vehicle."""
 
     scanner_hash: bytes
     previous_scanner_hash: bytes
@@ -42,21 +44,40 @@ class ScannerIdentity:
     # Stable across days and networks. Null without a cookie.
     scanner_key: bytes | None
 
+    def to_dict(self) -> dict[str, Any]:
+        return {name: getattr(self, name) for name in ScannerIdentity.__slots__}
+
     def to_parameters(self) -> dict[str, bytes | None]:
-        return {f"identity_{name}": getattr(self, name) for name in self.__slots__}
+        return {f"identity_{name}": value for name, value in self.to_dict().items()}
+
+    def is_same_scanner(self, earlier: "ScannerIdentity") -> bool:
+        has_same_key = self.scanner_key is not None and self.scanner_key == earlier.scanner_key
+        return has_same_key or earlier.scanner_hash in (
+            self.scanner_hash,
+            self.previous_scanner_hash,
+        )
+
+    def is_same_address(self, earlier: "ScannerIdentity") -> bool:
+        return earlier.address_hash in (self.address_hash, self.previous_address_hash)
+
+
+_BOUND_IDENTITY = SimpleNamespace(
+    **{name: bindparam(f"identity_{name}", type_=LargeBinary) for name in ScannerIdentity.__slots__}
+)
 
 
 def match_scanner(
-    hash_column: SQLColumnExpression[bytes | None], key_column: SQLColumnExpression[bytes | None]
+    hash_column: SQLColumnExpression[bytes | None],
+    key_column: SQLColumnExpression[bytes | None],
+    identity: Any = _BOUND_IDENTITY,
 ) -> ColumnElement[bool]:
-    """Match rows of the scanner whose `ScannerIdentity.to_parameters()` are bound."""
-    return hash_column.in_(_bind_both_days("scanner_hash")) | (
-        key_column == bindparam("identity_scanner_key", type_=LargeBinary)
-    )
+    """Match the rows of one scanner.
 
-
-def match_address(hash_column: SQLColumnExpression[bytes | None]) -> ColumnElement[bool]:
-    return hash_column.in_(_bind_both_days("address_hash"))
+    `identity` has a column for each field of `ScannerIdentity`. By default these are the
+    parameters from `ScannerIdentity.to_parameters()`.
+    """
+    has_same_key: ColumnElement[bool] = key_column == identity.scanner_key
+    return hash_column.in_([identity.scanner_hash, identity.previous_scanner_hash]) | has_same_key
 
 
 def create_cookie(settings: Settings) -> tuple[str, str]:
@@ -77,14 +98,13 @@ def set_cookie(response: Response, settings: Settings, cookie_value: str) -> Non
     )
 
 
-async def read_visitor(uow: UnitOfWork, request: Request) -> Visitor:
-    """Call this before other statements: the first call of a day commits that day's salt."""
+async def read_visitor(runtime: Runtime, request: Request) -> Visitor:
     try:
         cookie = request.cookies.get(COOKIE_NAME, "")
-        cookie_id = _create_signer(uow.settings).unsign(cookie).decode()
+        cookie_id = _create_signer(runtime.settings).unsign(cookie).decode()
     except BadSignature:
         cookie_id = None
-    return Visitor(cookie_id, get_client_address(request), await _get_salts(uow))
+    return Visitor(cookie_id, get_client_address(request), await _get_salts(runtime))
 
 
 def identify_scanner(
@@ -100,20 +120,17 @@ def identify_scanner(
     )
 
 
-def _bind_both_days(name: str) -> list[ColumnElement[bytes]]:
-    return [bindparam(f"identity_{day}{name}", type_=LargeBinary) for day in ("", "previous_")]
-
-
 def _create_signer(settings: Settings) -> Signer:
     return Signer(settings.secret_key.get_secret_value(), salt="scanner_cookie")
 
 
-async def _get_salts(uow: UnitOfWork) -> tuple[bytes, ...]:
-    today = uow.now.date()
-    salts = uow.runtime.salts_by_day.get(today)
+async def _get_salts(runtime: Runtime) -> tuple[bytes, ...]:
+    today = runtime.services.clock.now().date()
+    salts = runtime.salts_by_day.get(today)
     if salts is None:
-        salts = await _load_salts(uow, today)
-        uow.runtime.salts_by_day = {today: salts}
+        async with runtime.open_unit_of_work() as uow:
+            salts = await _load_salts(uow, today)
+        runtime.salts_by_day = {today: salts}
     return salts
 
 
@@ -126,5 +143,4 @@ async def _load_salts(uow: UnitOfWork, today: date) -> tuple[bytes, ...]:
         .where(DailySalt.day.between(today - timedelta(days=1), today))
         .order_by(DailySalt.day.desc())
     )
-    await uow.commit()
     return tuple(salts)

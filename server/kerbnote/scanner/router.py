@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request, Response
 from fastapi.responses import JSONResponse, RedirectResponse
 from pydantic import ValidationError
 
-from kerbnote.alerts.submission import submit_alert
+from kerbnote.alerts.submission import AlertSubmission
 from kerbnote.core.dependencies import get_runtime
 from kerbnote.core.errors import ApiError, ErrorCode, RateLimitError
 from kerbnote.scanner import pages
@@ -30,15 +30,11 @@ async def send_alert(qr_token: str, request: Request) -> Response:
             return pages.render_form(request, await _load_target(request, qr_token), reason)
 
     runtime = get_runtime(request)
+    visitor = await read_visitor(runtime, request)
     try:
-        async with runtime.open_unit_of_work() as uow:
-            alert_id = await submit_alert(
-                uow,
-                qr_token=qr_token,
-                category=submission.category,
-                submission_id=submission.submission_id,
-                visitor=await read_visitor(uow, request),
-            )
+        alert_id = await request.app.state.worker.submission_batcher.submit(
+            AlertSubmission(qr_token, submission.category, submission.submission_id, visitor)
+        )
     except RateLimitError as error:
         target = await _load_target(request, qr_token)
         return pages.render_wait(request, target, submission, error.retry_after_seconds)
@@ -52,8 +48,9 @@ async def send_alert(qr_token: str, request: Request) -> Response:
 
 @router.api_route("/s/{qr_token}", methods=["GET", "HEAD"])
 async def show_form(qr_token: str, request: Request) -> Response:
-    async with get_runtime(request).open_unit_of_work() as uow:
-        visitor = await read_visitor(uow, request)
+    runtime = get_runtime(request)
+    visitor = await read_visitor(runtime, request)
+    async with runtime.open_unit_of_work() as uow:
         target = await resolve_target(uow, qr_token)
         response = pages.render_form(request, target)
         cookie_id = visitor.cookie_id

@@ -1,12 +1,14 @@
 """Resolves a scanned token to what the public may see of its vehicle."""
 
 import re
+from collections.abc import Collection
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Text, bindparam, cast, func, literal_column, select
+from sqlalchemy import Row, Text, any_, bindparam, cast, func, literal_column, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from kerbnote.accounts.models import User
 from kerbnote.alerts.enums import AlertCategory, AutoReplyPreset
@@ -46,8 +48,9 @@ class Target:
     auto_reply_text: str | None
 
 
-SELECT_TARGET_ROW = (
+_SELECT_TARGETS = (
     select(
+        Code.qr_token,
         Code.revoked_at,
         Code.vehicle_id,
         Vehicle.owner_id,
@@ -65,30 +68,52 @@ SELECT_TARGET_ROW = (
     .outerjoin(Vehicle, Vehicle.id == Code.vehicle_id)
     .outerjoin(User, User.id == Vehicle.owner_id)
     .outerjoin(Preferences, Preferences.user_id == Vehicle.owner_id)
-    .where(Code.qr_token == bindparam("qr_token"))
 )
-_SELECT_AND_LOCK_TARGET_ROW = SELECT_TARGET_ROW.add_columns(
-    func.pg_advisory_xact_lock(
-        func.hashtextextended(cast(Code.vehicle_id, Text), literal_column("0"))
+SELECT_TARGET_ROW = _SELECT_TARGETS.where(Code.qr_token == bindparam("qr_token"))
+_LOCK_TARGETS = (
+    _SELECT_TARGETS.add_columns(
+        func.pg_advisory_xact_lock(
+            func.hashtextextended(cast(Code.vehicle_id, Text), literal_column("0"))
+        )
     )
+    .where(Code.qr_token == any_(bindparam("qr_tokens", type_=ARRAY(Text))))
+    # PostgreSQL evaluates the lock after the sort, and one order for all prevents deadlocks.
+    .order_by(Code.vehicle_id)
 )
 
 
-async def resolve_target(uow: UnitOfWork, qr_token: str, *, lock_vehicle: bool = False) -> Target:
+async def resolve_target(uow: UnitOfWork, qr_token: str) -> Target:
     """Raise `InactiveCodeError` unless the token belongs to an active vehicle."""
     row = None
     if re.fullmatch(QR_TOKEN_PATTERN, qr_token):
-        statement = _SELECT_AND_LOCK_TARGET_ROW if lock_vehicle else SELECT_TARGET_ROW
         connection = await uow.session.connection()
-        row = (await connection.execute(statement, {"qr_token": qr_token})).first()
+        row = (await connection.execute(SELECT_TARGET_ROW, {"qr_token": qr_token})).first()
+    target = _read_target(row)
+    if isinstance(target, InactiveCodeError):
+        raise target
+    return target
+
+
+async def lock_targets(
+    uow: UnitOfWork, qr_tokens: Collection[str]
+) -> dict[str, Target | InactiveCodeError]:
+    """Resolve each token, and lock its vehicle against other submissions until the commit."""
+    valid_tokens = [token for token in qr_tokens if re.fullmatch(QR_TOKEN_PATTERN, token)]
+    connection = await uow.session.connection()
+    rows = await connection.execute(_LOCK_TARGETS, {"qr_tokens": valid_tokens})
+    rows_by_token = {row.qr_token: row for row in rows}
+    return {token: _read_target(rows_by_token.get(token)) for token in qr_tokens}
+
+
+def _read_target(row: Row[*tuple[Any, ...]] | None) -> Target | InactiveCodeError:
     if row is None:
-        raise InactiveCodeError(InactiveCodeState.UNKNOWN)
+        return InactiveCodeError(InactiveCodeState.UNKNOWN)
     if row.revoked_at:
-        raise InactiveCodeError(InactiveCodeState.REVOKED)
+        return InactiveCodeError(InactiveCodeState.REVOKED)
     if row.vehicle_id is None:
-        raise InactiveCodeError(InactiveCodeState.UNLINKED)
+        return InactiveCodeError(InactiveCodeState.UNLINKED)
     if not row.active:
-        raise InactiveCodeError(InactiveCodeState.PAUSED)
+        return InactiveCodeError(InactiveCodeState.PAUSED)
     return build_target(row)
 
 

@@ -1,6 +1,12 @@
 import asyncio
 from collections import Counter
 from datetime import UTC, datetime
+from uuid import UUID
+
+from kerbnote.alerts.enums import AlertCategory
+from kerbnote.alerts.submission import AlertSubmission, store_submissions
+from kerbnote.core.errors import RateLimitError
+from kerbnote.scanner.identity import Visitor
 
 ADDRESS = "198.51.100.7"
 
@@ -161,3 +167,23 @@ async def test_alerts_older_than_24_hours_do_not_count_as_repeats(harness, owner
     await harness.send_alert(vehicle, scanner=scanner)
 
     assert (await owner.list_alerts())[0]["repeatedFlag"] is False
+
+
+async def test_concurrent_alerts_through_separate_workers_admit_one(harness, vehicle):
+    visitor = Visitor(cookie_id="cookie", address=ADDRESS, salts=(b"salt",))
+    batches = [
+        [AlertSubmission(vehicle["qrToken"], AlertCategory.FLAT_TYRE, str(index), visitor)]
+        for index in range(12)
+    ]
+
+    results = await asyncio.gather(*(store_submissions(harness.runtime, item) for item in batches))
+
+    assert Counter(type(result) for [result] in results) == {UUID: 1, RateLimitError: 11}
+
+
+async def test_refused_submission_does_not_affect_those_arriving_with_it(harness, vehicle):
+    vehicles = [vehicle, {"qrToken": "a" * 22}, vehicle, {"qrToken": "%00"}, vehicle]
+
+    responses = await asyncio.gather(*(harness.create_scanner().submit_alert(v) for v in vehicles))
+
+    assert [response.status_code for response in responses] == [303, 404, 303, 404, 303]

@@ -3,7 +3,6 @@ import socket
 import pytest
 
 from kerbnote.core.database import create_engine
-from kerbnote.core.settings import DatabaseSettings
 from tests.support.pages import get_page_path, read_field_values, read_heading, read_text
 
 
@@ -83,14 +82,14 @@ def stop_database(harness):
     with socket.socket() as unused_socket:
         unused_socket.bind(("127.0.0.1", 0))
         url = f"postgresql://kerbnote@127.0.0.1:{unused_socket.getsockname()[1]}/kerbnote"
-        runtime, refused_engine = harness.runtime, create_engine(DatabaseSettings(database_url=url))
-        engines = runtime.engine, runtime.autocommit_engine
+        runtime, refused_engine = harness.runtime, create_engine(url, pool_size=1)
+        engines = runtime.engine, runtime.autocommit_engine, runtime.pipeline_engine
 
         def replace_engines():
-            runtime.engine = runtime.autocommit_engine = refused_engine
+            runtime.engine = runtime.autocommit_engine = runtime.pipeline_engine = refused_engine
 
         yield replace_engines
-        runtime.engine, runtime.autocommit_engine = engines
+        runtime.engine, runtime.autocommit_engine, runtime.pipeline_engine = engines
 
 
 async def test_form_asks_to_try_again_while_the_database_is_down(scanner, vehicle, stop_database):
