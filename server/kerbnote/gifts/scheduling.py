@@ -2,9 +2,11 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, exists, select
 
 from kerbnote.accounts.models import User
+from kerbnote.billing.models import Subscription
+from kerbnote.billing.stores.base import SubscriptionStatus
 from kerbnote.core.runtime import Runtime, UnitOfWork
 from kerbnote.gifts.models import GiftPreferences, GiftShipment
 from kerbnote.tiers.entitlements import Feature, list_tiers_with
@@ -33,6 +35,10 @@ async def create_due_gifts(uow: UnitOfWork, *conditions: ColumnElement[bool]) ->
             ~GiftPreferences.opted_out,
             User.tier.in_(list_tiers_with(Feature.SCENT_GIFT)),
             User.tier_renews_at > uow.now,
+            # A grace period keeps the tier, but its month is not paid yet.
+            exists().where(
+                Subscription.user_id == User.id, Subscription.status == SubscriptionStatus.ACTIVE
+            ),
             GiftPreferences.last_period_end.is_(None)
             | (User.tier_renews_at >= GiftPreferences.last_period_end + MIN_BILLING_MONTH),
             *conditions,

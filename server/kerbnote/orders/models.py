@@ -31,7 +31,7 @@ class StickerOrder(Shipment):
     background: Mapped[StickerBackground]
     language: Mapped[Language]
     label: Mapped[str]
-    # The subscription's transaction. Null for a tier that no store sold.
+    # The subscription's latest transaction when the order was placed.
     payment_id: Mapped[str | None]
 
     vehicle: Mapped[Vehicle] = relationship(lazy="selectin")

@@ -4,6 +4,7 @@ from sqlalchemy import select, tuple_
 
 from kerbnote.access.service import get_vehicle_grant
 from kerbnote.accounts.models import User
+from kerbnote.billing.queries import find_current_subscription
 from kerbnote.codes.models import IS_CURRENT_OWN_CODE, Code
 from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
 from kerbnote.core.pagination import decode_cursor, split_page
@@ -56,10 +57,6 @@ def check_label(user: User, label: str) -> None:
 
 async def create_order(uow: UnitOfWork, *, user: User, fields: OrderCreate) -> StickerOrder:
     await consume_attempt(uow, ORDER_THROTTLE, user.id)
-    return await place_order(uow, user=user, fields=fields)
-
-
-async def place_order(uow: UnitOfWork, *, user: User, fields: OrderCreate) -> StickerOrder:
     vehicle = await get_owned_vehicle(uow, user=user, vehicle_id=fields.vehicle_id)
     user = await lock_vehicle_owner(uow, vehicle)
     first_order = await uow.session.scalar(
@@ -77,13 +74,14 @@ async def place_order(uow: UnitOfWork, *, user: User, fields: OrderCreate) -> St
             f"remaining_count=0 for vehicle id={vehicle.id} until {allowance.renews_at}",
             allowance.model_dump(mode="json", by_alias=True),
         )
+    subscription = await find_current_subscription(uow, user_id=user.id)
     order = StickerOrder(
         user_id=user.id,
         idempotency_key=fields.idempotency_key,
         vehicle=vehicle,
         code=await get_own_code(uow, vehicle=vehicle),
         address=await accept_address(uow, user_id=user.id, address=fields.address),
-        payment_id=None,
+        payment_id=subscription and subscription.transaction_id,
         created_at=uow.now,
         **fields.design.model_dump(),
     )
