@@ -3,6 +3,7 @@ from typing import Any
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.fulfilment import router as fulfilment_router
 from dev.router import router
 from dev.services import DevServices
 from kerbnote.app import create_app
@@ -12,6 +13,7 @@ from kerbnote.core.settings import Settings
 def create_dev_settings(*, database_url: str, public_url: str, **overrides: Any) -> Settings:
     defaults: dict[str, Any] = {
         "secret_key": "a-secret-key-for-development-only",
+        "fulfilment_email": "fulfilment@example.com",
         "database_pool_size": 5,
         # Test suites create hundreds of accounts from one address.
         "bcrypt_rounds": 4,
@@ -24,6 +26,7 @@ def create_dev_settings(*, database_url: str, public_url: str, **overrides: Any)
 def create_dev_app(settings: Settings, services: DevServices) -> FastAPI:
     app = create_app(settings, services)
     app.include_router(router)
+    app.include_router(fulfilment_router)
     # The browser preview has another origin.
     app.add_middleware(
         CORSMiddleware,

@@ -7,6 +7,7 @@ from typing import NamedTuple
 from kerbnote.alerts import emergency_mail, expiry, reminders
 from kerbnote.billing import recheck
 from kerbnote.core.runtime import Runtime
+from kerbnote.gifts import scheduling
 from kerbnote.privacy import retention
 
 
@@ -21,4 +22,5 @@ JOBS = (
     Job(emergency_mail.mail_undelivered_emergencies, emergency_mail.JOB_INTERVAL),
     Job(retention.delete_expired_data, retention.JOB_INTERVAL),
     Job(recheck.recheck_subscriptions, recheck.JOB_INTERVAL),
+    Job(scheduling.schedule_gifts, scheduling.JOB_INTERVAL),
 )

@@ -14,12 +14,15 @@ MODEL_MODULES = (
     "core.throttle",
     "devices.models",
     "fleet.models",
+    "gifts.models",
     "mail.models",
     "memberships.models",
+    "orders.models",
     "preferences.models",
     "push.models",
     "quick_replies.models",
     "scanner.models",
+    "shipping.models",
     "vehicles.models",
 )
 

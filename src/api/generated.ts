@@ -9,13 +9,17 @@ export const addTagTypes = [
   "billing",
   "blocks",
   "devices",
+  "gift",
   "health",
   "memberships",
   "page_themes",
+  "orders",
   "preferences",
   "sessions",
   "quick_replies",
   "recipients",
+  "shipping",
+  "stickers",
   "plans",
   "vehicles",
 ] as const;
@@ -248,6 +252,18 @@ const injectedRtkApi = api
           invalidatesTags: ["devices"],
         },
       ),
+      getGift: build.query<GetGiftApiResponse, GetGiftApiArg>({
+        query: () => ({ url: `/gift` }),
+        providesTags: ["gift"],
+      }),
+      updateGift: build.mutation<UpdateGiftApiResponse, UpdateGiftApiArg>({
+        query: (queryArg) => ({
+          url: `/gift`,
+          method: "PATCH",
+          body: queryArg.giftUpdate,
+        }),
+        invalidatesTags: ["gift"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
@@ -290,6 +306,70 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["page_themes"],
+      }),
+      getOrderOptions: build.query<
+        GetOrderOptionsApiResponse,
+        GetOrderOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/order-options`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["orders"],
+      }),
+      previewLabel: build.query<PreviewLabelApiResponse, PreviewLabelApiArg>({
+        query: (queryArg) => ({
+          url: `/label-preview`,
+          params: {
+            label: queryArg.label,
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["orders"],
+      }),
+      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          method: "POST",
+          body: queryArg.orderCreate,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["orders"],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}`,
+        }),
+        providesTags: ["orders"],
+      }),
+      correctOrderAddress: build.mutation<
+        CorrectOrderAddressApiResponse,
+        CorrectOrderAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/address`,
+          method: "PUT",
+          body: queryArg.addressInput,
+        }),
+        invalidatesTags: ["orders"],
+      }),
+      cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["orders"],
       }),
       getPreferences: build.query<
         GetPreferencesApiResponse,
@@ -473,6 +553,52 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["recipients"],
+      }),
+      getShippingOptions: build.query<
+        GetShippingOptionsApiResponse,
+        GetShippingOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shipping-options`,
+          params: {
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["shipping"],
+      }),
+      checkSticker: build.mutation<CheckStickerApiResponse, CheckStickerApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/stickers/check`,
+            method: "POST",
+            body: queryArg.stickerLookup,
+          }),
+          invalidatesTags: ["stickers"],
+        },
+      ),
+      linkSticker: build.mutation<LinkStickerApiResponse, LinkStickerApiArg>({
+        query: (queryArg) => ({
+          url: `/stickers/link`,
+          method: "POST",
+          body: queryArg.stickerLink,
+        }),
+        invalidatesTags: ["stickers"],
+      }),
+      revokeSticker: build.mutation<
+        RevokeStickerApiResponse,
+        RevokeStickerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/stickers/${encodeURIComponent(String(queryArg.stickerId))}/revoke`,
+          method: "POST",
+        }),
+        invalidatesTags: ["stickers"],
+      }),
+      listStickers: build.query<ListStickersApiResponse, ListStickersApiArg>({
+        query: (queryArg) => ({
+          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/stickers`,
+        }),
+        providesTags: ["stickers"],
       }),
       listPlans: build.query<ListPlansApiResponse, ListPlansApiArg>({
         query: () => ({ url: `/plans` }),
@@ -676,6 +802,12 @@ export type RemoveDeviceApiResponse = unknown;
 export type RemoveDeviceApiArg = {
   deviceId: string;
 };
+export type GetGiftApiResponse = /** status 200 Successful Response */ Gift;
+export type GetGiftApiArg = void;
+export type UpdateGiftApiResponse = /** status 200 Successful Response */ Gift;
+export type UpdateGiftApiArg = {
+  giftUpdate: GiftUpdate;
+};
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type ListMembershipsApiResponse =
@@ -695,6 +827,44 @@ export type ListPageThemesApiResponse =
 export type ListPageThemesApiArg = {
   vehicleId: string;
   language?: Language;
+};
+export type GetOrderOptionsApiResponse =
+  /** status 200 Successful Response */ OrderOptions;
+export type GetOrderOptionsApiArg = {
+  vehicleId: string;
+  language?: Language;
+};
+export type PreviewLabelApiResponse =
+  /** status 200 Successful Response */ LabelPreview;
+export type PreviewLabelApiArg = {
+  label?: string;
+  language?: Language;
+};
+export type CreateOrderApiResponse =
+  /** status 201 Successful Response */ Order;
+export type CreateOrderApiArg = {
+  orderCreate: OrderCreate;
+};
+export type ListOrdersApiResponse =
+  /** status 200 Successful Response */ OrderPage;
+export type ListOrdersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetOrderApiResponse = /** status 200 Successful Response */ Order;
+export type GetOrderApiArg = {
+  orderId: string;
+};
+export type CorrectOrderAddressApiResponse =
+  /** status 200 Successful Response */ Order;
+export type CorrectOrderAddressApiArg = {
+  orderId: string;
+  addressInput: Address2;
+};
+export type CancelOrderApiResponse =
+  /** status 200 Successful Response */ Order;
+export type CancelOrderApiArg = {
+  orderId: string;
 };
 export type GetPreferencesApiResponse =
   /** status 200 Successful Response */ Preferences;
@@ -776,6 +946,30 @@ export type ResendRecipientInviteApiResponse =
   /** status 200 Successful Response */ Recipient;
 export type ResendRecipientInviteApiArg = {
   recipientId: string;
+};
+export type GetShippingOptionsApiResponse =
+  /** status 200 Successful Response */ ShippingOptions;
+export type GetShippingOptionsApiArg = {
+  language?: Language;
+};
+export type CheckStickerApiResponse =
+  /** status 200 Successful Response */ UnlinkedSticker;
+export type CheckStickerApiArg = {
+  stickerLookup: StickerLookup;
+};
+export type LinkStickerApiResponse =
+  /** status 200 Successful Response */ Sticker;
+export type LinkStickerApiArg = {
+  stickerLink: StickerLink;
+};
+export type RevokeStickerApiResponse = unknown;
+export type RevokeStickerApiArg = {
+  stickerId: string;
+};
+export type ListStickersApiResponse =
+  /** status 200 Successful Response */ StickerPage;
+export type ListStickersApiArg = {
+  vehicleId: string;
 };
 export type ListPlansApiResponse =
   /** status 200 Successful Response */ PlanPage;
@@ -868,7 +1062,9 @@ export type ErrorCode =
   | "recipient_limit_reached"
   | "quick_reply_limit_reached"
   | "role_forbidden"
+  | "sticker_limit_reached"
   | "not_found"
+  | "sticker_not_found"
   | "method_not_allowed"
   | "email_taken"
   | "quick_reply_duplicate"
@@ -878,6 +1074,10 @@ export type ErrorCode =
   | "already_member"
   | "invite_already_accepted"
   | "subscription_in_use"
+  | "sticker_taken"
+  | "sticker_already_yours"
+  | "sticker_revoked"
+  | "shipment_locked"
   | "body_too_large"
   | "validation_failed"
   | "code_invalid"
@@ -891,6 +1091,9 @@ export type ErrorCode =
   | "invite_code_invalid"
   | "invite_expired"
   | "receipt_invalid"
+  | "sticker_code_invalid"
+  | "label_unprintable"
+  | "address_invalid"
   | "rate_limited"
   | "internal_error"
   | "service_unavailable"
@@ -1167,6 +1370,54 @@ export type DeviceRegistration = {
   pushToken: string;
   allowsCriticalAlerts?: boolean;
 };
+export type GiftStatus =
+  "address_needed" | "scheduled" | "shipped" | "opted_out";
+export type Address = {
+  name: string;
+  line1: string;
+  line2: string;
+  city: string;
+  region: string;
+  postalCode: string;
+  /** ISO 3166-1 alpha-2. */
+  country: string;
+};
+export type ShipmentStatus = "paid" | "printing" | "shipped" | "cancelled";
+export type CancellationReason =
+  "customer" | "operator" | "vehicle_deleted" | "account_deleted";
+export type Shipment = {
+  id: string;
+  number: number;
+  status: ShipmentStatus;
+  createdAt: string;
+  printingAt: string | null;
+  shippedAt: string | null;
+  cancelledAt: string | null;
+  cancellationReason: CancellationReason | null;
+  carrier: string | null;
+  trackingNumber: string | null;
+};
+export type Gift = {
+  status: GiftStatus;
+  address: Address | null;
+  formattedAddress: string;
+  /** The latest 12, newest first. */
+  shipments: Shipment[];
+};
+export type Address2 = {
+  name: string;
+  line1: string;
+  line2?: string;
+  city?: string;
+  region?: string;
+  postalCode?: string;
+  /** ISO 3166-1 alpha-2. */
+  country: string;
+};
+export type GiftUpdate = {
+  address?: Address2 | null;
+  optedOut?: boolean | null;
+};
 export type Health = {
   status: "ok";
 };
@@ -1206,6 +1457,130 @@ export type PageTheme = {
 };
 export type PageThemePage = {
   items: PageTheme[];
+  nextCursor: string | null;
+};
+export type StickerTemplate = "classic" | "street" | "badge" | "strip";
+export type Paint =
+  | "background"
+  | "onBackground"
+  | "shade"
+  | "accent"
+  | "onAccent"
+  | "paper"
+  | "code";
+export type ArtworkLayer = {
+  /** SVG path data. */
+  path: string;
+  paint: Paint;
+  /** 0 fills the path; otherwise it has round caps. */
+  strokeWidth: number;
+  transform: string | null;
+};
+export type Artwork = {
+  template: StickerTemplate;
+  width: number;
+  height: number;
+  cutPath: string;
+  layers: ArtworkLayer[];
+};
+export type StickerBackground =
+  | "orange"
+  | "red"
+  | "purple"
+  | "blue"
+  | "teal"
+  | "green"
+  | "yellow"
+  | "white"
+  | "black";
+export type StickerPalette = {
+  background: StickerBackground;
+  /** The colour of each `Paint`. */
+  colours: {
+    [key: string]: string;
+  };
+};
+export type Allowance = {
+  remainingCount: number;
+  /** When none remains, when one does again. */
+  renewsAt: string | null;
+};
+export type OrderOptions = {
+  artworks: Artwork[];
+  palettes: StickerPalette[];
+  defaultLabel: string;
+  maxLabelLength: number;
+  allowance: Allowance;
+};
+export type LabelPreview = {
+  /** The label on each `StickerTemplate`. */
+  layers: {
+    [key: string]: ArtworkLayer;
+  };
+};
+export type StickerDesign = {
+  template: StickerTemplate;
+  background: StickerBackground;
+  language: Language;
+  /** Empty prints the language's default label. */
+  label: string;
+};
+export type Order = {
+  id: string;
+  number: number;
+  status: ShipmentStatus;
+  createdAt: string;
+  printingAt: string | null;
+  shippedAt: string | null;
+  cancelledAt: string | null;
+  cancellationReason: CancellationReason | null;
+  carrier: string | null;
+  trackingNumber: string | null;
+  vehicleId: string;
+  vehicleNickname: string;
+  design: StickerDesign;
+  palette: StickerPalette;
+  address: Address;
+  formattedAddress: string;
+  paymentId: string | null;
+  /** Whether it can be cancelled or its address corrected. */
+  canChange: boolean;
+  isCodeActive: boolean;
+  artwork: Artwork;
+  labelLayer: ArtworkLayer;
+};
+export type StickerDesign2 = {
+  template: StickerTemplate;
+  background: StickerBackground;
+  language?: Language;
+  /** Empty prints the language's default label. */
+  label?: string;
+};
+export type OrderCreate = {
+  /** Repeating a key returns the first order. */
+  idempotencyKey: string;
+  vehicleId: string;
+  design: StickerDesign2;
+  address: Address2;
+};
+export type OrderSummary = {
+  id: string;
+  number: number;
+  status: ShipmentStatus;
+  createdAt: string;
+  printingAt: string | null;
+  shippedAt: string | null;
+  cancelledAt: string | null;
+  cancellationReason: CancellationReason | null;
+  carrier: string | null;
+  trackingNumber: string | null;
+  vehicleId: string;
+  vehicleNickname: string;
+  design: StickerDesign;
+  palette: StickerPalette;
+};
+export type OrderPage = {
+  items: OrderSummary[];
   nextCursor: string | null;
 };
 export type PreferencesUpdate = {
@@ -1282,6 +1657,50 @@ export type RecipientCreate = {
 export type RecipientUpdate = {
   vehicleIds: string[];
 };
+export type FieldUse = "required" | "optional" | "unused";
+export type Country = {
+  code: string;
+  name: string;
+  city: FieldUse;
+  region: FieldUse;
+  postalCode: FieldUse;
+  postalCodeExample: string;
+};
+export type ShippingOptions = {
+  countries: Country[];
+  lastAddress: Address | null;
+  maxLineLength: number;
+};
+export type UnlinkedSticker = {
+  shortCode: string;
+};
+export type StickerLookup = {
+  /** The short code as typed, or the QR code's URL. */
+  stickerCode: string;
+};
+export type Sticker = {
+  id: string;
+  shortCode: string;
+  vehicleId: string;
+  linkedAt: string;
+};
+export type VehicleCreate = {
+  nickname: string;
+  plate?: string | null;
+  showPlate?: boolean;
+  colour?: VehicleColour | null;
+  emergencyNote?: string | null;
+};
+export type StickerLink = {
+  /** The short code as typed, or the QR code's URL. */
+  stickerCode: string;
+  vehicleId?: string | null;
+  vehicle?: VehicleCreate | null;
+};
+export type StickerPage = {
+  items: Sticker[];
+  nextCursor: string | null;
+};
 export type Plan = {
   tier: Tier;
   entitlements: Entitlements;
@@ -1314,13 +1733,6 @@ export type Vehicle = {
 export type VehiclePage = {
   items: Vehicle[];
   nextCursor: string | null;
-};
-export type VehicleCreate = {
-  nickname: string;
-  plate?: string | null;
-  showPlate?: boolean;
-  colour?: VehicleColour | null;
-  emergencyNote?: string | null;
 };
 export type ActiveVehicleChoice = {
   vehicleIds: string[];
@@ -1372,6 +1784,9 @@ export const {
   useDeleteBlockMutation,
   useRegisterDeviceMutation,
   useRemoveDeviceMutation,
+  useGetGiftQuery,
+  useLazyGetGiftQuery,
+  useUpdateGiftMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListMembershipsQuery,
@@ -1380,6 +1795,17 @@ export const {
   useAcceptInviteMutation,
   useListPageThemesQuery,
   useLazyListPageThemesQuery,
+  useGetOrderOptionsQuery,
+  useLazyGetOrderOptionsQuery,
+  usePreviewLabelQuery,
+  useLazyPreviewLabelQuery,
+  useCreateOrderMutation,
+  useListOrdersQuery,
+  useLazyListOrdersQuery,
+  useGetOrderQuery,
+  useLazyGetOrderQuery,
+  useCorrectOrderAddressMutation,
+  useCancelOrderMutation,
   useGetPreferencesQuery,
   useLazyGetPreferencesQuery,
   useUpdatePreferencesMutation,
@@ -1403,6 +1829,13 @@ export const {
   useUpdateRecipientMutation,
   useRemoveRecipientMutation,
   useResendRecipientInviteMutation,
+  useGetShippingOptionsQuery,
+  useLazyGetShippingOptionsQuery,
+  useCheckStickerMutation,
+  useLinkStickerMutation,
+  useRevokeStickerMutation,
+  useListStickersQuery,
+  useLazyListStickersQuery,
   useListPlansQuery,
   useLazyListPlansQuery,
   useListVehiclesQuery,

@@ -4,14 +4,12 @@ from sqlalchemy import select
 
 from dev.seed.owners import seed_owners
 from dev.seed.scanner_activity import seed_scanner_activity
+from dev.seed.stickers import seed_stickers
 from kerbnote.accounts.models import User
 from kerbnote.core.runtime import Runtime
 
 # In order: a later step may use the accounts of an earlier one.
-SEED_STEPS = (
-    seed_owners,
-    seed_scanner_activity,
-)
+SEED_STEPS = (seed_owners, seed_scanner_activity, seed_stickers)
 
 
 async def seed_database(runtime: Runtime) -> None:

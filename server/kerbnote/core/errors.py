@@ -24,7 +24,9 @@ class ErrorCode(StrEnum):
     RECIPIENT_LIMIT_REACHED = "recipient_limit_reached", 403
     QUICK_REPLY_LIMIT_REACHED = "quick_reply_limit_reached", 403
     ROLE_FORBIDDEN = "role_forbidden", 403
+    STICKER_LIMIT_REACHED = "sticker_limit_reached", 403
     NOT_FOUND = "not_found", 404
+    STICKER_NOT_FOUND = "sticker_not_found", 404
     METHOD_NOT_ALLOWED = "method_not_allowed", 405
     EMAIL_TAKEN = "email_taken", 409
     QUICK_REPLY_DUPLICATE = "quick_reply_duplicate", 409
@@ -34,6 +36,10 @@ class ErrorCode(StrEnum):
     ALREADY_MEMBER = "already_member", 409
     INVITE_ALREADY_ACCEPTED = "invite_already_accepted", 409
     SUBSCRIPTION_IN_USE = "subscription_in_use", 409
+    STICKER_TAKEN = "sticker_taken", 409
+    STICKER_ALREADY_YOURS = "sticker_already_yours", 409
+    STICKER_REVOKED = "sticker_revoked", 409
+    SHIPMENT_LOCKED = "shipment_locked", 409
     BODY_TOO_LARGE = "body_too_large", 413
     VALIDATION_FAILED = "validation_failed", 422
     CODE_INVALID = "code_invalid", 422
@@ -47,6 +53,9 @@ class ErrorCode(StrEnum):
     INVITE_CODE_INVALID = "invite_code_invalid", 422
     INVITE_EXPIRED = "invite_expired", 422
     RECEIPT_INVALID = "receipt_invalid", 422
+    STICKER_CODE_INVALID = "sticker_code_invalid", 422
+    LABEL_UNPRINTABLE = "label_unprintable", 422
+    ADDRESS_INVALID = "address_invalid", 422
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500
     SERVICE_UNAVAILABLE = "service_unavailable", 503

@@ -1,4 +1,4 @@
-from pydantic import AnyHttpUrl, Field, SecretStr, field_validator
+from pydantic import AliasChoices, AnyHttpUrl, Field, NameEmail, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -22,6 +22,10 @@ class Settings(DatabaseSettings):
     max_long_polls_per_worker: int = Field(default=5000, ge=0)
     signups_per_address_per_hour: int = 60
     signins_per_address_per_hour: int = 300
+    fulfilment_email: NameEmail = Field(
+        validation_alias=AliasChoices("fulfilment_email", "smtp_sender")
+    )
+    sticker_order_cap: int = Field(default=200, ge=1)
 
     @field_validator("public_url")
     @classmethod

@@ -25,7 +25,9 @@ _SHIPMENT_COLUMNS = (
 _ORDER_COLUMNS = (*_SHIPMENT_COLUMNS, "template", "background", "label", "payment_id", "pdf")
 
 
-async def export_orders(uow: UnitOfWork, statuses: Sequence[ShipmentStatus], directory: Path) -> int:
+async def export_orders(
+    uow: UnitOfWork, statuses: Sequence[ShipmentStatus], directory: Path
+) -> int:
     """Write `orders.csv`, and the PDF of each order whose code still works."""
     rows = []
     for order in await list_shipments(uow, StickerOrder, statuses=statuses):

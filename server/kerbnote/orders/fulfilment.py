@@ -42,7 +42,7 @@ async def notify_fulfilment(uow: UnitOfWork, order: StickerOrder, notice: Fulfil
         attachment = MailAttachment(get_pdf_filename(order), "application/pdf", pdf)
     enqueue_mail(
         uow,
-        recipient=uow.settings.fulfilment_email,
+        recipient=uow.settings.fulfilment_email.email,
         subject=subject,
         text=text,
         attachment=attachment,

@@ -13,6 +13,7 @@ from kerbnote.core.errors import NotFoundError
 from kerbnote.core.public_text import check_public_text
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.memberships.models import VehicleAssignment
+from kerbnote.orders import vehicle_changes
 from kerbnote.tiers.entitlements import Feature, require_feature
 from kerbnote.vehicles.activation import apply_vehicle_limit, check_vehicle_limit
 from kerbnote.vehicles.models import DEFAULT_THEME_ID, Vehicle
@@ -53,8 +54,11 @@ async def update_vehicle(uow: UnitOfWork, *, grant: VehicleGrant, fields: Vehicl
 
 
 async def measure_regeneration_impact(uow: UnitOfWork, *, vehicle: Vehicle) -> RegenerationImpact:
+    linked_count = await count_linked_stickers(uow, vehicle_id=vehicle.id)
+    shipped_count = await vehicle_changes.count_shipped_stickers(uow, vehicle_id=vehicle.id)
     return RegenerationImpact(
-        sticker_count=await count_linked_stickers(uow, vehicle_id=vehicle.id), order_count=0
+        sticker_count=linked_count + shipped_count,
+        order_count=await vehicle_changes.count_unshipped_orders(uow, vehicle_id=vehicle.id),
     )
 
 
@@ -62,7 +66,8 @@ async def regenerate_code(uow: UnitOfWork, *, vehicle: Vehicle) -> None:
     """Revoke the vehicle's own code and its stickers, and give it a new code."""
     await lock_vehicle_owner(uow, vehicle)
     await revoke_vehicle_codes(uow, vehicle_id=vehicle.id)
-    await create_codes(uow, vehicle_ids=[vehicle.id])
+    [code] = await create_codes(uow, vehicle_ids=[vehicle.id])
+    await vehicle_changes.move_orders_to_code(uow, code=code)
     await _publish_vehicle_change(uow, vehicle)
 
 
@@ -71,6 +76,7 @@ async def delete_vehicle(uow: UnitOfWork, *, vehicle: Vehicle) -> None:
     owner = await lock_vehicle_owner(uow, vehicle)
     await _publish_vehicle_change(uow, vehicle)
     await retire_vehicles(uow, Vehicle.id == vehicle.id)
+    await vehicle_changes.cancel_vehicle_orders(uow, vehicle_id=vehicle.id)
     await apply_vehicle_limit(uow, owner)
 
 

@@ -3,7 +3,7 @@ from io import BytesIO
 import pypdfium2
 import pytest
 import zxingcpp
-from PIL import ImageChops, ImageColor
+from PIL import ImageChops
 
 from kerbnote.core.i18n import Language
 from kerbnote.printing.fonts import find_unprintable_characters
@@ -11,6 +11,7 @@ from kerbnote.stickers.artwork.design import MAX_LABEL_LENGTH, Design, PrintedCo
 from kerbnote.stickers.artwork.palettes import PALETTES, Paint, StickerBackground
 from kerbnote.stickers.artwork.pdf import write_sticker_pdf
 from kerbnote.stickers.artwork.templates import StickerTemplate
+from tests.support.contrast import compute_contrast_ratio
 
 CODE = PrintedCode("https://kerbnote.example/s/aB3dEfGhIjKlMnOpQrStUv", "7K4M-Q2XD")
 ACCENTED_LABEL = "ÀÉÎÕÜ Ångström Żółć ÇÑŠß"
@@ -37,14 +38,6 @@ def rasterize(pdf, dots_per_inch=300):
 
 def convert_to_millimetres(box):
     return [round(value / 72 * 25.4) for value in box]
-
-
-def calculate_luminance(colour):
-    channels = [value / 255 for value in ImageColor.getrgb(colour)]
-    red, green, blue = [
-        c / 12.92 if c <= 0.04045 else ((c + 0.055) / 1.055) ** 2.4 for c in channels
-    ]
-    return 0.2126 * red + 0.7152 * green + 0.0722 * blue
 
 
 @pytest.mark.parametrize("label", [ACCENTED_LABEL, WIDEST_LABEL])
@@ -135,9 +128,7 @@ def test_captions_are_printed_in_the_design_language(template, language):
 def test_text_contrast_is_at_least_4_5(background, text, ground):
     palette = PALETTES[background]
 
-    darker, lighter = sorted(calculate_luminance(palette[paint]) for paint in (text, ground))
-
-    assert (lighter + 0.05) / (darker + 0.05) >= 4.5
+    assert compute_contrast_ratio(palette[text], palette[ground]) >= 4.5
 
 
 @pytest.mark.parametrize(
