@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kerbnote.core.database import Base
@@ -18,4 +18,6 @@ class Fleet(Base):
     name: Mapped[str | None]
     # The owner gets pushes only for vehicles without an active driver.
     notify_only_unassigned: Mapped[bool] = mapped_column(default=False)
+    # The owner's own opt-in; each other manager's is on their membership.
+    notify_unanswered_emergencies: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime]

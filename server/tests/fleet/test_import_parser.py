@@ -1,6 +1,7 @@
 import pytest
 
-from kerbnote.fleet.imports.parser import ImportFileError, parse_vehicle_file
+from kerbnote.core.errors import ApiError
+from kerbnote.fleet.imports.parser import parse_vehicle_file
 from kerbnote.fleet.imports.vocabulary import find_colour
 
 CLEAN_FILE = (
@@ -17,7 +18,7 @@ def parse_cells(text):
 
 
 def get_file_error(content):
-    with pytest.raises(ImportFileError) as raised:
+    with pytest.raises(ApiError) as raised:
         parse_vehicle_file(content)
     return raised.value
 
@@ -84,16 +85,16 @@ def test_parse_flags_a_row_with_more_cells_than_headings():
 
 @pytest.mark.parametrize("encoding", ["cp1252", "utf-16"])
 def test_parse_refuses_other_encodings(encoding):
-    assert get_file_error(CLEAN_FILE.encode(encoding)).problem == "not_utf8"
+    assert get_file_error(CLEAN_FILE.encode(encoding)).code == "import_not_utf8"
 
 
 @pytest.mark.parametrize("content", [b"", b"Van 1,AB12 CDE\n", b"plate,colour\nAB12 CDE,blue\n"])
 def test_parse_refuses_a_file_without_a_nickname_column(content):
-    assert get_file_error(content).problem == "no_nickname_column"
+    assert get_file_error(content).code == "import_no_nickname_column"
 
 
 def test_parse_refuses_a_file_without_rows():
-    assert get_file_error(b"nickname,plate\n,\n").problem == "no_rows"
+    assert get_file_error(b"nickname,plate\n,\n").code == "import_no_rows"
 
 
 def test_parse_names_both_headings_of_a_duplicate_column():
@@ -105,7 +106,7 @@ def test_parse_names_both_headings_of_a_duplicate_column():
 def test_parse_names_the_row_of_an_unclosed_quotation_mark():
     error = get_file_error(b'nickname,notes\nVan 1,\nVan 2,"dent\nVan 3,\n')
 
-    assert (error.problem, error.details) == ("malformed_row", {"rowNumber": 3})
+    assert (error.code, error.details) == ("import_malformed_row", {"rowNumber": 3})
 
 
 def test_parse_accepts_10000_rows():
@@ -113,11 +114,11 @@ def test_parse_accepts_10000_rows():
 
 
 def test_parse_refuses_10001_rows():
-    assert get_file_error(b"nickname\n" + b"Van\n" * 10_001).problem == "too_many_rows"
+    assert get_file_error(b"nickname\n" + b"Van\n" * 10_001).code == "import_too_many_rows"
 
 
 def test_parse_refuses_more_than_2_megabytes():
-    assert get_file_error(b"a" * (2 * 1024 * 1024 + 1)).problem == "too_large"
+    assert get_file_error(b"a" * (2 * 1024 * 1024 + 1)).code == "import_too_large"
 
 
 @pytest.mark.parametrize(

@@ -4,10 +4,10 @@ import csv
 import io
 from collections.abc import Iterator
 from dataclasses import dataclass
-from enum import StrEnum
 from itertools import islice
 
 from kerbnote.core.csv_export import unescape_cell
+from kerbnote.core.errors import ApiError, ErrorCode
 from kerbnote.fleet.imports.vocabulary import HEADING_TABLES, Column, normalize_heading
 
 MAX_FILE_BYTES = 2 * 1024 * 1024
@@ -21,23 +21,6 @@ _INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u00ad\u200b\u200e\u200f\u2060\u
 # A table copied from a chat ends with a Markdown code fence.
 _BLANK_ROWS = frozenset({"", "```"})
 _EMPTY_PLACEHOLDERS = frozenset({"-", "–", "—", "n/a", "#n/a"})
-
-
-class FileProblem(StrEnum):
-    TOO_LARGE = "too_large"
-    TOO_MANY_ROWS = "too_many_rows"
-    NOT_UTF8 = "not_utf8"
-    NO_NICKNAME_COLUMN = "no_nickname_column"
-    DUPLICATE_COLUMN = "duplicate_column"
-    MALFORMED_ROW = "malformed_row"
-    NO_ROWS = "no_rows"
-
-
-class ImportFileError(Exception):
-    def __init__(self, problem: FileProblem, message: str, **details: str | int) -> None:
-        super().__init__(message)
-        self.problem = problem
-        self.details = details
 
 
 @dataclass(frozen=True)
@@ -65,15 +48,15 @@ class _Header:
 
 
 def parse_vehicle_file(content: bytes) -> ParsedFile:
-    """Raise `ImportFileError` when `content` is unreadable as a whole; cells are not validated."""
+    """Raise `ApiError` when `content` is unreadable as a whole; cells are not validated."""
     text = _decode_content(content)
     header = _find_header(text)
     rows = list(islice(_read_rows(text, header), MAX_ROW_COUNT + 1))
     if len(rows) > MAX_ROW_COUNT:
         message = f"file has more than max_row_count={MAX_ROW_COUNT} rows"
-        raise ImportFileError(FileProblem.TOO_MANY_ROWS, message, limit=MAX_ROW_COUNT)
+        raise ApiError(ErrorCode.IMPORT_TOO_MANY_ROWS, message, {"limit": MAX_ROW_COUNT})
     if not rows:
-        raise ImportFileError(FileProblem.NO_ROWS, "file has no rows below its header")
+        raise ApiError(ErrorCode.IMPORT_NO_ROWS, "file has no rows below its header")
     used_indexes = {indexes[0] for indexes in header.indexes.values()}
     ignored_headings = [
         heading
@@ -86,12 +69,12 @@ def parse_vehicle_file(content: bytes) -> ParsedFile:
 def _decode_content(content: bytes) -> str:
     if len(content) > MAX_FILE_BYTES:
         message = f"file exceeds max_file_bytes={MAX_FILE_BYTES}"
-        raise ImportFileError(FileProblem.TOO_LARGE, message, limit=MAX_FILE_BYTES)
+        raise ApiError(ErrorCode.IMPORT_TOO_LARGE, message)
     try:
         return content.decode("utf-8-sig")
     except UnicodeDecodeError as error:
         message = f"file is not UTF-8 at byte_offset={error.start}; save it as CSV UTF-8"
-        raise ImportFileError(FileProblem.NOT_UTF8, message) from error
+        raise ApiError(ErrorCode.IMPORT_NOT_UTF8, message) from error
 
 
 def _find_header(text: str) -> _Header:
@@ -103,12 +86,12 @@ def _find_header(text: str) -> _Header:
     )
     if header is None or Column.NICKNAME not in header.indexes:
         message = f"no nickname heading in the first {MAX_HEADER_ROW_NUMBER} rows"
-        raise ImportFileError(FileProblem.NO_NICKNAME_COLUMN, message)
+        raise ApiError(ErrorCode.IMPORT_NO_NICKNAME_COLUMN, message)
     for column, indexes in header.indexes.items():
         if len(indexes) > 1:
             first, second = (header.headings[index] for index in indexes[:2])
             message = f"headings {first!r} and {second!r} both name column={column}"
-            raise ImportFileError(FileProblem.DUPLICATE_COLUMN, message, first=first, second=second)
+            raise ApiError(ErrorCode.IMPORT_DUPLICATE_COLUMN, message, {"first": first, "second": second})
     return header
 
 
@@ -152,9 +135,8 @@ def _read_rows(text: str, header: _Header) -> Iterator[FileRow]:
                 yield FileRow(row_number, cells, any(values[column_count:]))
     except csv.Error as error:
         message = f"row_number={row_number + 1} is not valid CSV: {error}"
-        raise ImportFileError(
-            FileProblem.MALFORMED_ROW, message, rowNumber=row_number + 1
-        ) from error
+        details = {"rowNumber": row_number + 1}
+        raise ApiError(ErrorCode.IMPORT_MALFORMED_ROW, message, details) from error
 
 
 def _select_cells(values: list[str], header: _Header) -> dict[Column, str]:

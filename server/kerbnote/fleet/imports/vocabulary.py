@@ -4,6 +4,8 @@ import re
 import unicodedata
 from enum import StrEnum
 
+from kerbnote.vehicles.models import VehicleColour
+
 
 class Column(StrEnum):
     NICKNAME = "nickname"
@@ -74,13 +76,13 @@ _COLOUR_WORDS = {
     "yellow": "amarillo amarilla gelb jaune",
 }
 _COLOURS_BY_WORD = {
-    word: colour
+    word: VehicleColour(colour)
     for colour, synonyms in _COLOUR_WORDS.items()
     for word in split_words(f"{colour} {synonyms}")
 }
 
 
-def find_colour(text: str) -> str | None:
+def find_colour(text: str) -> VehicleColour | None:
     """Return the one colour that `text` names, such as "blue" for "Dark Blue", or `None`."""
     colours = {_COLOURS_BY_WORD[word] for word in split_words(text) if word in _COLOURS_BY_WORD}
     return colours.pop() if len(colours) == 1 else None

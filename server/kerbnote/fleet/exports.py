@@ -1,0 +1,160 @@
+"""The fleet's files: vehicles and alerts as streamed CSV, and the PDF of codes."""
+
+import asyncio
+from collections.abc import AsyncIterator, Callable, Collection
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, Row, Select, select, tuple_
+
+from kerbnote.alerts.inbox import NEWEST_FIRST
+from kerbnote.alerts.models import Alert
+from kerbnote.alerts.presentation import get_reply_text
+from kerbnote.codes.models import IS_CURRENT_OWN_CODE, Code
+from kerbnote.codes.tokens import build_qr_url, format_short_code
+from kerbnote.core.csv_export import CsvRow, format_csv, format_csv_rows
+from kerbnote.core.database import match_any_id
+from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
+from kerbnote.core.i18n import translate
+from kerbnote.core.pagination import Cursor
+from kerbnote.core.runtime import Runtime, UnitOfWork
+from kerbnote.core.throttle import Throttle, consume_attempt
+from kerbnote.fleet.code_sheet import CodeCard, render_code_sheet
+from kerbnote.fleet.feed import DRIVER_NAME
+from kerbnote.fleet.schemas import MAX_SELECTION_SIZE
+from kerbnote.fleet.scope import FleetScope
+from kerbnote.fleet.vehicles import IS_VEHICLE_DRIVER, OLDEST_FIRST, match_fleet_vehicles
+from kerbnote.memberships.models import Membership, VehicleAssignment
+from kerbnote.preferences.models import Preferences
+from kerbnote.vehicles.models import Vehicle
+
+ExportRow = Row[*tuple[Any, ...]]
+
+BATCH_SIZE = 500
+EXPORT_THROTTLE = Throttle("fleet_exports", max_attempts=60)
+
+_VEHICLE_COLUMNS = ("nickname", "plate", "colour", "driver_email")
+_ALERT_COLUMNS = (
+    *("time", "nickname", "plate", "category", "status", "driver"),
+    *("acknowledged", "resolved", "reply"),
+)
+
+
+async def export_vehicles(uow: UnitOfWork, scope: FleetScope) -> AsyncIterator[str]:
+    """Return the chunks of a file that the import reads."""
+    await consume_attempt(uow, EXPORT_THROTTLE, scope.user.id)
+    language = scope.user.language
+    statement = (
+        select(*OLDEST_FIRST, Vehicle.nickname, Vehicle.plate, Vehicle.colour, Membership.email)
+        .outerjoin(VehicleAssignment, IS_VEHICLE_DRIVER)
+        .outerjoin(Membership, Membership.id == VehicleAssignment.membership_id)
+        .where(match_fleet_vehicles(scope.owner.id))
+        .order_by(*OLDEST_FIRST)
+    )
+
+    def format_row(row: ExportRow) -> CsvRow:
+        colour = row.colour and translate(language, f"fleet.colour.{row.colour}")
+        return row.nickname, row.plate, colour, row.email
+
+    header = [translate(language, f"fleet.column.{column}") for column in _VEHICLE_COLUMNS]
+    return _stream_csv(uow.runtime, header, statement, lambda position: tuple_(*OLDEST_FIRST) > position, format_row)
+
+
+async def export_alerts(
+    uow: UnitOfWork, scope: FleetScope, *, day_count: int | None
+) -> AsyncIterator[str]:
+    """Return the chunks of a file with the alerts of the last `day_count` days, newest first."""
+    await consume_attempt(uow, EXPORT_THROTTLE, scope.user.id)
+    language = scope.user.language
+    timezone = ZoneInfo((await uow.session.get_one(Preferences, scope.user.id)).timezone)
+    statement = (
+        select(Alert.created_at, Alert.id, Alert, Vehicle.nickname, Vehicle.plate, DRIVER_NAME)
+        .join(Vehicle, Vehicle.id == Alert.vehicle_id)
+        .where(Alert.owner_id == scope.owner.id, ~Alert.is_hidden, ~Alert.is_test)
+        .order_by(*NEWEST_FIRST)
+    )
+    if day_count:
+        statement = statement.where(Alert.created_at >= uow.now - timedelta(days=day_count))
+
+    def format_time(time: datetime | None) -> str | None:
+        return f"{time.astimezone(timezone):%Y-%m-%d %H:%M:%S}" if time else None
+
+    def format_row(row: ExportRow) -> CsvRow:
+        alert: Alert = row.Alert
+        return (
+            format_time(alert.created_at),
+            row.nickname,
+            row.plate,
+            translate(language, f"alerts.category.{alert.category}"),
+            translate(language, f"fleet.status.{alert.status}"),
+            row.driver_name,
+            format_time(alert.acknowledged_at),
+            format_time(alert.resolved_at),
+            get_reply_text(alert, language),
+        )
+
+    header = [
+        translate(language, f"fleet.column.{column}", timezone=timezone)
+        for column in _ALERT_COLUMNS
+    ]
+    sort_key = tuple_(Alert.created_at, Alert.id)
+    return _stream_csv(uow.runtime, header, statement, lambda position: sort_key < position, format_row)
+
+
+async def export_codes(
+    uow: UnitOfWork, scope: FleetScope, *, vehicle_ids: Collection[UUID] | None
+) -> bytes:
+    """Return a PDF with the codes of `vehicle_ids`, or with None of the whole fleet."""
+    await consume_attempt(uow, EXPORT_THROTTLE, scope.user.id)
+    statement = (
+        select(Vehicle.id, Vehicle.nickname, Vehicle.plate, Code.qr_token, Code.short_code)
+        .join(Code, (Code.vehicle_id == Vehicle.id) & IS_CURRENT_OWN_CODE)
+        .where(match_fleet_vehicles(scope.owner.id))
+        .order_by(*OLDEST_FIRST)
+        .limit(MAX_SELECTION_SIZE + 1)
+    )
+    if vehicle_ids:
+        statement = statement.where(match_any_id(Vehicle.id, vehicle_ids))
+    rows = (await uow.session.execute(statement)).all()
+    if unknown_ids := set(vehicle_ids or ()) - {row.id for row in rows}:
+        raise NotFoundError("vehicle", unknown_ids.pop())
+    if not 0 < len(rows) <= MAX_SELECTION_SIZE:
+        raise ApiError(
+            ErrorCode.CODE_COUNT_OUT_OF_RANGE,
+            f"a PDF holds from 1 to max_code_count={MAX_SELECTION_SIZE} codes",
+            {"limit": MAX_SELECTION_SIZE},
+        )
+    cards = [
+        CodeCard(
+            row.nickname,
+            row.plate,
+            build_qr_url(uow.settings, row.qr_token),
+            format_short_code(row.short_code),
+        )
+        for row in rows
+    ]
+    await uow.commit()
+    return await asyncio.to_thread(
+        render_code_sheet, cards, fleet_name=scope.name, language=scope.user.language
+    )
+
+
+async def _stream_csv(
+    runtime: Runtime,
+    header: list[str],
+    statement: Select[*tuple[Any, ...]],
+    match_after: Callable[[Cursor], ColumnElement[bool]],
+    format_row: Callable[[ExportRow], CsvRow],
+) -> AsyncIterator[str]:
+    """Each batch has its own transaction, so that a slow download holds no connection."""
+    yield format_csv(header)
+    remaining = statement
+    while True:
+        async with runtime.open_unit_of_work() as uow:
+            rows = (await uow.session.execute(remaining.limit(BATCH_SIZE))).all()
+        if not rows:
+            return
+        yield format_csv_rows(map(format_row, rows))
+        remaining = statement.where(match_after(Cursor(rows[-1].created_at, rows[-1].id)))
