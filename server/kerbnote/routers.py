@@ -6,6 +6,9 @@ from kerbnote.auth.security_router import router as security_router
 from kerbnote.billing.router import router as billing_router
 from kerbnote.blocks.router import router as blocks_router
 from kerbnote.devices.router import router as devices_router
+from kerbnote.fleet.files_router import IMPORT_PATH, MAX_IMPORT_BODY_BYTES
+from kerbnote.fleet.files_router import router as fleet_files_router
+from kerbnote.fleet.router import router as fleet_router
 from kerbnote.gifts.router import router as gifts_router
 from kerbnote.health.router import router as health_router
 from kerbnote.live.router import router as live_router
@@ -35,6 +38,8 @@ ROUTERS = (
     blocks_router,
     devices_router,
     gifts_router,
+    fleet_router,
+    fleet_files_router,
     health_router,
     metrics_router,
     memberships_router,
@@ -52,4 +57,4 @@ ROUTERS = (
 )
 
 # Paths that accept more than the default body size.
-MAX_BODY_BYTES_BY_PATH: dict[str, int] = {}
+MAX_BODY_BYTES_BY_PATH: dict[str, int] = {IMPORT_PATH: MAX_IMPORT_BODY_BYTES}

@@ -10,6 +10,7 @@ export const addTagTypes = [
   "blocks",
   "devices",
   "gift",
+  "fleet",
   "health",
   "memberships",
   "page_themes",
@@ -263,6 +264,214 @@ const injectedRtkApi = api
           body: queryArg.giftUpdate,
         }),
         invalidatesTags: ["gift"],
+      }),
+      listFleets: build.query<ListFleetsApiResponse, ListFleetsApiArg>({
+        query: () => ({ url: `/fleets` }),
+        providesTags: ["fleet"],
+      }),
+      getFleet: build.query<GetFleetApiResponse, GetFleetApiArg>({
+        query: (queryArg) => ({
+          url: `/fleet`,
+          params: {
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        providesTags: ["fleet"],
+      }),
+      updateFleet: build.mutation<UpdateFleetApiResponse, UpdateFleetApiArg>({
+        query: (queryArg) => ({
+          url: `/fleet`,
+          method: "PATCH",
+          body: queryArg.fleetUpdate,
+          params: {
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        invalidatesTags: ["fleet"],
+      }),
+      getFleetSummary: build.query<
+        GetFleetSummaryApiResponse,
+        GetFleetSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/summary`,
+          params: {
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        providesTags: ["fleet"],
+      }),
+      listFleetAlerts: build.query<
+        ListFleetAlertsApiResponse,
+        ListFleetAlertsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/alerts`,
+          params: {
+            status: queryArg.status,
+            category: queryArg.category,
+            vehicleId: queryArg.vehicleId,
+            driverId: queryArg.driverId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        providesTags: ["fleet"],
+      }),
+      listFleetVehicles: build.query<
+        ListFleetVehiclesApiResponse,
+        ListFleetVehiclesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/vehicles`,
+          params: {
+            search: queryArg.search,
+            driverId: queryArg.driverId,
+            unassigned: queryArg.unassigned,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        providesTags: ["fleet"],
+      }),
+      createFleetVehicle: build.mutation<
+        CreateFleetVehicleApiResponse,
+        CreateFleetVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/vehicles`,
+          method: "POST",
+          body: queryArg.vehicleCreate,
+          params: {
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        invalidatesTags: ["fleet"],
+      }),
+      assignDriver: build.mutation<AssignDriverApiResponse, AssignDriverApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/fleet/assignments`,
+            method: "PUT",
+            body: queryArg.driverAssignment,
+            params: {
+              fleetId: queryArg.fleetId,
+            },
+          }),
+          invalidatesTags: ["fleet"],
+        },
+      ),
+      listFleetMembers: build.query<
+        ListFleetMembersApiResponse,
+        ListFleetMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/members`,
+          params: {
+            role: queryArg.role,
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        providesTags: ["fleet"],
+      }),
+      inviteFleetMember: build.mutation<
+        InviteFleetMemberApiResponse,
+        InviteFleetMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/members`,
+          method: "POST",
+          body: queryArg.fleetInvite,
+          params: {
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        invalidatesTags: ["fleet"],
+      }),
+      resendFleetInvite: build.mutation<
+        ResendFleetInviteApiResponse,
+        ResendFleetInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/members/${encodeURIComponent(String(queryArg.memberId))}/resend`,
+          method: "POST",
+          params: {
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        invalidatesTags: ["fleet"],
+      }),
+      removeFleetMember: build.mutation<
+        RemoveFleetMemberApiResponse,
+        RemoveFleetMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/members/${encodeURIComponent(String(queryArg.memberId))}`,
+          method: "DELETE",
+          params: {
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        invalidatesTags: ["fleet"],
+      }),
+      importFleetVehicles: build.mutation<
+        ImportFleetVehiclesApiResponse,
+        ImportFleetVehiclesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/vehicles/import`,
+          method: "POST",
+          body: queryArg.bodyImportFleetVehicles,
+          params: {
+            dryRun: queryArg.dryRun,
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        invalidatesTags: ["fleet"],
+      }),
+      exportFleetVehicles: build.query<
+        ExportFleetVehiclesApiResponse,
+        ExportFleetVehiclesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/vehicles/export`,
+          params: {
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        providesTags: ["fleet"],
+      }),
+      exportFleetAlerts: build.query<
+        ExportFleetAlertsApiResponse,
+        ExportFleetAlertsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/alerts/export`,
+          params: {
+            dayCount: queryArg.dayCount,
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        providesTags: ["fleet"],
+      }),
+      exportFleetCodes: build.mutation<
+        ExportFleetCodesApiResponse,
+        ExportFleetCodesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fleet/codes`,
+          method: "POST",
+          body: queryArg.codeSheetRequest,
+          params: {
+            fleetId: queryArg.fleetId,
+          },
+        }),
+        invalidatesTags: ["fleet"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
@@ -808,6 +1017,117 @@ export type UpdateGiftApiResponse = /** status 200 Successful Response */ Gift;
 export type UpdateGiftApiArg = {
   giftUpdate: GiftUpdate;
 };
+export type ListFleetsApiResponse =
+  /** status 200 Successful Response */ FleetPage;
+export type ListFleetsApiArg = void;
+export type GetFleetApiResponse = /** status 200 Successful Response */ Fleet;
+export type GetFleetApiArg = {
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+};
+export type UpdateFleetApiResponse =
+  /** status 200 Successful Response */ Fleet;
+export type UpdateFleetApiArg = {
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+  fleetUpdate: FleetUpdate;
+};
+export type GetFleetSummaryApiResponse =
+  /** status 200 Successful Response */ FleetSummary;
+export type GetFleetSummaryApiArg = {
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+};
+export type ListFleetAlertsApiResponse =
+  /** status 200 Successful Response */ FleetAlertPage;
+export type ListFleetAlertsApiArg = {
+  status?: AlertStatus | "open" | null;
+  category?: AlertCategory | null;
+  vehicleId?: string | null;
+  driverId?: string | null;
+  cursor?: string | null;
+  limit?: number;
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+};
+export type ListFleetVehiclesApiResponse =
+  /** status 200 Successful Response */ FleetVehiclePage;
+export type ListFleetVehiclesApiArg = {
+  search?: string;
+  driverId?: string | null;
+  unassigned?: boolean;
+  cursor?: string | null;
+  limit?: number;
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+};
+export type CreateFleetVehicleApiResponse =
+  /** status 201 Successful Response */ Vehicle;
+export type CreateFleetVehicleApiArg = {
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+  vehicleCreate: VehicleCreate;
+};
+export type AssignDriverApiResponse = unknown;
+export type AssignDriverApiArg = {
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+  driverAssignment: DriverAssignment;
+};
+export type ListFleetMembersApiResponse =
+  /** status 200 Successful Response */ FleetMemberPage;
+export type ListFleetMembersApiArg = {
+  role?: MembershipRole | null;
+  search?: string;
+  cursor?: string | null;
+  limit?: number;
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+};
+export type InviteFleetMemberApiResponse =
+  /** status 201 Successful Response */ FleetMember;
+export type InviteFleetMemberApiArg = {
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+  fleetInvite: FleetInvite;
+};
+export type ResendFleetInviteApiResponse = unknown;
+export type ResendFleetInviteApiArg = {
+  memberId: string;
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+};
+export type RemoveFleetMemberApiResponse = unknown;
+export type RemoveFleetMemberApiArg = {
+  memberId: string;
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+};
+export type ImportFleetVehiclesApiResponse =
+  /** status 200 Successful Response */ ImportReport;
+export type ImportFleetVehiclesApiArg = {
+  dryRun?: boolean;
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+  bodyImportFleetVehicles: BodyImportFleetVehicles;
+};
+export type ExportFleetVehiclesApiResponse = unknown;
+export type ExportFleetVehiclesApiArg = {
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+};
+export type ExportFleetAlertsApiResponse = unknown;
+export type ExportFleetAlertsApiArg = {
+  dayCount?: number | null;
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+};
+export type ExportFleetCodesApiResponse = unknown;
+export type ExportFleetCodesApiArg = {
+  /** By default, the first of `GET /fleets`. */
+  fleetId?: string | null;
+  codeSheetRequest: CodeSheetRequest;
+};
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type ListMembershipsApiResponse =
@@ -1079,6 +1399,7 @@ export type ErrorCode =
   | "sticker_revoked"
   | "shipment_locked"
   | "body_too_large"
+  | "import_too_large"
   | "validation_failed"
   | "code_invalid"
   | "public_text_has_email"
@@ -1094,6 +1415,14 @@ export type ErrorCode =
   | "sticker_code_invalid"
   | "label_unprintable"
   | "address_invalid"
+  | "import_too_many_rows"
+  | "import_not_utf8"
+  | "import_no_nickname_column"
+  | "import_duplicate_column"
+  | "import_malformed_row"
+  | "import_no_rows"
+  | "import_has_problems"
+  | "code_count_out_of_range"
   | "rate_limited"
   | "internal_error"
   | "service_unavailable"
@@ -1418,6 +1747,191 @@ export type GiftUpdate = {
   address?: Address2 | null;
   optedOut?: boolean | null;
 };
+export type Fleet = {
+  id: string;
+  /** The owner's name until the fleet is named. */
+  name: string;
+  isNamed: boolean;
+  ownerName: string;
+  role: AccessRole;
+  /** Null for the owner. */
+  membershipId: string | null;
+  /** When false, the owner still gets pushes for vehicles without a driver. */
+  notifyAllAlerts: boolean;
+  notifyUnansweredEmergencies: boolean;
+};
+export type FleetPage = {
+  items: Fleet[];
+  nextCursor: string | null;
+};
+export type FleetUpdate = {
+  name?: string | null;
+  notifyAllAlerts?: boolean | null;
+  notifyUnansweredEmergencies?: boolean | null;
+};
+export type FleetSummary = {
+  /** New or acknowledged, counted up to 1,000. */
+  openAlertCount: number;
+  openEmergencyCount: number;
+  vehicleCount: number;
+  unassignedVehicleCount: number;
+  memberCount: number;
+};
+export type FleetAlert = {
+  id: string;
+  vehicleId: string;
+  vehicleNickname: string;
+  category: AlertCategory;
+  status: AlertStatus;
+  createdAt: string;
+  scannedAt: string | null;
+  repeatedFlag: boolean;
+  isTest: boolean;
+  reminderCount: number;
+  nextReminderAt: string | null;
+  autoReplied: boolean;
+  autoReplyText: string | null;
+  replyPreset: ReplyPreset | null;
+  /** A preset is given in the account's language. */
+  replyText: string | null;
+  acknowledgedAt: string | null;
+  repliedAt: string | null;
+  resolvedAt: string | null;
+  /** The present driver, if assigned at the time. */
+  driverName: string | null;
+  isOpenEmergency: boolean;
+};
+export type FleetAlertPage = {
+  items: FleetAlert[];
+  nextCursor: string | null;
+};
+export type FleetMemberStatus = "invited" | "expired" | "active";
+export type FleetPerson = {
+  /** The membership's ID. */
+  id: string;
+  email: string;
+  /** Null until the invite is accepted. */
+  name: string | null;
+  status: FleetMemberStatus;
+};
+export type FleetVehicle = {
+  id: string;
+  nickname: string;
+  plate: string | null;
+  colour: VehicleColour | null;
+  driver: FleetPerson | null;
+  unreadCount: number;
+  createdAt: string;
+};
+export type FleetVehiclePage = {
+  items: FleetVehicle[];
+  nextCursor: string | null;
+};
+export type Vehicle = {
+  id: string;
+  nickname: string;
+  plate: string | null;
+  showPlate: boolean;
+  colour: VehicleColour | null;
+  emergencyNote: string | null;
+  themeId: number;
+  /** False while a downgrade has paused the vehicle. */
+  active: boolean;
+  qrToken: string;
+  qrUrl: string;
+  shortCode: string;
+  /** Alerts with status=new, counted up to 100. */
+  unreadCount: number;
+  role: AccessRole;
+  canManage: boolean;
+  ownerId: string;
+  ownerName: string;
+  createdAt: string;
+};
+export type VehicleCreate = {
+  nickname: string;
+  plate?: string | null;
+  showPlate?: boolean;
+  colour?: VehicleColour | null;
+  emergencyNote?: string | null;
+};
+export type DriverAssignment = {
+  vehicleIds: string[];
+  /** A driver's membership ID. Null unassigns. */
+  driverId: string | null;
+};
+export type FleetMember = {
+  /** The membership's ID. */
+  id: string;
+  email: string;
+  /** Null until the invite is accepted. */
+  name: string | null;
+  status: FleetMemberStatus;
+  role: MembershipRole;
+  vehicleCount: number;
+  createdAt: string;
+};
+export type FleetMemberPage = {
+  items: FleetMember[];
+  nextCursor: string | null;
+};
+export type FleetInvite = {
+  email: string;
+  role?: "driver" | "manager";
+};
+export type RowProblemCause =
+  | "excess_cells"
+  | "nickname_missing"
+  | "nickname_too_long"
+  | "plate_too_long"
+  | "control_character"
+  | "colour_unknown"
+  | "email_invalid"
+  | "driver_is_owner"
+  | "public_text_has_email"
+  | "public_text_has_phone"
+  | "public_text_has_name"
+  | "duplicate_plate"
+  | "duplicate_nickname"
+  | "ambiguous_plate"
+  | "ambiguous_nickname";
+export type RowProblem = {
+  /** As a spreadsheet numbers the file's rows. */
+  rowNumber: number;
+  cause: RowProblemCause;
+  /** The cell at fault, shortened if it is long. */
+  value: string;
+  /** The earlier row of a duplicate. */
+  otherRowNumber: number | null;
+};
+export type RowAction = "create" | "update" | "keep";
+export type PreviewRow = {
+  rowNumber: number;
+  action: RowAction;
+  nickname: string;
+  plate: string | null;
+  colour: VehicleColour | null;
+  driverEmail: string | null;
+};
+export type ImportReport = {
+  rowCount: number;
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+  inviteCount: number;
+  /** Any problem prevents the whole import. */
+  problems: RowProblem[];
+  /** The first 200 rows to create or update. */
+  changes: PreviewRow[];
+  ignoredHeadings: string[];
+};
+export type BodyImportFleetVehicles = {
+  file: Blob;
+};
+export type CodeSheetRequest = {
+  /** Null selects every vehicle. */
+  vehicleIds?: string[] | null;
+};
 export type Health = {
   status: "ok";
 };
@@ -1684,13 +2198,6 @@ export type Sticker = {
   vehicleId: string;
   linkedAt: string;
 };
-export type VehicleCreate = {
-  nickname: string;
-  plate?: string | null;
-  showPlate?: boolean;
-  colour?: VehicleColour | null;
-  emergencyNote?: string | null;
-};
 export type StickerLink = {
   /** The short code as typed, or the QR code's URL. */
   stickerCode: string;
@@ -1708,27 +2215,6 @@ export type Plan = {
 export type PlanPage = {
   items: Plan[];
   nextCursor: string | null;
-};
-export type Vehicle = {
-  id: string;
-  nickname: string;
-  plate: string | null;
-  showPlate: boolean;
-  colour: VehicleColour | null;
-  emergencyNote: string | null;
-  themeId: number;
-  /** False while a downgrade has paused the vehicle. */
-  active: boolean;
-  qrToken: string;
-  qrUrl: string;
-  shortCode: string;
-  /** Alerts with status=new, counted up to 100. */
-  unreadCount: number;
-  role: AccessRole;
-  canManage: boolean;
-  ownerId: string;
-  ownerName: string;
-  createdAt: string;
 };
 export type VehiclePage = {
   items: Vehicle[];
@@ -1787,6 +2273,30 @@ export const {
   useGetGiftQuery,
   useLazyGetGiftQuery,
   useUpdateGiftMutation,
+  useListFleetsQuery,
+  useLazyListFleetsQuery,
+  useGetFleetQuery,
+  useLazyGetFleetQuery,
+  useUpdateFleetMutation,
+  useGetFleetSummaryQuery,
+  useLazyGetFleetSummaryQuery,
+  useListFleetAlertsQuery,
+  useLazyListFleetAlertsQuery,
+  useListFleetVehiclesQuery,
+  useLazyListFleetVehiclesQuery,
+  useCreateFleetVehicleMutation,
+  useAssignDriverMutation,
+  useListFleetMembersQuery,
+  useLazyListFleetMembersQuery,
+  useInviteFleetMemberMutation,
+  useResendFleetInviteMutation,
+  useRemoveFleetMemberMutation,
+  useImportFleetVehiclesMutation,
+  useExportFleetVehiclesQuery,
+  useLazyExportFleetVehiclesQuery,
+  useExportFleetAlertsQuery,
+  useLazyExportFleetAlertsQuery,
+  useExportFleetCodesMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListMembershipsQuery,

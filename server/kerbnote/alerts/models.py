@@ -21,6 +21,11 @@ class Alert(Base):
             "vehicle_id",
             postgresql_where=text("status = 'new' AND NOT is_hidden"),
         ),
+        Index(
+            "ix_alerts_fleet_feed",
+            *("owner_id", "status", "category", "created_at", "id"),
+            postgresql_where=text("NOT is_hidden"),
+        ),
         Index("ix_alerts_expiry", "created_at", postgresql_where=text("status = 'new'")),
         Index(
             "ix_alerts_emergency_mail",

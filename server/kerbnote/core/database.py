@@ -1,17 +1,25 @@
 import enum
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Any, ClassVar
+from uuid import UUID
 
 from sqlalchemy import (
     URL,
     ColumnClause,
+    ColumnElement,
     DateTime,
     Enum,
     MetaData,
+    SQLColumnExpression,
     Text,
+    Uuid,
+    any_,
+    literal,
     literal_column,
     make_url,
 )
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -45,6 +53,11 @@ class Base(DeclarativeBase):
 def inline_enum(member: enum.StrEnum) -> ColumnClause[str]:
     """Render `member` as a SQL literal: a cached plan cannot match a partial index to a bind."""
     return literal_column(f"'{member.value}'")
+
+
+def match_any_id(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `in_`, with one array parameter: a statement takes at most 32,767 parameters."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def build_driver_url(database_url: str) -> URL:

@@ -41,6 +41,7 @@ class ErrorCode(StrEnum):
     STICKER_REVOKED = "sticker_revoked", 409
     SHIPMENT_LOCKED = "shipment_locked", 409
     BODY_TOO_LARGE = "body_too_large", 413
+    IMPORT_TOO_LARGE = "import_too_large", 413
     VALIDATION_FAILED = "validation_failed", 422
     CODE_INVALID = "code_invalid", 422
     PUBLIC_TEXT_HAS_EMAIL = "public_text_has_email", 422
@@ -56,6 +57,14 @@ class ErrorCode(StrEnum):
     STICKER_CODE_INVALID = "sticker_code_invalid", 422
     LABEL_UNPRINTABLE = "label_unprintable", 422
     ADDRESS_INVALID = "address_invalid", 422
+    IMPORT_TOO_MANY_ROWS = "import_too_many_rows", 422
+    IMPORT_NOT_UTF8 = "import_not_utf8", 422
+    IMPORT_NO_NICKNAME_COLUMN = "import_no_nickname_column", 422
+    IMPORT_DUPLICATE_COLUMN = "import_duplicate_column", 422
+    IMPORT_MALFORMED_ROW = "import_malformed_row", 422
+    IMPORT_NO_ROWS = "import_no_rows", 422
+    IMPORT_HAS_PROBLEMS = "import_has_problems", 422
+    CODE_COUNT_OUT_OF_RANGE = "code_count_out_of_range", 422
     RATE_LIMITED = "rate_limited", 429
     INTERNAL_ERROR = "internal_error", 500
     SERVICE_UNAVAILABLE = "service_unavailable", 503

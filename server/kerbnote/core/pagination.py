@@ -10,11 +10,12 @@ from fastapi import Query
 from kerbnote.core.schemas import Schema
 
 DEFAULT_PAGE_SIZE = 50
+POSITION_PATTERN = r"[0-9]{1,17}_[0-9a-f]{32}"
 _EPOCH = datetime.fromtimestamp(0, UTC)
 _MICROSECOND = timedelta(microseconds=1)
 
 PageSize = Annotated[int, Query(ge=1, le=200)]
-CursorParameter = Annotated[str | None, Query(pattern=r"^[0-9]{1,17}_[0-9a-f]{32}$")]
+CursorParameter = Annotated[str | None, Query(pattern=f"^{POSITION_PATTERN}$")]
 
 
 class Sortable(Protocol):

@@ -59,7 +59,13 @@ async def export_vehicles(uow: UnitOfWork, scope: FleetScope) -> AsyncIterator[s
         return row.nickname, row.plate, colour, row.email
 
     header = [translate(language, f"fleet.column.{column}") for column in _VEHICLE_COLUMNS]
-    return _stream_csv(uow.runtime, header, statement, lambda position: tuple_(*OLDEST_FIRST) > position, format_row)
+    return _stream_csv(
+        uow.runtime,
+        header,
+        statement,
+        lambda position: tuple_(*OLDEST_FIRST) > position,
+        format_row,
+    )
 
 
 async def export_alerts(
@@ -100,7 +106,9 @@ async def export_alerts(
         for column in _ALERT_COLUMNS
     ]
     sort_key = tuple_(Alert.created_at, Alert.id)
-    return _stream_csv(uow.runtime, header, statement, lambda position: sort_key < position, format_row)
+    return _stream_csv(
+        uow.runtime, header, statement, lambda position: sort_key < position, format_row
+    )
 
 
 async def export_codes(

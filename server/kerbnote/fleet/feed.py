@@ -26,7 +26,13 @@ from kerbnote.alerts.enums import AlertCategory, AlertStatus
 from kerbnote.alerts.inbox import NEWEST_FIRST
 from kerbnote.alerts.models import Alert
 from kerbnote.alerts.presentation import present_alert
-from kerbnote.core.pagination import POSITION_PATTERN, Cursor, decode_cursor, encode_cursor, split_page
+from kerbnote.core.pagination import (
+    POSITION_PATTERN,
+    Cursor,
+    decode_cursor,
+    encode_cursor,
+    split_page,
+)
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.fleet import schemas
 from kerbnote.fleet.scope import FleetScope
@@ -70,7 +76,9 @@ class FeedFilter:
             (status, category)
             for status, category in product(AlertStatus, AlertCategory)
             if self.category in (None, category)
-            and (status in OPEN_STATUSES if self.status == "open" else self.status in (None, status))
+            and (
+                status in OPEN_STATUSES if self.status == "open" else self.status in (None, status)
+            )
         ]
 
 
@@ -161,7 +169,9 @@ def _select_segment(
     vehicle = vehicles.where(Vehicle.owner_id == scope.owner.id).subquery()
     vehicle_alerts = (
         alerts.where(Alert.vehicle_id == vehicle.c.id, Alert.created_at >= vehicle.c.since)
-        .where(~Alert.is_hidden, tuple_(Alert.status, Alert.category).in_(select(_unnest_pairs(pairs))))
+        .where(
+            ~Alert.is_hidden, tuple_(Alert.status, Alert.category).in_(select(_unnest_pairs(pairs)))
+        )
         .limit(limit)
         .lateral()
     )

@@ -8,7 +8,7 @@ from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Uuid, any_, bindparam, exists, func, select
+from sqlalchemy import Row, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from kerbnote.access.queries import vehicle_access
@@ -46,9 +46,8 @@ _SELECT_AUDIENCE = (
         Preferences.quiet_end,
         Preferences.quiet_days,
         Preferences.timezone,
-        exists()
-        .where(Fleet.owner_id == _access.user_id, Fleet.notify_only_unassigned)
-        .label("notify_only_unassigned"),
+        Fleet.notify_only_unassigned,
+        Fleet.notify_unanswered_emergencies.label("owner_notify_unanswered_emergencies"),
         select(func.array_agg(Device.id))
         .where(Device.user_id == _access.user_id)
         .scalar_subquery()
@@ -91,9 +90,7 @@ def _build_audience(rows: list[Row[*tuple[Any, ...]]]) -> list[AudienceMember]:
 def _build_member(rows: list[Row[*tuple[Any, ...]]], *, has_driver: bool) -> AudienceMember:
     """Merge one user's relationships: a manager may also drive the vehicle."""
     receives_alerts = any(
-        row.notify_all_alerts
-        and not (row.role == AccessRole.OWNER and row.notify_only_unassigned and has_driver)
-        for row in rows
+        row.notify_all_alerts and not (row.notify_only_unassigned and has_driver) for row in rows
     )
     user = rows[0]
     quiet_hours = None
@@ -104,6 +101,10 @@ def _build_member(rows: list[Row[*tuple[Any, ...]]], *, has_driver: bool) -> Aud
         device_ids=user.device_ids or [],
         receives_alerts=receives_alerts,
         receives_reminders=receives_alerts and user.reminders,
-        receives_escalation=any(row.notify_unanswered_emergencies for row in rows),
+        receives_escalation=any(
+            row.notify_unanswered_emergencies
+            or (row.owner_notify_unanswered_emergencies and has_feature(row.tier, Feature.FLEET))
+            for row in rows
+        ),
         quiet_hours=quiet_hours,
     )

@@ -1,10 +1,10 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, insert, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy import insert, literal, select
+from sqlalchemy.dialects.postgresql import JSONB
 
-from kerbnote.core.database import inline_enum
+from kerbnote.core.database import inline_enum, match_any_id
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.devices.models import Device
 from kerbnote.push.models import PushDelivery, PushKind
@@ -22,7 +22,7 @@ async def send_notice(
     notice = literal({"key": key, "route": route, "params": params}, JSONB)
     rows = select(
         Device.user_id, Device.id, inline_enum(PushKind.NOTICE), notice, literal(uow.now)
-    ).where(Device.user_id == any_(literal(list(user_ids), ARRAY(Uuid))))
+    ).where(match_any_id(Device.user_id, user_ids))
     await uow.session.execute(
         insert(PushDelivery).from_select(
             ["user_id", "device_id", "kind", "notice", "send_at"], rows

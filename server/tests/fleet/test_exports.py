@@ -112,7 +112,12 @@ async def test_code_sheet_holds_only_the_selected_codes(owner, vehicle):
 
 @pytest.mark.parametrize(
     ("nickname", "expected_label"),
-    [("Фургон 3", "Фургон 3"), ("👩‍🔧 Luton", "… Luton"), ("東京 12", "… 12"), ("(a) \\", "(a) \\")],
+    [
+        ("Фургон 3", "Фургон 3"),
+        ("👩‍🔧 Luton", "… Luton"),
+        ("東京 12", "… 12"),
+        ("(a) \\", "(a) \\"),
+    ],
 )
 async def test_code_sheet_labels_a_card_in_any_script(owner, nickname, expected_label):
     await owner.patch_json("/fleet", name="配送 🚐")

@@ -130,7 +130,12 @@ async def test_empty_cells_keep_the_stored_values(owner):
     await import_file(owner, FILE)
 
     assert await import_rows(owner, "Van 1,,,\n") == (0, 0, 1)
-    assert (await list_vehicle_values(owner))[0] == ("Van 1", "AB12 CDE", "blue", "dana@example.com")
+    assert (await list_vehicle_values(owner))[0] == (
+        "Van 1",
+        "AB12 CDE",
+        "blue",
+        "dana@example.com",
+    )
 
 
 @pytest.mark.parametrize(

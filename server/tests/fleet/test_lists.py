@@ -138,7 +138,9 @@ async def test_removing_a_driver_unassigns_their_vehicles(harness, owner, vehicl
     assert await list_nicknames(owner, unassigned=True) == ["Van 1"]
 
 
-@pytest.mark.parametrize("path", ["alerts", "vehicles", "vehicles?search=van", "members", "summary"])
+@pytest.mark.parametrize(
+    "path", ["alerts", "vehicles", "vehicles?search=van", "members", "summary"]
+)
 async def test_query_count_is_independent_of_the_fleets_size(harness, owner, path):
     query_counts = []
     for vehicle_count in (1, 5):

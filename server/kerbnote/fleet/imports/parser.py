@@ -91,7 +91,9 @@ def _find_header(text: str) -> _Header:
         if len(indexes) > 1:
             first, second = (header.headings[index] for index in indexes[:2])
             message = f"headings {first!r} and {second!r} both name column={column}"
-            raise ApiError(ErrorCode.IMPORT_DUPLICATE_COLUMN, message, {"first": first, "second": second})
+            raise ApiError(
+                ErrorCode.IMPORT_DUPLICATE_COLUMN, message, {"first": first, "second": second}
+            )
     return header
 
 

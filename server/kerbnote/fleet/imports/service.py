@@ -99,7 +99,10 @@ async def _apply_changes(uow: UnitOfWork, scope: FleetScope, changes: list[Plann
             insert(Vehicle).execution_options(render_nulls=True),
             [
                 values
-                | {"owner_id": scope.owner.id, "created_at": uow.now + timedelta(microseconds=index)}
+                | {
+                    "owner_id": scope.owner.id,
+                    "created_at": uow.now + timedelta(microseconds=index),
+                }
                 for index, values in enumerate(created)
             ],
         )

@@ -38,7 +38,10 @@ class VehicleRow:
 
 
 def create_problem(
-    row: FileRow | VehicleRow, cause: RowProblemCause, value: str, other_row_number: int | None = None
+    row: FileRow | VehicleRow,
+    cause: RowProblemCause,
+    value: str,
+    other_row_number: int | None = None,
 ) -> RowProblem:
     if len(value) > MAX_REPORTED_VALUE_LENGTH:
         value = value[:MAX_REPORTED_VALUE_LENGTH] + "…"
