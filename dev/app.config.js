@@ -2,9 +2,17 @@ const path = require('node:path');
 
 const { getConfig } = require('expo/config');
 
-// The native project comes from the root config; plugins and asset paths do not apply here.
-const { name, slug, scheme, version, platforms, extra } = getConfig(
-  path.resolve(__dirname, '..'),
-).exp;
+const { exp } = getConfig(path.resolve(__dirname, '..'));
+const { name, slug, scheme, version, platforms, extra } = exp;
 
-module.exports = { name, slug, scheme, version, platforms, extra };
+// Only what the app reads at run time: the root config's plugins and asset paths do not apply here.
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  platforms,
+  extra,
+  android: { package: exp.android.package },
+  ios: { entitlements: exp.ios.entitlements },
+};

@@ -8,8 +8,12 @@ type ApiState = ReturnType<typeof api.reducer>;
 const PERSISTED_TAGS = [
   'account',
   'alerts',
+  'billing',
+  'memberships',
+  'plans',
   'preferences',
   'quick_replies',
+  'recipients',
   'stickers',
   'vehicles',
 ];

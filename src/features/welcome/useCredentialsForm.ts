@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { type FormikContextType, useFormik } from 'formik';
 import { useState } from 'react';
 import { object } from 'yup';
@@ -50,12 +51,13 @@ export function useCredentialsForm(): CredentialsForm {
         : { password: createPasswordSchema(t) }),
     }),
     async onSubmit({ name, email, password }, { setFieldError }) {
+      const credentials = { email, password, deviceName: Constants.deviceName };
       setSubmitError(undefined);
       try {
         const request =
           mode === 'signUp'
-            ? signUp({ signUpRequest: { name, email, password, language } })
-            : signIn({ signInRequest: { email, password } });
+            ? signUp({ signUpRequest: { ...credentials, name, language } })
+            : signIn({ signInRequest: credentials });
         await dispatch(startSession(await request.unwrap()));
       } catch (error) {
         haptics.error();

@@ -1,10 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
-import { renderApp, server } from '../../support';
+import { fillField, press, renderApp, server } from '../../support';
 
-function fillForm(values: Record<string, string>) {
+async function fillForm(values: Record<string, string>) {
   for (const [label, text] of Object.entries(values)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
+    await fillField(label, text);
   }
 }
 
@@ -17,14 +17,14 @@ function createSignUpValues() {
 }
 
 async function signUp(values: Record<string, string>) {
-  fillForm({ ...createSignUpValues(), ...values });
-  await userEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await fillForm({ ...createSignUpValues(), ...values });
+  await press('Create account');
 }
 
 async function signIn(email: string, password: string) {
-  await userEvent.press(screen.getByRole('tab', { name: 'Sign in' }));
-  fillForm({ 'E-mail': email, Password: password });
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await press('Sign in', 'tab');
+  await fillForm({ 'E-mail': email, Password: password });
+  await press('Sign in');
 }
 
 test('signing up creates the account and opens Vehicles', async () => {
