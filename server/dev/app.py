@@ -3,6 +3,7 @@ from typing import Any
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev import outage_page
 from dev.fulfilment import router as fulfilment_router
 from dev.router import router
 from dev.services import DevServices
@@ -26,6 +27,7 @@ def create_dev_settings(*, database_url: str, public_url: str, **overrides: Any)
 def create_dev_app(settings: Settings, services: DevServices) -> FastAPI:
     app = create_app(settings, services)
     app.include_router(router)
+    app.include_router(outage_page.router)
     app.include_router(fulfilment_router)
     # The browser preview has another origin.
     app.add_middleware(

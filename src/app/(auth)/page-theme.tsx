@@ -1,0 +1,1 @@
+export { PageThemeScreen as default } from '@/features/pageTheme/PageThemeScreen';
