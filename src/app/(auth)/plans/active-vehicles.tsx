@@ -1,0 +1,1 @@
+export { ActiveVehiclesScreen as default } from '@/features/plans/ActiveVehiclesScreen';

@@ -1,0 +1,1 @@
+export { RecipientVehiclesScreen as default } from '@/features/recipients/RecipientVehiclesScreen';

@@ -1,0 +1,1 @@
+export { InviteRecipientScreen as default } from '@/features/recipients/InviteRecipientScreen';

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { FormikProvider, useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { object, string } from 'yup';
+
+import { api, getErrorMessage, useAcceptInviteMutation } from '@/api';
+import { Button, haptics, Panel, Section, showToast, TextField } from '@/components';
+import { useTranslation } from '@/locales';
+
+api.enhanceEndpoints({
+  endpoints: { acceptInvite: { invalidatesTags: ['memberships', 'account', 'vehicles', 'alerts'] } },
+});
+
+const CODE_LENGTH = 12;
+
+/** Accepts a pasted invite link as well as a code with any case and spacing. */
+function extractCode(text = ''): string {
+  return (/\/invite\/([\w-]+)/.exec(text)?.[1] ?? text).replace(/[^a-z0-9]/gi, '');
+}
+
+export function InviteCodeForm({ initialCode }: { initialCode: string }): ReactElement {
+  const { t } = useTranslation();
+  const [acceptInvite] = useAcceptInviteMutation();
+  const formik = useFormik({
+    initialValues: { code: initialCode },
+    validationSchema: object({
+      code: string().test(
+        'length',
+        t('invites.form.wrongLength', { length: CODE_LENGTH }),
+        (text) => extractCode(text).length === CODE_LENGTH,
+      ),
+    }),
+    async onSubmit({ code }, { resetForm, setFieldError }): Promise<void> {
+      void KeyboardController.dismiss();
+      const { data, error } = await acceptInvite({ inviteAcceptance: { code: extractCode(code) } });
+      if (!data) {
+        haptics.error();
+        return setFieldError('code', getErrorMessage(error));
+      }
+      resetForm({ values: { code: '' } });
+      showToast(t('invites.form.accepted'));
+      if (data.role !== 'recipient' && !data.paused) router.replace('/fleet');
+    },
+  });
+
+  return (
+    <FormikProvider value={formik}>
+      <Section title={t('invites.form.title')}>
+        <Panel>
+          <TextField
+            name="code"
+            label={t('invites.form.code')}
+            hint={t('invites.form.hint')}
+            placeholder="XXXX-XXXX-XXXX"
+            autoCapitalize="characters"
+            autoComplete="one-time-code"
+            autoCorrect={false}
+            returnKeyType="go"
+          />
+        </Panel>
+        <Button
+          label={t('invites.form.accept')}
+          loading={formik.isSubmitting}
+          onPress={formik.submitForm}
+        />
+      </Section>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,2 @@
+export { InviteStatusBadge } from './InviteStatusBadge';
+export { usePendingInvite } from './usePendingInvite';

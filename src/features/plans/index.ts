@@ -1,0 +1,2 @@
+export { usePurchaseSync } from './usePurchaseSync';
+export { VehicleChecklistScreen } from './VehicleChecklistScreen';
