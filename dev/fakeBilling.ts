@@ -1,6 +1,7 @@
 import type { Billing, PurchaseResult, StorePlan, StoreReceipt } from '@/services/billing/types';
 
 const PROVIDER = 'dev';
+const FAILED_OUTCOMES = ['pending', 'cancelled', 'unavailable'] as const;
 const PLANS: StorePlan[] = [
   { planId: 'premium', price: '£3.99' },
   { planId: 'ultimate', price: '£6.99' },
@@ -15,7 +16,7 @@ export interface FakeBilling extends Billing {
 }
 
 /** A store whose receipt is a tier name, which only the dev server accepts. */
-export function createFakeBilling(outcome: FakeBilling['outcome'] = 'purchased'): FakeBilling {
+export function createFakeBilling(outcomeName?: string): FakeBilling {
   const listeners = new Set<() => void>();
   let receipts: StoreReceipt[] = [];
   // Only unfinished receipts are listed at launch, so another test login keeps its own tier.
@@ -28,7 +29,7 @@ export function createFakeBilling(outcome: FakeBilling['outcome'] = 'purchased')
 
   const billing: FakeBilling = {
     provider: PROVIDER,
-    outcome,
+    outcome: FAILED_OUTCOMES.find((outcome) => outcome === outcomeName) ?? 'purchased',
     getPlans: async () => (billing.outcome === 'unavailable' ? [] : PLANS),
     async purchase(planId) {
       if (billing.outcome !== 'purchased') {

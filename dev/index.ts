@@ -10,6 +10,6 @@ const deviceServices = createDeviceServices();
 
 registerApp({
   ...deviceServices,
-  billing: createFakeBilling(),
+  billing: createFakeBilling(process.env.EXPO_PUBLIC_BILLING_OUTCOME),
   push: createRecordedPushGateway(deviceServices.push, deviceServices.apiUrl),
 });

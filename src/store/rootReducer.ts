@@ -6,6 +6,7 @@ import { actionQueueSlice } from './alerts/actionQueue';
 import { connectionSlice } from './connection';
 import { deviceSlice } from './device';
 import { pushSlice } from './push/pushState';
+import { pendingInviteSlice } from './pendingInvite';
 import { sessionSlice } from './session';
 import { settingsSlice } from './settings';
 import { tipSlice } from './tip';
@@ -14,6 +15,7 @@ const deviceReducers = {
   api: api.reducer,
   connection: connectionSlice.reducer,
   device: deviceSlice.reducer,
+  pendingInvite: pendingInviteSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
 };

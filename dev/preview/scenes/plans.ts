@@ -87,7 +87,9 @@ export default {
     const { page, t } = context;
     await openPlans(context, { tier: 'ultimate' });
     await page.getByRole('radio', { name: 'Premium' }).click();
-    await page.getByRole('button', { name: t('plans.action.downgrade', { tier: 'Premium' }) }).click();
+    await page
+      .getByRole('button', { name: t('plans.action.downgrade', { tier: 'Premium' }) })
+      .click();
   },
   downgradeScheduled: (context) =>
     openPlans(context, { tier: 'ultimate', subscription: { renewalTier: 'premium' } }),

@@ -12,7 +12,10 @@ interface Family {
 
 async function createFamily(server: DevClient, inviteCount = 1): Promise<Family> {
   const owner = await server.createAccount({ tier: 'ultimate' });
-  const member = await server.createAccount({ name: 'Sam Taylor', email: createUniqueEmail('sam') });
+  const member = await server.createAccount({
+    name: 'Sam Taylor',
+    email: createUniqueEmail('sam'),
+  });
   const hatch = await owner.addVehicle({ colour: 'blue', plate: 'AB12 CDE' });
   const camper = await owner.addVehicle({ nickname: 'Camper', colour: 'green' });
   await owner.addVehicle({ nickname: 'Work van', colour: 'orange', plate: 'KX70 VAN' });

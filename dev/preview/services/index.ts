@@ -12,7 +12,9 @@ export function createPreviewServices(): Services {
   return {
     // The screenshot script reuses one build with a different server on each run.
     apiUrl: localStorage.getItem('apiUrl') ?? process.env.EXPO_PUBLIC_API_URL ?? '',
-    billing: createFakeBilling(),
+    billing: createFakeBilling(
+      localStorage.getItem('billingOutcome') ?? process.env.EXPO_PUBLIC_BILLING_OUTCOME,
+    ),
     brightness: { maximise: async () => {}, restore: async () => {} },
     HtmlViewer: PreviewHtmlViewer,
     keychain: previewKeychain,

@@ -4,12 +4,19 @@ from sqlalchemy import select
 
 from dev.seed.owners import seed_owners
 from dev.seed.scanner_activity import seed_scanner_activity
+from dev.seed.sharing import seed_downgraded_owner, seed_recipients
 from dev.seed.stickers import seed_stickers
 from kerbnote.accounts.models import User
 from kerbnote.core.runtime import Runtime
 
 # In order: a later step may use the accounts of an earlier one.
-SEED_STEPS = (seed_owners, seed_scanner_activity, seed_stickers)
+SEED_STEPS = (
+    seed_owners,
+    seed_scanner_activity,
+    seed_stickers,
+    seed_recipients,
+    seed_downgraded_owner,
+)
 
 
 async def seed_database(runtime: Runtime) -> None:

@@ -9,7 +9,9 @@ import { Button, haptics, Panel, Section, showToast, TextField } from '@/compone
 import { useTranslation } from '@/locales';
 
 api.enhanceEndpoints({
-  endpoints: { acceptInvite: { invalidatesTags: ['memberships', 'account', 'vehicles', 'alerts'] } },
+  endpoints: {
+    acceptInvite: { invalidatesTags: ['memberships', 'account', 'vehicles', 'alerts'] },
+  },
 });
 
 const CODE_LENGTH = 12;

@@ -79,5 +79,7 @@ interface BenefitRowProps {
 }
 
 function BenefitRow({ icon, ...text }: BenefitRowProps): ReactElement {
-  return <Row accessible emphasis="medium" leading={<IconDisc icon={icon} size={40} />} {...text} />;
+  return (
+    <Row accessible emphasis="medium" leading={<IconDisc icon={icon} size={40} />} {...text} />
+  );
 }

@@ -90,7 +90,12 @@ function PlanTile({ tier, price, isCurrent, isSelected, onPress }: PlanTileProps
     >
       <GradientCard gradient={gradient} style={styles.tile}>
         <View style={styles.top}>
-          <IconDisc icon={icon} size={32} color={gradient.stops[0]} background={fixedColors.white} />
+          <IconDisc
+            icon={icon}
+            size={32}
+            color={gradient.stops[0]}
+            background={fixedColors.white}
+          />
           {isCurrent ? (
             <Badge label={t('plans.currentBadge')} tone="onCard" style={styles.badge} />
           ) : (

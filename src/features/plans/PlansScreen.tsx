@@ -103,7 +103,10 @@ function Plans({ plans, status, onRefresh }: PlansProps): ReactElement {
         onSelect={setSelectedIndex}
       />
       <PlanBenefits plan={plan} previousPlan={plans[selectedIndex - 1]} />
-      <SubscriptionLinks flow={flow} onManage={status.subscription ? manageSubscription : undefined} />
+      <SubscriptionLinks
+        flow={flow}
+        onManage={status.subscription ? manageSubscription : undefined}
+      />
     </Screen>
   );
 }

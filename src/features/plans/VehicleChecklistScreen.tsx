@@ -91,7 +91,10 @@ export function VehicleChecklistScreen({
           <StatusMessage
             icon="car-side"
             title={t('plans.checklist.empty')}
-            action={{ label: t('plans.checklist.add'), onPress: () => router.push('/vehicles/new') }}
+            action={{
+              label: t('plans.checklist.add'),
+              onPress: () => router.push('/vehicles/new'),
+            }}
           />
         )
       }

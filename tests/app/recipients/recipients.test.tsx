@@ -42,7 +42,11 @@ test('acceptance check 11: the owner and an active recipient both receive an ale
   const member = await server.createAccount({ name: 'Sam Taylor' });
   for (const { email, password, user } of [owner, member]) {
     const phone = await server.signIn(email, password);
-    await phone.request('POST', '/devices', { deviceId: user.id, platform: 'ios', pushToken: user.id });
+    await phone.request('POST', '/devices', {
+      deviceId: user.id,
+      platform: 'ios',
+      pushToken: user.id,
+    });
   }
   await renderApp({ account: owner, path: '/recipients' });
   await pressButton('Invite someone');
