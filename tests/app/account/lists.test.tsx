@@ -1,0 +1,49 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from './actions';
+import { renderApp, server } from '../../support';
+
+async function openDevicesWithSecondSession() {
+  const account = await server.createAccount();
+  const { token } = await server.request('POST', '/auth/signin', {
+    email: account.email,
+    password: account.password,
+    deviceName: 'Pixel 9',
+  });
+  await renderApp({ account, path: '/account/devices' });
+  return () => server.request('GET', '/account', undefined, token);
+}
+
+test('unblocking the only blocked scanner shows the empty state', async () => {
+  const account = await server.createAccount();
+  await server.sendAlert(await account.addVehicle(), 'bad_parking');
+  const [alert] = await account.listAlerts();
+  await account.request('POST', `/alerts/${alert.id}/block`);
+  await renderApp({ account, path: '/account/blocked' });
+  await screen.findByText('Bad parking');
+
+  await pressButton('Unblock');
+
+  expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+});
+
+test('signing out another device ends its session and removes its row', async () => {
+  const requestAsOtherDevice = await openDevicesWithSecondSession();
+
+  await pressButton('Sign out Pixel 9');
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(screen.queryByText('Pixel 9')).toBeNull());
+  await expect(requestAsOtherDevice()).rejects.toThrow('401');
+});
+
+test('signing out all other devices keeps this one', async () => {
+  const requestAsOtherDevice = await openDevicesWithSecondSession();
+
+  await pressButton('Sign out all other devices');
+  await pressButton('Sign out');
+
+  await screen.findByText('Signed out');
+  await expect(requestAsOtherDevice()).rejects.toThrow('401');
+  expect(screen.getByText('This device')).toBeOnTheScreen();
+});
