@@ -11,6 +11,8 @@ from kerbnote.models import metadata
 from kerbnote.worker import Worker
 from tests.support.harness import PUBLIC_URL, FrozenClock, Harness
 
+pytest_plugins = ["tests.support.logs"]
+
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")
 

@@ -1599,6 +1599,73 @@ export type ExportedSession = {
   createdAt: string;
   lastUsedAt: string;
 };
+export type Address = {
+  name: string;
+  line1: string;
+  line2: string;
+  city: string;
+  region: string;
+  postalCode: string;
+  /** ISO 3166-1 alpha-2. */
+  country: string;
+};
+export type ShipmentStatus = "paid" | "printing" | "shipped" | "cancelled";
+export type CancellationReason =
+  "customer" | "operator" | "vehicle_deleted" | "account_deleted";
+export type StickerTemplate = "classic" | "street" | "badge" | "strip";
+export type StickerBackground =
+  | "orange"
+  | "red"
+  | "purple"
+  | "blue"
+  | "teal"
+  | "green"
+  | "yellow"
+  | "white"
+  | "black";
+export type StickerDesign = {
+  template: StickerTemplate;
+  background: StickerBackground;
+  language: Language;
+  /** Empty prints the language's default label. */
+  label: string;
+};
+export type ExportedOrder = {
+  id: string;
+  number: number;
+  status: ShipmentStatus;
+  createdAt: string;
+  printingAt: string | null;
+  shippedAt: string | null;
+  cancelledAt: string | null;
+  cancellationReason: CancellationReason | null;
+  carrier: string | null;
+  trackingNumber: string | null;
+  address: Address;
+  vehicleId: string;
+  design: StickerDesign;
+  paymentId: string | null;
+};
+export type ExportedShipment = {
+  id: string;
+  number: number;
+  status: ShipmentStatus;
+  createdAt: string;
+  printingAt: string | null;
+  shippedAt: string | null;
+  cancelledAt: string | null;
+  cancellationReason: CancellationReason | null;
+  carrier: string | null;
+  trackingNumber: string | null;
+  address: Address;
+};
+export type FulfilmentExport = {
+  lastAddress: Address | null;
+  giftAddress: Address | null;
+  giftOptedOut: boolean;
+  orders: ExportedOrder[];
+  gifts: ExportedShipment[];
+};
 export type AccountExport = {
   formatVersion: 1;
   exportedAt: string;
@@ -1615,6 +1682,7 @@ export type AccountExport = {
   sentInvites: ExportedMembership[];
   acceptedInvites: ExportedMembership[];
   sessions: ExportedSession[];
+  fulfilment: FulfilmentExport;
 };
 export type DeletionImpact = {
   vehicleCount: number;
@@ -1624,6 +1692,7 @@ export type DeletionImpact = {
   fleetMemberCount: number;
   /** The user is a recipient, driver or manager. */
   hasSharedAccess: boolean;
+  unshippedOrderCount: number;
 };
 export type DayCount = {
   date: string;
@@ -1701,19 +1770,6 @@ export type DeviceRegistration = {
 };
 export type GiftStatus =
   "address_needed" | "scheduled" | "shipped" | "opted_out";
-export type Address = {
-  name: string;
-  line1: string;
-  line2: string;
-  city: string;
-  region: string;
-  postalCode: string;
-  /** ISO 3166-1 alpha-2. */
-  country: string;
-};
-export type ShipmentStatus = "paid" | "printing" | "shipped" | "cancelled";
-export type CancellationReason =
-  "customer" | "operator" | "vehicle_deleted" | "account_deleted";
 export type Shipment = {
   id: string;
   number: number;
@@ -1973,7 +2029,6 @@ export type PageThemePage = {
   items: PageTheme[];
   nextCursor: string | null;
 };
-export type StickerTemplate = "classic" | "street" | "badge" | "strip";
 export type Paint =
   | "background"
   | "onBackground"
@@ -1997,16 +2052,6 @@ export type Artwork = {
   cutPath: string;
   layers: ArtworkLayer[];
 };
-export type StickerBackground =
-  | "orange"
-  | "red"
-  | "purple"
-  | "blue"
-  | "teal"
-  | "green"
-  | "yellow"
-  | "white"
-  | "black";
 export type StickerPalette = {
   background: StickerBackground;
   /** The colour of each `Paint`. */
@@ -2031,13 +2076,6 @@ export type LabelPreview = {
   layers: {
     [key: string]: ArtworkLayer;
   };
-};
-export type StickerDesign = {
-  template: StickerTemplate;
-  background: StickerBackground;
-  language: Language;
-  /** Empty prints the language's default label. */
-  label: string;
 };
 export type Order = {
   id: string;

@@ -12,11 +12,14 @@ from kerbnote.billing.account_data import erase_billing_data
 from kerbnote.blocks.models import Block
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.fleet.models import Fleet
+from kerbnote.fulfilment.account_data import erase_fulfilment_data
 from kerbnote.mail.models import QueuedMail
 from kerbnote.memberships.models import Membership, MembershipRole, MembershipStatus
+from kerbnote.orders.models import StickerOrder
 from kerbnote.preferences.models import Preferences
 from kerbnote.push.notices import send_notice
 from kerbnote.quick_replies.models import QuickReply
+from kerbnote.shipping.models import UNSHIPPED_STATUSES
 from kerbnote.vehicles.models import Vehicle
 from kerbnote.vehicles.service import retire_vehicles
 
@@ -41,6 +44,9 @@ async def measure_deletion_impact(uow: UnitOfWork, *, user: User) -> DeletionImp
                 "fleet_member_count"
             ),
             exists().where(Membership.user_id == user.id, is_active).label("has_shared_access"),
+            select(func.count())
+            .where(StickerOrder.user_id == user.id, StickerOrder.status.in_(UNSHIPPED_STATUSES))
+            .label("unshipped_order_count"),
         )
     )
     return DeletionImpact(**result.one()._asdict())
@@ -50,6 +56,7 @@ async def delete_account(uow: UnitOfWork, *, user: User) -> None:
     user = await lock_user(uow, user.id)
     await _end_memberships(uow, user)
     await erase_billing_data(uow, user)
+    await erase_fulfilment_data(uow, user)
     await retire_vehicles(uow, Vehicle.owner_id == user.id)
     await revoke_sessions(uow, user=user)
     for statement in (

@@ -14,6 +14,7 @@ from kerbnote.codes.models import Code
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.core.throttle import Throttle, consume_attempt
 from kerbnote.fleet.models import Fleet
+from kerbnote.fulfilment.account_data import export_fulfilment_data
 from kerbnote.memberships.models import Membership, VehicleAssignment
 from kerbnote.preferences.models import Preferences
 from kerbnote.quick_replies.models import QuickReply
@@ -43,6 +44,7 @@ async def export_account(uow: UnitOfWork, *, user: User) -> AccountExport:
             "exported_at": uow.now,
             "account": await describe_account(uow, user=user),
             "subscriptions": await export_billing_data(uow, user),
+            "fulfilment": await export_fulfilment_data(uow, user),
             "preferences": await session.get_one(Preferences, user.id),
             "quick_replies": await session.scalars(
                 select(QuickReply.text).filter_by(user_id=user.id).order_by(QuickReply.order)

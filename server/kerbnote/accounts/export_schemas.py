@@ -11,6 +11,7 @@ from kerbnote.alerts.schemas import Alert
 from kerbnote.billing.schemas import SubscriptionRecord
 from kerbnote.blocks.schemas import Block
 from kerbnote.core.schemas import Schema
+from kerbnote.fulfilment.account_data import FulfilmentExport
 from kerbnote.memberships.models import MembershipRole, MembershipStatus
 from kerbnote.preferences.schemas import Preferences
 from kerbnote.vehicles.models import VehicleColour
@@ -61,3 +62,4 @@ class AccountExport(Schema):
     sent_invites: list[ExportedMembership]
     accepted_invites: list[ExportedMembership]
     sessions: list[ExportedSession]
+    fulfilment: FulfilmentExport

@@ -42,3 +42,4 @@ class DeletionImpact(Schema):
     owns_fleet: bool
     fleet_member_count: int = Field(description="Drivers and managers who lose access.")
     has_shared_access: bool = Field(description="The user is a recipient, driver or manager.")
+    unshipped_order_count: int

@@ -1,14 +1,11 @@
 import pytest
-from sqlalchemy import func, select
 
 from kerbnote.alerts.models import Alert
 from kerbnote.blocks.models import Block
 from kerbnote.memberships.models import Membership
+from tests.support.database import count_rows
 from tests.support.harness import PASSWORD
-
-
-async def count_rows(harness, model):
-    return (await harness.execute(select(func.count()).select_from(model))).scalar_one()
+from tests.support.stickers import place_order
 
 
 async def test_deletion_ends_every_session(harness, owner):
@@ -108,6 +105,7 @@ async def test_impact_counts_what_a_fleet_owner_would_lose(harness):
     await harness.add_member(owner, "driver", vehicles)
     await harness.add_member(owner, "manager")
     await harness.add_member(owner, "recipient", vehicles)
+    await place_order(owner, vehicles[0])
 
     impact = await owner.get_json("/account/deletion-impact")
 
@@ -117,4 +115,5 @@ async def test_impact_counts_what_a_fleet_owner_would_lose(harness):
         "ownsFleet": True,
         "fleetMemberCount": 2,
         "hasSharedAccess": False,
+        "unshippedOrderCount": 1,
     }

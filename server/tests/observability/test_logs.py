@@ -1,4 +1,3 @@
-import json
 import logging
 
 import httpx
@@ -8,19 +7,6 @@ from fastapi import APIRouter, FastAPI
 
 from kerbnote.observability.logs import configure_logging
 from kerbnote.observability.request_log import RequestLogMiddleware
-
-
-@pytest.fixture
-def read_log(capsys):
-    previous_configuration = structlog.get_config()
-    previous_handlers = logging.root.handlers[:]
-
-    def read():
-        return [json.loads(line) for line in capsys.readouterr().out.splitlines()]
-
-    yield read
-    structlog.configure(**previous_configuration)
-    logging.root.handlers = previous_handlers
 
 
 @pytest.fixture

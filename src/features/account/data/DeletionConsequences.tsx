@@ -6,7 +6,7 @@ import { useTranslation } from '@/locales';
 
 export function DeletionConsequences({ impact }: { impact: DeletionImpact }): ReactElement {
   const { t } = useTranslation();
-  const { vehicleCount, recipientCount, fleetMemberCount } = impact;
+  const { vehicleCount, recipientCount, fleetMemberCount, unshippedOrderCount } = impact;
 
   return (
     <Section title={t('account.deletion.consequences')}>
@@ -32,6 +32,12 @@ export function DeletionConsequences({ impact }: { impact: DeletionImpact }): Re
           />
         )}
         {impact.hasSharedAccess && <Row icon="exit-run" label={t('account.deletion.shared')} />}
+        {unshippedOrderCount > 0 && (
+          <Row
+            icon="sticker-remove-outline"
+            label={t('account.deletion.orders', { count: unshippedOrderCount })}
+          />
+        )}
         <Row
           icon="eraser"
           label={t('account.deletion.erased')}
