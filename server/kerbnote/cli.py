@@ -6,6 +6,7 @@ from typing import Annotated
 
 import typer
 
+from kerbnote.fulfilment import batch_commands, shipment_commands
 from kerbnote.serving import run_server
 
 cli = typer.Typer(
@@ -14,6 +15,9 @@ cli = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
+cli.add_typer(batch_commands.commands, name="stickers")
+cli.add_typer(shipment_commands.order_commands, name="orders")
+cli.add_typer(shipment_commands.gift_commands, name="gifts")
 
 
 def parse_trusted_proxies(value: str) -> list[str]:

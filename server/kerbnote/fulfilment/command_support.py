@@ -34,7 +34,7 @@ def run_transaction(work: Callable[[UnitOfWork], Awaitable[ResultT]]) -> ResultT
             async with runtime.open_unit_of_work() as uow:
                 return await work(uow)
         finally:
-            await runtime.engine.dispose()
+            await runtime.close_connections()
 
     try:
         return asyncio.run(run_work())

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, func, select
 
 from kerbnote.accounts.models import User
 from kerbnote.billing.models import Subscription
@@ -13,9 +13,16 @@ from kerbnote.tiers.entitlements import Feature, list_tiers_with
 
 JOB_INTERVAL = timedelta(hours=1)
 BATCH_SIZE = 500
-# A renewal moves the renewal date by a month, which is 28 days less a clock change at the least.
-# A grace period or a change of plan moves it by less, and starts no new billing month.
+# A renewal moves the end of the paid period by at least 28 days, less a clock change.
+# A change of plan moves it by less, and starts no new billing month.
 MIN_BILLING_MONTH = timedelta(days=27)
+
+# A grace period keeps the tier, but its month is not paid yet.
+_PAID_UNTIL = (
+    select(func.max(Subscription.expires_at))
+    .where(Subscription.user_id == User.id, Subscription.status == SubscriptionStatus.ACTIVE)
+    .scalar_subquery()
+)
 
 
 async def schedule_gifts(runtime: Runtime) -> None:
@@ -28,19 +35,15 @@ async def schedule_gifts(runtime: Runtime) -> None:
 async def create_due_gifts(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> int:
     """Create up to `BATCH_SIZE` due gifts for the accounts that match `conditions`."""
     result = await uow.session.execute(
-        select(GiftPreferences, User.tier_renews_at)
+        select(GiftPreferences, _PAID_UNTIL)
         .join(User)
         .where(
             GiftPreferences.address.is_not(None),
             ~GiftPreferences.opted_out,
             User.tier.in_(list_tiers_with(Feature.SCENT_GIFT)),
-            User.tier_renews_at > uow.now,
-            # A grace period keeps the tier, but its month is not paid yet.
-            exists().where(
-                Subscription.user_id == User.id, Subscription.status == SubscriptionStatus.ACTIVE
-            ),
+            uow.now < _PAID_UNTIL,
             GiftPreferences.last_period_end.is_(None)
-            | (User.tier_renews_at >= GiftPreferences.last_period_end + MIN_BILLING_MONTH),
+            | (GiftPreferences.last_period_end + MIN_BILLING_MONTH <= _PAID_UNTIL),
             *conditions,
         )
         .with_for_update(of=GiftPreferences, skip_locked=True)

@@ -4,7 +4,6 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import update
 
-from kerbnote.accounts.models import User
 from kerbnote.billing.models import Subscription
 from kerbnote.billing.recheck import recheck_subscriptions
 from kerbnote.billing.stores.base import SubscriptionStatus
@@ -59,7 +58,9 @@ async def test_concurrent_jobs_create_one_gift(harness, owner, shipment):
 
 
 async def test_plan_change_that_moves_the_renewal_date_adds_no_gift(harness, owner, shipment):
-    await harness.execute(update(User).values(tier_renews_at=User.tier_renews_at + timedelta(10)))
+    await harness.execute(
+        update(Subscription).values(expires_at=Subscription.expires_at + timedelta(10))
+    )
 
     await schedule_gifts(harness.runtime)
 

@@ -1,3 +1,4 @@
+import csv
 from uuid import uuid4
 
 import pypdfium2
@@ -55,3 +56,8 @@ def decode_pdf(pdf):
 
 def get_refusal(response):
     return response.status_code, response.json()["code"]
+
+
+def read_csv(path):
+    with path.open(encoding="utf-8-sig", newline="") as file:
+        return list(csv.DictReader(file))
