@@ -6,18 +6,30 @@ from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
 
 import typer
+from pydantic import ValidationError
 
+from kerbnote.core.clock import SystemClock
 from kerbnote.core.error_handlers import DATABASE_ERRORS, is_database_unavailable
 from kerbnote.core.errors import ApiError
 from kerbnote.core.runtime import Runtime, UnitOfWork
 from kerbnote.core.settings import Settings
-from kerbnote.production import create_production_services
+from kerbnote.services import Services
 
 ResultT = TypeVar("ResultT")
 
 OutputDirectory = Annotated[
     Path, typer.Option(file_okay=False, writable=True, help="Created if it is missing.")
 ]
+
+
+class _NoDelivery:
+    """Commands only queue messages, so they need no mail, push or store credentials."""
+
+    async def send(self, *args: object, **kwargs: object) -> NoReturn:
+        raise RuntimeError("a command must queue its messages for the server to deliver")
+
+    async def aclose(self) -> None:
+        """There is no connection."""
 
 
 def exit_with_error(message: str) -> NoReturn:
@@ -27,9 +39,17 @@ def exit_with_error(message: str) -> NoReturn:
 
 def run_transaction(work: Callable[[UnitOfWork], Awaitable[ResultT]]) -> ResultT:
     """Run `work` and commit. Mail that it queues is sent by the running server."""
+    try:
+        settings = Settings()
+    except ValidationError as error:
+        names = (str(problem["loc"][0]).upper() for problem in error.errors())
+        exit_with_error(f"missing or invalid settings: {', '.join(names)}")
+    services = Services(
+        clock=SystemClock(), push_gateway=_NoDelivery(), mailer=_NoDelivery(), stores={}
+    )
 
     async def run_work() -> ResultT:
-        runtime = Runtime(Settings(), create_production_services())
+        runtime = Runtime(settings, services)
         try:
             async with runtime.open_unit_of_work() as uow:
                 return await work(uow)
