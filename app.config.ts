@@ -1,7 +1,18 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.kerbnote';
 const BRAND_COLOUR = '#B5421A';
+const CAMERA_PURPOSES = {
+  en: 'Kerbnote uses the camera to read the QR code on a printed sticker.',
+  es: 'Kerbnote usa la cámara para leer el código QR de una pegatina impresa.',
+  de: 'Kerbnote liest mit der Kamera den QR-Code auf einem gedruckten Aufkleber.',
+  fr: 'Kerbnote utilise l’appareil photo pour lire le code QR d’un autocollant imprimé.',
+};
+
+if (process.env.STORE_BUILD === '1' && !process.env.API_URL?.startsWith('https://')) {
+  throw new Error('STORE_BUILD=1 requires an API_URL that starts with https://');
+}
 
 const config: ExpoConfig = {
   name: 'Kerbnote',
@@ -12,9 +23,16 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(CAMERA_PURPOSES).map(([language, purpose]) => [
+      language,
+      { ios: { NSCameraUsageDescription: purpose } },
+    ]),
+  ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSCameraUsageDescription: CAMERA_PURPOSES.en },
     entitlements: {
       'com.apple.developer.usernotifications.time-sensitive': true,
       // Signing fails with this entitlement until Apple has granted it to the team.
@@ -33,6 +51,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOUR,
     },
+    permissions: ['android.permission.CAMERA'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -69,4 +88,8 @@ const config: ExpoConfig = {
   extra: { apiUrl: process.env.API_URL?.replace(/\/+$/, '') },
 };
 
-export default config;
+// expo-task-manager declares background fetch, but the app's one task runs only on Android.
+export default withInfoPlist(config, (iosConfig) => {
+  delete iosConfig.modResults.UIBackgroundModes;
+  return iosConfig;
+});
