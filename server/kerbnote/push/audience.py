@@ -11,7 +11,7 @@ from uuid import UUID
 from sqlalchemy import Row, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from kerbnote.access.queries import vehicle_access
+from kerbnote.access.queries import OWNER_ROLE, vehicle_access
 from kerbnote.access.roles import AccessRole
 from kerbnote.accounts.models import User
 from kerbnote.core.runtime import UnitOfWork
@@ -55,6 +55,7 @@ _SELECT_AUDIENCE = (
     )
     .join(User, User.id == _access.user_id)
     .join(Preferences, Preferences.user_id == _access.user_id)
+    .outerjoin(Fleet, (Fleet.owner_id == _access.user_id) & (_access.role == OWNER_ROLE))
     .where(
         _access.vehicle_id == any_(bindparam("vehicle_ids", type_=ARRAY(Uuid))),
         _access.since <= bindparam("at"),
