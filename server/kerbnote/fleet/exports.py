@@ -48,7 +48,7 @@ async def export_vehicles(uow: UnitOfWork, scope: FleetScope) -> AsyncIterator[s
     language = scope.user.language
     statement = (
         select(*OLDEST_FIRST, Vehicle.nickname, Vehicle.plate, Vehicle.colour, Membership.email)
-        .outerjoin(VehicleAssignment, IS_VEHICLE_DRIVER)
+        .outerjoin_from(Vehicle, VehicleAssignment, IS_VEHICLE_DRIVER)
         .outerjoin(Membership, Membership.id == VehicleAssignment.membership_id)
         .where(match_fleet_vehicles(scope.owner.id))
         .order_by(*OLDEST_FIRST)

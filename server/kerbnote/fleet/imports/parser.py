@@ -19,7 +19,7 @@ MAX_COLUMN_COUNT = 256
 _DELIMITERS = "\t,;|"
 _INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u00ad\u200b\u200e\u200f\u2060\ufeff"))
 # A table copied from a chat ends with a Markdown code fence.
-_BLANK_ROWS = frozenset({"", "```"})
+_CODE_FENCE_RECORD = ["```"]
 _EMPTY_PLACEHOLDERS = frozenset({"-", "–", "—", "n/a", "#n/a"})
 
 
@@ -129,7 +129,7 @@ def _read_rows(text: str, header: _Header) -> Iterator[FileRow]:
     row_number = header.row_number
     try:
         for row_number, record in enumerate(records, start=header.row_number + 1):
-            if "".join(record).strip() in _BLANK_ROWS:
+            if not "".join(record).strip() or record == _CODE_FENCE_RECORD:
                 continue
             values = [_clean_cell(cell) for cell in record[:MAX_COLUMN_COUNT]]
             cells = _select_cells(values, header)
