@@ -569,7 +569,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/address`,
           method: "PUT",
-          body: queryArg.addressInput,
+          body: queryArg.address,
         }),
         invalidatesTags: ["orders"],
       }),
@@ -775,6 +775,16 @@ const injectedRtkApi = api
         }),
         providesTags: ["shipping"],
       }),
+      checkAddress: build.mutation<CheckAddressApiResponse, CheckAddressApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/addresses/check`,
+            method: "POST",
+            body: queryArg.address,
+          }),
+          invalidatesTags: ["shipping"],
+        },
+      ),
       checkSticker: build.mutation<CheckStickerApiResponse, CheckStickerApiArg>(
         {
           query: (queryArg) => ({
@@ -1179,7 +1189,7 @@ export type CorrectOrderAddressApiResponse =
   /** status 200 Successful Response */ Order;
 export type CorrectOrderAddressApiArg = {
   orderId: string;
-  addressInput: Address2;
+  address: Address;
 };
 export type CancelOrderApiResponse =
   /** status 200 Successful Response */ Order;
@@ -1272,13 +1282,18 @@ export type GetShippingOptionsApiResponse =
 export type GetShippingOptionsApiArg = {
   language?: Language;
 };
+export type CheckAddressApiResponse =
+  /** status 200 Successful Response */ CheckedAddress;
+export type CheckAddressApiArg = {
+  address: Address;
+};
 export type CheckStickerApiResponse =
   /** status 200 Successful Response */ UnlinkedSticker;
 export type CheckStickerApiArg = {
   stickerLookup: StickerLookup;
 };
 export type LinkStickerApiResponse =
-  /** status 200 Successful Response */ Sticker;
+  /** status 200 Successful Response */ LinkResult;
 export type LinkStickerApiArg = {
   stickerLink: StickerLink;
 };
@@ -1602,10 +1617,10 @@ export type ExportedSession = {
 export type Address = {
   name: string;
   line1: string;
-  line2: string;
-  city: string;
-  region: string;
-  postalCode: string;
+  line2?: string;
+  city?: string;
+  region?: string;
+  postalCode?: string;
   /** ISO 3166-1 alpha-2. */
   country: string;
 };
@@ -1626,9 +1641,9 @@ export type StickerBackground =
 export type StickerDesign = {
   template: StickerTemplate;
   background: StickerBackground;
-  language: Language;
+  language?: Language;
   /** Empty prints the language's default label. */
-  label: string;
+  label?: string;
 };
 export type ExportedOrder = {
   id: string;
@@ -1789,18 +1804,8 @@ export type Gift = {
   /** The latest 12, newest first. */
   shipments: Shipment[];
 };
-export type Address2 = {
-  name: string;
-  line1: string;
-  line2?: string;
-  city?: string;
-  region?: string;
-  postalCode?: string;
-  /** ISO 3166-1 alpha-2. */
-  country: string;
-};
 export type GiftUpdate = {
-  address?: Address2 | null;
+  address?: Address | null;
   optedOut?: boolean | null;
 };
 export type Fleet = {
@@ -2101,19 +2106,12 @@ export type Order = {
   artwork: Artwork;
   labelLayer: ArtworkLayer;
 };
-export type StickerDesign2 = {
-  template: StickerTemplate;
-  background: StickerBackground;
-  language?: Language;
-  /** Empty prints the language's default label. */
-  label?: string;
-};
 export type OrderCreate = {
   /** Repeating a key returns the first order. */
   idempotencyKey: string;
   vehicleId: string;
-  design: StickerDesign2;
-  address: Address2;
+  design: StickerDesign;
+  address: Address;
 };
 export type OrderSummary = {
   id: string;
@@ -2223,6 +2221,9 @@ export type ShippingOptions = {
   lastAddress: Address | null;
   maxLineLength: number;
 };
+export type CheckedAddress = {
+  formattedAddress: string;
+};
 export type UnlinkedSticker = {
   shortCode: string;
 };
@@ -2230,17 +2231,24 @@ export type StickerLookup = {
   /** The short code as typed, or the QR code's URL. */
   stickerCode: string;
 };
-export type Sticker = {
+export type LinkResult = {
   id: string;
   shortCode: string;
   vehicleId: string;
   linkedAt: string;
+  vehicle: Vehicle;
 };
 export type StickerLink = {
   /** The short code as typed, or the QR code's URL. */
   stickerCode: string;
   vehicleId?: string | null;
   vehicle?: VehicleCreate | null;
+};
+export type Sticker = {
+  id: string;
+  shortCode: string;
+  vehicleId: string;
+  linkedAt: string;
 };
 export type StickerPage = {
   items: Sticker[];
@@ -2379,6 +2387,7 @@ export const {
   useResendRecipientInviteMutation,
   useGetShippingOptionsQuery,
   useLazyGetShippingOptionsQuery,
+  useCheckAddressMutation,
   useCheckStickerMutation,
   useLinkStickerMutation,
   useRevokeStickerMutation,

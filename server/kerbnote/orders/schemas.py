@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import ConfigDict, Field, StringConstraints
 
 from kerbnote.core.fields import CLEAN_TEXT
 from kerbnote.core.i18n import Language
@@ -18,6 +18,9 @@ Label = Annotated[str, StringConstraints(max_length=MAX_LABEL_LENGTH), CLEAN_TEX
 
 
 class StickerDesign(Schema):
+    # Requests and responses share one OpenAPI schema.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     template: StickerTemplate
     background: StickerBackground
     language: Language = Language.EN

@@ -6,7 +6,7 @@ from kerbnote.auth.dependencies import CurrentUser
 from kerbnote.core.dependencies import RequestUnitOfWork
 from kerbnote.core.i18n import Language
 from kerbnote.shipping import addresses
-from kerbnote.shipping.schemas import ShippingOptions
+from kerbnote.shipping.schemas import Address, CheckedAddress, ShippingOptions
 
 router = APIRouter(tags=["shipping"])
 
@@ -21,3 +21,10 @@ async def get_shipping_options(
         countries=await asyncio.to_thread(addresses.list_countries, language),
         last_address=await addresses.find_last_address(uow, user_id=user.id),
     )
+
+
+@router.post("/addresses/check")
+async def check_address(body: Address, user: CurrentUser) -> CheckedAddress:
+    """Return the address as its postal label will show it, without storing it."""
+    address = addresses.normalize_address(body)
+    return CheckedAddress(formatted_address=addresses.format_address(address, user.language))

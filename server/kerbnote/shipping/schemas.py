@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import ConfigDict, Field, StringConstraints
 
 from kerbnote.core.fields import CLEAN_TEXT
 from kerbnote.core.schemas import Schema
@@ -34,6 +34,9 @@ class CancellationReason(StrEnum):
 class Address(Schema):
     """`country` decides whether `city`, `region` and `postalCode` are required."""
 
+    # Requests and responses share one OpenAPI schema.
+    model_config = ConfigDict(json_schema_serialization_defaults_required=False)
+
     name: RequiredLine
     line1: RequiredLine
     line2: OptionalLine = ""
@@ -41,6 +44,10 @@ class Address(Schema):
     region: OptionalLine = ""
     postal_code: OptionalLine = ""
     country: str = Field(pattern=r"^[A-Z]{2}$", description="ISO 3166-1 alpha-2.")
+
+
+class CheckedAddress(Schema):
+    formatted_address: str
 
 
 class Country(Schema):

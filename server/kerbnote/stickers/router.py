@@ -7,12 +7,14 @@ from kerbnote.auth.dependencies import CurrentUser
 from kerbnote.core.dependencies import RequestUnitOfWork
 from kerbnote.stickers import service
 from kerbnote.stickers.schemas import (
+    LinkResult,
     Sticker,
     StickerLink,
     StickerLookup,
     StickerPage,
     UnlinkedSticker,
 )
+from kerbnote.vehicles.queries import describe_vehicle
 
 router = APIRouter(tags=["stickers"])
 
@@ -27,9 +29,11 @@ async def check_sticker(
 
 
 @router.post("/stickers/link")
-async def link_sticker(body: StickerLink, user: CurrentUser, uow: RequestUnitOfWork) -> Sticker:
+async def link_sticker(body: StickerLink, user: CurrentUser, uow: RequestUnitOfWork) -> LinkResult:
     """Link a sticker to a vehicle. Only a new vehicle counts toward the vehicle limit."""
-    return Sticker.model_validate(await service.link_sticker(uow, user=user, link=body))
+    sticker = Sticker.model_validate(await service.link_sticker(uow, user=user, link=body))
+    vehicle = await describe_vehicle(uow, user=user, vehicle_id=sticker.vehicle_id)
+    return LinkResult(**dict(sticker), vehicle=vehicle)
 
 
 @router.post("/stickers/{sticker_id}/revoke", status_code=204)

@@ -7,7 +7,7 @@ from pydantic import Field, StringConstraints, model_validator
 from kerbnote.core.fields import CLEAN_TEXT
 from kerbnote.core.pagination import Page
 from kerbnote.core.schemas import Schema
-from kerbnote.vehicles.schemas import VehicleCreate
+from kerbnote.vehicles.schemas import Vehicle, VehicleCreate
 
 StickerCode = Annotated[str, StringConstraints(min_length=1, max_length=500), CLEAN_TEXT]
 
@@ -40,6 +40,10 @@ class Sticker(Schema):
     short_code: str
     vehicle_id: UUID
     linked_at: datetime
+
+
+class LinkResult(Sticker):
+    vehicle: Vehicle
 
 
 class StickerPage(Page[Sticker]):

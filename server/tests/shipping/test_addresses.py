@@ -68,6 +68,17 @@ async def test_address_is_laid_out_for_its_country(owner, fields, expected):
     assert body["formattedAddress"] == f"Alex Morgan\n12 Mill Lane\n{expected}"
 
 
+async def test_check_formats_an_address_without_storing_it(owner):
+    body = await owner.post_json("/addresses/check", **{**ADDRESS, "postalCode": "bs14dj"})
+
+    assert "\nBS1 4DJ\n" in body["formattedAddress"]
+    assert (await owner.get_json("/shipping-options"))["lastAddress"] is None
+
+
+async def test_check_refuses_an_anonymous_request(harness):
+    assert (await harness.anonymous.post("/addresses/check", json=ADDRESS)).status_code == 401
+
+
 async def test_line_above_60_characters_is_refused(owner):
     body = (await save_address(owner, line1="x" * 61)).json()
 
