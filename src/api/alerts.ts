@@ -11,7 +11,6 @@ export const INBOX_TAG = { type: 'alerts', id: 'inbox' } as const;
 export const DERIVED_ALERTS_TAG = { type: 'alerts', id: 'derived' } as const;
 
 const FILTERED_CACHE_SECONDS = 30;
-const DETAIL_CACHE_SECONDS = 600;
 
 /** Changes are merged into the inbox, since invalidating it would refetch every loaded page. */
 export const alertApi = api
@@ -22,7 +21,6 @@ export const alertApi = api
       resolveAlert: { invalidatesTags: [] },
       blockScanner: { invalidatesTags: ['blocks'] },
       unblockScanner: { invalidatesTags: ['blocks'] },
-      getAlert: { keepUnusedDataFor: DETAIL_CACHE_SECONDS },
       getUnreadCount: { providesTags: [DERIVED_ALERTS_TAG] },
     },
   })

@@ -41,6 +41,17 @@ test('a quick reply appears on the scanner’s page', async () => {
   expect(await screen.findByText('“There in 5 minutes”')).toBeOnTheScreen();
 });
 
+test('a custom quick reply is offered beside the presets', async () => {
+  const fixture = await createAlert('bad_parking', 'ultimate');
+  await fixture.account.request('POST', '/quick-replies', { text: 'Moving it now' });
+  await renderApp(fixture);
+
+  await press('Moving it now');
+
+  await waitFor(async () => expect((await fixture.getAlert()).replyText).toBe('Moving it now'));
+  expect(screen.getByRole('button', { name: 'On my way' })).toBeOnTheScreen();
+});
+
 test('Resolve ends the alert and removes its actions', async () => {
   const fixture = await createAlert();
   await renderApp(fixture);

@@ -5,6 +5,7 @@ import { Chip, ChipRow, Section } from '@/components';
 import { useTranslation } from '@/locales';
 
 import type { AlertActions } from './useAlertActions';
+import { useCustomReplies } from '../shared/useCustomReplies';
 
 const PRESETS: ReplyPreset[] = ['on_my_way', 'five_minutes', 'thank_you', 'already_know'];
 
@@ -16,6 +17,7 @@ interface QuickRepliesProps {
 export function QuickReplies({ alertId, actions }: QuickRepliesProps): ReactElement {
   const { t } = useTranslation();
   const options: { reply: ReplyRequest; text: string }[] = [
+    ...useCustomReplies().map(({ id, text }) => ({ reply: { quickReplyId: id }, text })),
     ...PRESETS.map((preset) => ({ reply: { preset }, text: t(`common.replyPreset.${preset}`) })),
   ];
 

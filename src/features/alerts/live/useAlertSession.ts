@@ -7,6 +7,7 @@ import { useServices } from '@/services';
 import { refusalsReported, selectRefusedActions, useAppDispatch, useAppSelector } from '@/store';
 
 import { useLiveUpdates } from './useLiveUpdates';
+import { useCustomReplies } from '../shared/useCustomReplies';
 import { useUnreadAlertCount } from '../shared/useUnreadAlertCount';
 
 function useIconBadge(): void {
@@ -40,8 +41,9 @@ function useRefusalReports(): void {
 
 /** What alerts need for as long as someone is signed in, whichever screen is open. */
 export function useAlertSession(): void {
-  // A subscription keeps the inbox cached and current, so that it opens offline.
+  // These subscriptions keep the inbox and the replies cached and current, for use offline.
   alertApi.endpoints.listInboxPages.useInfiniteQuerySubscription();
+  useCustomReplies();
   useLiveUpdates();
   useIconBadge();
   useRefusalReports();

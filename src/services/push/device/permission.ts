@@ -31,7 +31,8 @@ async function getSirenRestriction({
   if (ios) {
     if (ios.allowsCriticalAlerts) return null;
     if (!ios.allowsSound) return 'soundOff';
-    return hasCriticalAlertsEntitlement() ? 'criticalAlertsOff' : 'silentMode';
+    // The setting is null when the app lacks the entitlement, and so has no switch.
+    return ios.allowsCriticalAlerts === false ? 'criticalAlertsOff' : 'silentMode';
   }
   const channel = await getNotificationChannelAsync(ANDROID_CHANNEL_IDS.siren);
   if (!channel) return null;
