@@ -3,3 +3,4 @@ export * from './alerts';
 export * from './errors';
 export * from './generated';
 export * from './pagination';
+export * from './useLoadMore';

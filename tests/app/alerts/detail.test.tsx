@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createAlert, interceptRequests, press, respondWith } from './support';
-import { renderApp, server } from '../../support';
+import { createAlert, interceptRequests, respondWith } from './support';
+import { press, renderApp, server } from '../../support';
 
 test('shows the category, its sentence, the vehicle and the scan time', async () => {
   await renderApp(await createAlert('flat_tyre'));

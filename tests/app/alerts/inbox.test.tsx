@@ -6,12 +6,12 @@ import {
   createOwner,
   interceptRequests,
   neverRespond,
-  press,
   respondWith,
+  setForeground,
   waitUntilRegistered,
   watchSockets,
 } from './support';
-import { renderApp, server } from '../../support';
+import { press, renderApp, server } from '../../support';
 
 const findRow = (name: RegExp) => screen.findByRole('button', { name });
 const queryRow = (name: RegExp) => screen.queryByRole('button', { name });
@@ -99,18 +99,18 @@ test('a filter without matches offers to show all alerts', async () => {
   expect(await findRow(/^Flat tyre/)).toBeOnTheScreen();
 });
 
-test('reaching the end loads the next page', async () => {
+test('reaching the end loads the next page, during a refetch too', async () => {
   const account = await server.createAccount({ tier: 'ultimate' });
   for (let vehicleIndex = 0; vehicleIndex < 6; vehicleIndex += 1) {
     const vehicle = await account.addVehicle();
     await Promise.all(Array.from({ length: 9 }, () => server.sendAlert(vehicle)));
   }
-  const { waitUntilLive } = watchSockets();
-  await waitUntilLive(await renderApp({ account, path: '/alerts' }));
+  const app = await renderApp({ account, path: '/alerts' });
   const getList = () =>
     screen.UNSAFE_getAllByType(FlatList).find((list) => list.props.data[0]?.category)!;
   await waitFor(() => expect(getList().props.data).toHaveLength(50));
 
+  await setForeground(app, true);
   fireEvent(getList(), 'endReached');
 
   await waitFor(() => expect(getList().props.data).toHaveLength(54));

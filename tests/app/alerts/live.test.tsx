@@ -7,11 +7,10 @@ import {
   createAlert,
   createOwner,
   interceptRequests,
-  press,
   setForeground,
   watchSockets,
 } from './support';
-import { createTestServices, renderApp, server } from '../../support';
+import { createTestServices, press, renderApp, server } from '../../support';
 
 // Every render of a row renders its icon, so the icon's calls count the row renders.
 jest.mock('@/components/primitives/IconDisc', () => {

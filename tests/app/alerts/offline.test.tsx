@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { AlertCategory } from '@/api';
 
-import { createAlert, press, watchSockets } from './support';
-import { renderApp } from '../../support';
+import { createAlert, watchSockets } from './support';
+import { press, renderApp } from '../../support';
 
 async function openAlertOffline(category?: AlertCategory) {
   const fixture = await createAlert(category);
@@ -80,9 +80,13 @@ test('a scanner can be blocked offline', async () => {
 });
 
 test('a refused action is reported', async () => {
-  const { account, app, vehicle } = await openAlertOffline();
-  await press('On my way');
-  await account.request('DELETE', `/vehicles/${vehicle.id}`);
+  const { account, path } = await createAlert('bad_parking', 'ultimate');
+  const reply = await account.request('POST', '/quick-replies', { text: 'Moving it now' });
+  const app = await renderApp({ account, path });
+  await screen.findByText('Moving it now');
+  await app.goOffline();
+  await press('Moving it now');
+  await account.request('DELETE', `/quick-replies/${reply.id}`);
 
   await app.goOnline();
 

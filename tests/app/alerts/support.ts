@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { type AlertCategory, api, type Tier } from '@/api';
 import { selectRegistrationStatus } from '@/store';
@@ -16,10 +16,6 @@ export async function createAlert(category: AlertCategory = 'headlights_on', tie
   const [alert] = await account.listAlerts();
   const path = `/alerts/${alert.id}`;
   return { account, vehicle, alert, path, statusUrl, getAlert: () => account.request('GET', path) };
-}
-
-export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 export function waitUntilRegistered({ store }) {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createOwner, press, setForeground, waitUntilRegistered } from './support';
-import { isolateServer, renderApp, server } from '../../support';
+import { createOwner, setForeground, waitUntilRegistered } from './support';
+import { isolateServer, press, renderApp, server } from '../../support';
 
 isolateServer();
 

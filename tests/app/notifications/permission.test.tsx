@@ -3,12 +3,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { PushPermission } from '@/services/push/types';
 import { signOut, startSession } from '@/store';
 
-import { createTestServices, renderApp, server } from '../../support';
+import { createTestServices, press, renderApp, server } from '../../support';
 import {
   createOwner,
   interceptRequests,
   passOn,
-  press,
   setForeground,
   waitUntilRegistered,
 } from '../alerts/support';

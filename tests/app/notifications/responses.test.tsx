@@ -4,8 +4,8 @@ import type { PushResponse } from '@/services/push/types';
 import { startSession } from '@/store';
 import { createStore } from '@/store/createStore';
 
-import { createTestServices, renderApp, server } from '../../support';
-import { createAlert, createOwner, press, waitUntilRegistered } from '../alerts/support';
+import { createTestServices, press, renderApp, server } from '../../support';
+import { createAlert, createOwner, waitUntilRegistered } from '../alerts/support';
 
 async function openHome() {
   const fixture = await createAlert();

@@ -13,14 +13,16 @@ interface AlertMenuProps {
   actions: AlertActions;
 }
 
-export function AlertMenu({ alert, actions }: AlertMenuProps): ReactElement {
+export function AlertMenu({ alert, actions }: AlertMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const [overlay, setOverlay] = useState<'menu' | 'block'>();
   const closeOverlay = (): void => setOverlay(undefined);
   const vehicle = useVehicle(alert.vehicleId).data;
   // Offline, an alert from the inbox's cache has no `canBlock`.
   const canBlock = alert.canBlock ?? (vehicle?.canManage && !alert.isTest);
+  const showsBlock = canBlock && !actions.isBlocked;
 
+  if (!vehicle && !showsBlock) return null;
   return (
     <>
       <IconButton
@@ -33,18 +35,17 @@ export function AlertMenu({ alert, actions }: AlertMenuProps): ReactElement {
         title={t(`common.category.${alert.category}`)}
         onClose={closeOverlay}
         actions={[
-          {
+          vehicle && {
             icon: 'car',
             label: t('alerts.detail.showVehicle'),
             onPress: () => router.push(`/vehicles/${alert.vehicleId}`),
           },
-          canBlock &&
-            !actions.isBlocked && {
-              icon: 'cancel',
-              label: t('alerts.block.action'),
-              destructive: true,
-              onPress: () => setOverlay('block'),
-            },
+          showsBlock && {
+            icon: 'cancel',
+            label: t('alerts.block.action'),
+            destructive: true,
+            onPress: () => setOverlay('block'),
+          },
         ]}
       />
       <ConfirmDialog

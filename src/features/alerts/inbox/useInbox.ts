@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import { type Alert, alertApi, type AlertFilter, getPageItems } from '@/api';
+import { type Alert, alertApi, type AlertFilter, getPageItems, useLoadMore } from '@/api';
 import type { QueryResult } from '@/components';
 import {
   getExpectedStatus,
@@ -49,8 +49,6 @@ export function useInbox({ vehicleId, status }: AlertFilter): Inbox {
     alerts,
     isLoadingMore: query.isFetchingNextPage,
     pageError: query.isFetchNextPageError ? query.error : undefined,
-    loadMore: () => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
+    loadMore: useLoadMore(query),
   };
 }
