@@ -48,7 +48,7 @@ def normalize_address(address: Address) -> Address:
             raise _create_address_error(field, "unused")
     postal_code = address.postal_code and rules.normalize_postal_code(address.postal_code)
     if postal_code is None:
-        raise _create_address_error("postal_code", "invalid")
+        raise _create_address_error("postal_code", "invalid", example=rules.postal_code_example)
     return address.model_copy(update={"postal_code": postal_code})
 
 
@@ -86,10 +86,10 @@ def list_countries(language: Language) -> list[Country]:
     return sorted(countries, key=lambda item: unicodedata.normalize("NFD", item.name).casefold())
 
 
-def _create_address_error(field: str, reason: str) -> ApiError:
+def _create_address_error(field: str, reason: str, **details: str) -> ApiError:
     name = to_camel(field)
     return ApiError(
         ErrorCode.ADDRESS_INVALID,
         f"address field={name} is {reason} for this country",
-        {"field": name, "reason": reason},
+        {"field": name, "reason": reason, **details},
     )

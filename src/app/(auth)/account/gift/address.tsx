@@ -1,0 +1,1 @@
+export { GiftAddressScreen as default } from '@/features/gift/GiftAddressScreen';

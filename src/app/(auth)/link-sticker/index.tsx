@@ -1,0 +1,1 @@
+export { LinkStickerScreen as default } from '@/features/linkSticker/LinkStickerScreen';

@@ -1,0 +1,1 @@
+export { NewVehicleScreen as default } from '@/features/linkSticker/NewVehicleScreen';

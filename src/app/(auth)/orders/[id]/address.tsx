@@ -1,0 +1,1 @@
+export { OrderAddressScreen as default } from '@/features/orders/tracking/OrderAddressScreen';

@@ -1,0 +1,1 @@
+export { StickerOrderScreen as default } from '@/features/orders/form/StickerOrderScreen';

@@ -1,0 +1,98 @@
+import { FormikProvider, useFormik } from 'formik';
+import { type ReactElement, useState } from 'react';
+import { object, string } from 'yup';
+
+import { getErrorCode, getErrorMessage } from '@/api';
+import { Banner, Button, haptics, IconButton, Panel, Screen, TextField } from '@/components';
+import { useTranslation } from '@/locales';
+import { useServices } from '@/services';
+import type { CameraState } from '@/services/camera/types';
+
+import { RefusalBanner } from './RefusalBanner';
+import { StickerCard } from './StickerCard';
+import { useStickerCheck } from './useStickerCheck';
+
+const EXAMPLE_SHORT_CODE = '7K4M-Q2XD';
+const TYPING_ERROR_CODES: unknown[] = ['sticker_code_invalid', 'sticker_not_found'];
+
+interface CodeEntryProps {
+  access: CameraState['access'];
+  /** Called on each edit, so that the form stays if the camera becomes available. */
+  onType: () => void;
+  onScan: () => void;
+}
+
+export function CodeEntry({ access, onType, onScan }: CodeEntryProps): ReactElement {
+  const { t } = useTranslation();
+  const { camera } = useServices();
+  const checkSticker = useStickerCheck();
+  const [refusal, setRefusal] = useState<unknown>();
+  const canScan = access === 'granted' || access === 'undetermined';
+
+  const formik = useFormik({
+    initialValues: { stickerCode: '' },
+    validationSchema: object({ stickerCode: string().trim().required(t('common.field.required')) }),
+    async onSubmit({ stickerCode }, { setFieldError }) {
+      setRefusal(undefined);
+      try {
+        await checkSticker(stickerCode);
+      } catch (error) {
+        haptics.error();
+        if (!TYPING_ERROR_CODES.includes(getErrorCode(error))) return setRefusal(error);
+        setFieldError('stickerCode', getErrorMessage(error));
+      }
+    },
+  });
+
+  return (
+    <FormikProvider value={formik}>
+      <Screen
+        title={t('linkSticker.title')}
+        actions={
+          canScan && (
+            <IconButton icon="qrcode-scan" label={t('linkSticker.type.scan')} onPress={onScan} />
+          )
+        }
+        footer={
+          <>
+            {refusal !== undefined && <RefusalBanner error={refusal} />}
+            <Button
+              label={t('common.continue')}
+              loading={formik.isSubmitting}
+              onPress={formik.submitForm}
+            />
+          </>
+        }
+      >
+        {!canScan && (
+          <Banner
+            icon="camera-off-outline"
+            message={t(`linkSticker.type.${access}`)}
+            action={
+              access === 'denied'
+                ? { label: t('common.openSettings'), onPress: camera.openSettings }
+                : undefined
+            }
+          />
+        )}
+        <StickerCard shortCode={EXAMPLE_SHORT_CODE} caption={t('linkSticker.type.location')} />
+        <Panel>
+          <TextField
+            name="stickerCode"
+            label={t('linkSticker.type.label')}
+            hint={t('linkSticker.type.hint')}
+            autoFocus={canScan}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="go"
+            onChangeText={() => {
+              setRefusal(undefined);
+              onType();
+            }}
+          />
+        </Panel>
+      </Screen>
+    </FormikProvider>
+  );
+}

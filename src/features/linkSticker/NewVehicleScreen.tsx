@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { VehicleForm } from '@/features/vehicles';
+import { useTranslation } from '@/locales';
+
+import { useStickerLink } from './useStickerLink';
+
+export function NewVehicleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { linkSticker, showLinkedVehicle } = useStickerLink();
+  return (
+    <VehicleForm
+      title={t('linkSticker.choose.newVehicle')}
+      onSave={(vehicle) => linkSticker({ vehicle })}
+      onSaved={showLinkedVehicle}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Banner, Button, IconButton, ScreenFrame, Text } from '@/components';
+import { useTranslation } from '@/locales';
+import { useServices } from '@/services';
+import { darkColors, DarkThemeScope, fixedColors, radii, spacing } from '@/theme';
+
+import { CornerFrame } from './CornerFrame';
+import { RefusalBanner } from './RefusalBanner';
+import { useScanHandler } from './useScanHandler';
+
+const FRAME_COLORS = {
+  idle: fixedColors.white,
+  checking: darkColors.primary,
+  foreign: darkColors.error,
+  refused: darkColors.error,
+};
+
+interface StickerScannerProps {
+  hasTorch: boolean;
+  isInForeground: boolean;
+  onType: () => void;
+  onCameraError: () => void;
+}
+
+export function StickerScanner({
+  hasTorch,
+  isInForeground,
+  onType,
+  onCameraError,
+}: StickerScannerProps): ReactElement {
+  const { t } = useTranslation();
+  const { QrReader } = useServices().camera;
+  const isFocused = useIsFocused();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { outcome, handleCode } = useScanHandler();
+  const isChecking = outcome?.type === 'checking';
+
+  const torchButton = (
+    <IconButton
+      role="switch"
+      aria-checked={isTorchOn}
+      icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+      color={isTorchOn ? 'primary' : undefined}
+      label={t('linkSticker.scan.torch')}
+      onPress={() => setIsTorchOn(!isTorchOn)}
+    />
+  );
+
+  return (
+    <DarkThemeScope>
+      {isFocused && <StatusBar style="light" />}
+      <ScreenFrame
+        title={t('linkSticker.title')}
+        actions={hasTorch && torchButton}
+        footer={
+          <>
+            <Text color="textSecondary" align="center" aria-live="polite">
+              {t(isChecking ? 'linkSticker.scan.checking' : 'linkSticker.scan.hint')}
+            </Text>
+            <Button
+              variant="secondary"
+              icon="keyboard-outline"
+              label={t('linkSticker.typeCode')}
+              onPress={onType}
+            />
+          </>
+        }
+      >
+        <View style={styles.viewfinder}>
+          <QrReader
+            isActive={isFocused && isInForeground}
+            isTorchOn={isTorchOn}
+            onCode={handleCode}
+            onError={onCameraError}
+          />
+          <CornerFrame color={FRAME_COLORS[outcome?.type ?? 'idle']} />
+          {isChecking && (
+            <ActivityIndicator size="large" color={fixedColors.white} style={styles.spinner} />
+          )}
+          <View style={styles.message}>
+            {outcome?.type === 'foreign' && (
+              <Banner tone="error" message={t('linkSticker.scan.foreign')} />
+            )}
+            {outcome?.type === 'refused' && (
+              <RefusalBanner error={outcome.error} onRetry={outcome.retry} />
+            )}
+          </View>
+        </View>
+      </ScreenFrame>
+    </DarkThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: spacing.xs,
+    marginHorizontal: spacing.lg,
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+    backgroundColor: fixedColors.black,
+  },
+  spinner: { position: 'absolute' },
+  message: { position: 'absolute', right: spacing.md, bottom: spacing.md, left: spacing.md },
+});

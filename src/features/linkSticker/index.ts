@@ -1,0 +1,1 @@
+export { LinkedStickers } from './LinkedStickers';

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '@/locales';
+import { radii, spacing, useTheme } from '@/theme';
+
+import { StickerArtwork, type StickerArtworkProps } from './StickerArtwork';
+
+export const PREVIEW_HEIGHT = 232;
+
+interface StickerPreviewProps extends StickerArtworkProps {
+  /** The label's text, for screen readers. */
+  label?: string;
+  height?: number;
+}
+
+export function StickerPreview({
+  label,
+  height = PREVIEW_HEIGHT,
+  ...props
+}: StickerPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const description = [
+    t('orders.design.preview'),
+    t(`orders.template.${props.artwork.template}`),
+    t(`vehicles.colour.${props.palette.background}`),
+    label,
+  ];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={description.filter(Boolean).join(', ')}
+      style={[styles.stage, { height, backgroundColor: colors.fill }]}
+    >
+      <StickerArtwork {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { padding: spacing.lg, borderRadius: radii.card },
+});

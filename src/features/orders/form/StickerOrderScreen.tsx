@@ -1,0 +1,73 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { useEntitlements } from '@/api';
+import { QueryState, Screen, Skeleton, StatusMessage } from '@/components';
+import { useTranslation } from '@/locales';
+
+import { OrderForm } from './OrderForm';
+import { orderApi } from '../api';
+import { PREVIEW_HEIGHT } from '../artwork/StickerPreview';
+import { LockedOrders } from '../LockedOrders';
+
+function DesignSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={PREVIEW_HEIGHT} />
+      <Skeleton height={120} />
+      <Skeleton height={72} />
+      <Skeleton height={150} />
+    </>
+  );
+}
+
+function AllowanceUsed({ renewsAt }: { renewsAt: string }): ReactElement {
+  const { t, format } = useTranslation();
+  return (
+    <StatusMessage
+      icon="calendar-clock-outline"
+      title={t('orders.limit.title')}
+      message={t('orders.limit.message', { date: format.date(renewsAt) })}
+      action={{ label: t('orders.limit.action'), onPress: () => router.push('/orders') }}
+    />
+  );
+}
+
+export function StickerOrderScreen(): ReactElement {
+  const { t, language: appLanguage } = useTranslation();
+  const { id: vehicleId } = useLocalSearchParams<{ id: string }>();
+  const [language, setLanguage] = useState(appLanguage);
+  const [hasFormOpened, setHasFormOpened] = useState(false);
+  const skip = useEntitlements()?.stickerOrders === false;
+  const optionsQuery = orderApi.useGetOrderOptionsQuery({ vehicleId, language }, { skip });
+  const shippingQuery = orderApi.useGetShippingOptionsQuery({ language: appLanguage }, { skip });
+  const options = optionsQuery.data;
+
+  // An open form stays, with its input, when the order that it places uses up the allowance.
+  if (options && shippingQuery.data && (hasFormOpened || options.allowance.remainingCount > 0)) {
+    if (!hasFormOpened) setHasFormOpened(true);
+    return (
+      <OrderForm
+        vehicleId={vehicleId}
+        options={options}
+        shippingOptions={shippingQuery.data}
+        language={language}
+        onLanguageChange={setLanguage}
+      />
+    );
+  }
+  return (
+    <Screen title={t('orders.design.title')}>
+      {skip ? (
+        <LockedOrders />
+      ) : (
+        <QueryState<unknown>
+          query={options ? shippingQuery : optionsQuery}
+          skeleton={<DesignSkeleton />}
+        >
+          {() => options?.allowance.renewsAt && <AllowanceUsed renewsAt={options.allowance.renewsAt} />}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,141 @@
+import { randomUUID } from 'expo-crypto';
+import { type FormikContextType, useFormik } from 'formik';
+import { useState } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { object } from 'yup';
+
+import {
+  getErrorMessage,
+  getInvalidFields,
+  type Order,
+  type OrderOptions,
+  type ShippingOptions,
+  type StickerDesign,
+  useAccount,
+} from '@/api';
+import { createTextSchema, haptics } from '@/components';
+import { useTranslation } from '@/locales';
+
+import {
+  type AddressValues,
+  createAddressSchema,
+  createAddressValues,
+  showAddressError,
+  toAddress,
+} from '../address/addressValues';
+import { orderApi } from '../api';
+
+export interface OrderValues extends Required<Omit<StickerDesign, 'language'>> {
+  address: AddressValues;
+}
+
+interface OrderFormInput {
+  vehicleId: string;
+  /** The language of the sticker's captions. */
+  language: StickerDesign['language'];
+  options: OrderOptions;
+  shippingOptions: ShippingOptions;
+}
+
+interface OrderForm {
+  /** Submitting it goes to the next step. */
+  formik: FormikContextType<OrderValues>;
+  step: 'design' | 'address';
+  /** The address as it will be posted. Set while the order is under review. */
+  reviewedAddress: string | undefined;
+  /** The last request's error, unless a field shows it. */
+  submitError: unknown;
+  isPlacing: boolean;
+  returnToDesign(): void;
+  closeReview(): void;
+  /** Resolves to undefined if the order was refused. */
+  placeOrder(): Promise<Order | undefined>;
+}
+
+export function useOrderForm({
+  vehicleId,
+  language,
+  options,
+  shippingOptions,
+}: OrderFormInput): OrderForm {
+  const { t } = useTranslation();
+  const accountName = useAccount()?.name;
+  const [checkAddress] = orderApi.useCheckAddressMutation();
+  const [createOrder, { isLoading: isPlacing }] = orderApi.useCreateOrderMutation();
+  // One key for the whole form: neither a double tap nor a retry can make a second order.
+  const [idempotencyKey] = useState(randomUUID);
+  const [step, setStep] = useState<OrderForm['step']>('design');
+  const [reviewedAddress, setReviewedAddress] = useState<string>();
+  const [submitError, setSubmitError] = useState<unknown>();
+  const [initialValues] = useState<OrderValues>({
+    template: options.artworks[0].template,
+    background: options.palettes[0].background,
+    label: '',
+    address: createAddressValues(shippingOptions, accountName),
+  });
+
+  const formik = useFormik({
+    initialValues,
+    validationSchema: object({
+      label: createTextSchema(t, options.maxLabelLength),
+      ...(step === 'address' && { address: createAddressSchema(t, shippingOptions) }),
+    }),
+    async onSubmit(values, { setTouched, setFieldError }) {
+      void KeyboardController.dismiss();
+      setSubmitError(undefined);
+      if (step === 'design') {
+        void setTouched({ label: true }, false);
+        return setStep('address');
+      }
+      const { data, error } = await checkAddress({
+        address: toAddress(values.address, shippingOptions),
+      });
+      if (data) return setReviewedAddress(data.formattedAddress);
+      haptics.error();
+      if (!showAddressError(t, error, setFieldError)) setSubmitError(error);
+    },
+  });
+
+  function closeReview(): void {
+    setReviewedAddress(undefined);
+    setSubmitError(undefined);
+  }
+
+  function returnToDesign(): void {
+    closeReview();
+    setStep('design');
+  }
+
+  async function placeOrder(): Promise<Order | undefined> {
+    const { address, ...design } = formik.values;
+    setSubmitError(undefined);
+    const { data, error } = await createOrder({
+      orderCreate: {
+        idempotencyKey,
+        vehicleId,
+        design: { ...design, language },
+        address: toAddress(address, shippingOptions),
+      },
+    });
+    if (data) return data;
+
+    haptics.error();
+    if (getInvalidFields(error).includes('label')) {
+      returnToDesign();
+      formik.setFieldError('label', getErrorMessage(error));
+    } else {
+      setSubmitError(error);
+    }
+  }
+
+  return {
+    formik,
+    step,
+    reviewedAddress,
+    submitError,
+    isPlacing,
+    returnToDesign,
+    closeReview,
+    placeOrder,
+  };
+}

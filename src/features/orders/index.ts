@@ -1,0 +1,2 @@
+export { AddressScreen } from './address/AddressScreen';
+export { ShipmentTimeline } from './tracking/ShipmentTimeline';
