@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import { deviceBilling } from './billing/device';
 import { createDeviceBrightness } from './brightness/device';
+import { deviceCamera } from './camera/device';
 import { DeviceHtmlViewer } from './htmlViewer/device';
 import { deviceKeychain } from './keychain/device';
 import { createDeviceNetwork } from './network/device';
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     apiUrl: getApiUrl(),
     billing: deviceBilling,
     brightness: createDeviceBrightness(),
+    camera: deviceCamera,
     HtmlViewer: DeviceHtmlViewer,
     keychain: deviceKeychain,
     network: createDeviceNetwork(),

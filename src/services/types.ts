@@ -1,5 +1,6 @@
 import type { Billing } from './billing/types';
 import type { Brightness } from './brightness/types';
+import type { Camera } from './camera/types';
 import type { HtmlViewer } from './htmlViewer/types';
 import type { Keychain } from './keychain/types';
 import type { Network } from './network/types';
@@ -14,6 +15,7 @@ export interface Services {
   apiUrl: string;
   billing: Billing;
   brightness: Brightness;
+  camera: Camera;
   HtmlViewer: HtmlViewer;
   keychain: Keychain;
   network: Network;

@@ -2,6 +2,7 @@ import { TextInput, View } from 'react-native';
 
 import type { Services } from '@/services';
 
+import { createFakeCamera } from './camera';
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createMemoryPushGateway } from '../../dev/push/memoryPushGateway';
 
@@ -46,6 +47,7 @@ export function createTestServices(apiUrl: string) {
     apiUrl,
     billing: createFakeBilling(),
     brightness: { maximise: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
+    camera: createFakeCamera(),
     // Tests read the document from this element's `html` or `uri` prop.
     HtmlViewer: (props) => <View accessible {...props} />,
     keychain: createMemoryKeychain(),

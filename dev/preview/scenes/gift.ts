@@ -1,6 +1,7 @@
 import type { GiftUpdate } from '@/api/generated';
 
 import { ADDRESS, markShipment } from '../../tools/fulfilment';
+import { pressButton } from '../screenshots/actions';
 import type { SceneContext, Scenes } from '../screenshots/scene';
 
 async function openGift(
@@ -25,8 +26,8 @@ export default {
 
   async 'address-incomplete'(context) {
     await openGift(context, {});
-    await context.page.getByRole('button', { name: context.t('gift.addAddress') }).click();
-    await context.page.getByRole('button', { name: context.t('orders.address.save') }).click();
+    await pressButton(context, 'gift.addAddress');
+    await pressButton(context, 'orders.address.save');
   },
 
   async loading(context) {

@@ -1,6 +1,7 @@
 import type { CameraState } from '@/services/camera/types';
 
 import { createLinkedSticker, createSticker, type PrintedSticker } from '../../tools/fulfilment';
+import { pressButton } from '../screenshots/actions';
 import type { SceneContext, Scenes } from '../screenshots/scene';
 
 async function openLinkSticker(
@@ -23,10 +24,6 @@ function showToCamera({ page }: SceneContext, text: string): Promise<boolean> {
 async function chooseVehicle(context: SceneContext): Promise<void> {
   await showToCamera(context, (await openLinkSticker(context)).sticker.qrUrl);
   await context.page.getByRole('radio', { name: 'Blue hatch' }).click();
-}
-
-function pressButton({ page, t }: SceneContext, key: string): Promise<void> {
-  return page.getByRole('button', { name: t(key) }).click();
 }
 
 async function linkSticker(context: SceneContext): Promise<void> {

@@ -1,7 +1,8 @@
-import type { ShipmentStatus, Vehicle } from '@/api/generated';
+import type { ShipmentStatus, StickerBackground, StickerTemplate, Vehicle } from '@/api/generated';
 
 import type { DevAccount } from '../../tools/devClient';
 import { markShipment, placeOrder } from '../../tools/fulfilment';
+import { pressButton } from '../screenshots/actions';
 import type { SceneContext, Scenes } from '../screenshots/scene';
 
 async function createOwner({ server }: SceneContext): Promise<[DevAccount, Vehicle]> {
@@ -17,17 +18,13 @@ async function openForm(context: SceneContext, orderCount = 0): Promise<void> {
 
 async function chooseDesign(
   { page, t }: SceneContext,
-  template: string,
-  background: string,
+  template: StickerTemplate,
+  background: StickerBackground,
   label: string,
 ): Promise<void> {
   await page.getByRole('radio', { name: t(`orders.template.${template}`) }).click();
   await page.getByRole('radio', { name: t(`vehicles.colour.${background}`) }).click();
   await page.getByLabel(t('orders.design.label'), { exact: true }).fill(label);
-}
-
-function pressButton({ page, t }: SceneContext, key: string): Promise<void> {
-  return page.getByRole('button', { name: t(key) }).click();
 }
 
 async function openAddress(context: SceneContext): Promise<void> {

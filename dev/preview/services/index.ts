@@ -1,5 +1,6 @@
 import type { Services } from '@/services';
 
+import { previewCamera } from './camera';
 import { PreviewHtmlViewer } from './htmlViewer';
 import { previewNetwork } from './network';
 import { previewPrinter } from './printer';
@@ -16,6 +17,7 @@ export function createPreviewServices(): Services {
       localStorage.getItem('billingOutcome') ?? process.env.EXPO_PUBLIC_BILLING_OUTCOME,
     ),
     brightness: { maximise: async () => {}, restore: async () => {} },
+    camera: previewCamera,
     HtmlViewer: PreviewHtmlViewer,
     keychain: previewKeychain,
     network: previewNetwork,

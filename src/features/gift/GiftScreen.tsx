@@ -42,7 +42,11 @@ function GiftDetail({ gift }: { gift: Gift }): ReactElement {
     <>
       <GiftCard gift={gift} />
       {gift.status === 'address_needed' && (
-        <Button icon="map-marker-plus-outline" label={t('gift.addAddress')} onPress={openAddressForm} />
+        <Button
+          icon="map-marker-plus-outline"
+          label={t('gift.addAddress')}
+          onPress={openAddressForm}
+        />
       )}
       <Panel>
         <SwitchRow

@@ -15,7 +15,11 @@ export function LinkStickerScreen(): ReactElement {
 
   if (state && (prefersTyping || state.access === 'denied' || state.access === 'missing')) {
     return (
-      <CodeEntry access={state.access} onType={startTyping} onScan={() => setPrefersTyping(false)} />
+      <CodeEntry
+        access={state.access}
+        onType={startTyping}
+        onScan={() => setPrefersTyping(false)}
+      />
     );
   }
   if (state?.access === 'granted') {
@@ -36,7 +40,11 @@ export function LinkStickerScreen(): ReactElement {
           colour="orange"
           title={t('linkSticker.permission.title')}
           message={t('linkSticker.permission.message')}
-          action={{ label: t('common.continue'), icon: 'camera-outline', onPress: requestPermission }}
+          action={{
+            label: t('common.continue'),
+            icon: 'camera-outline',
+            onPress: requestPermission,
+          }}
         >
           <Button
             variant="secondary"

@@ -24,7 +24,8 @@ function QrReader({ isActive, isTorchOn, onCode, onError }: QrReaderProps): Reac
   const device = useCameraDevice('back');
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned: (barcodes) => barcodes.forEach(({ rawValue }) => rawValue && onCode(rawValue)),
+    onBarcodeScanned: (barcodes) =>
+      barcodes.forEach(({ rawValue }) => rawValue && onCode(rawValue)),
     // One unreadable frame is no failure: the next is read anyway.
     onError: () => {},
   });

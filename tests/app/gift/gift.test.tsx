@@ -10,7 +10,10 @@ async function createSubscriber() {
 }
 
 test('adding an address schedules the gift', async () => {
-  await renderApp({ account: await server.createAccount({ tier: 'premium' }), path: '/account/gift' });
+  await renderApp({
+    account: await server.createAccount({ tier: 'premium' }),
+    path: '/account/gift',
+  });
 
   await press('Add delivery address');
   await fillField('Street and number', '12 Mill Lane');

@@ -65,7 +65,9 @@ export function StickerOrderScreen(): ReactElement {
           query={options ? shippingQuery : optionsQuery}
           skeleton={<DesignSkeleton />}
         >
-          {() => options?.allowance.renewsAt && <AllowanceUsed renewsAt={options.allowance.renewsAt} />}
+          {() =>
+            options?.allowance.renewsAt && <AllowanceUsed renewsAt={options.allowance.renewsAt} />
+          }
         </QueryState>
       )}
     </Screen>

@@ -61,7 +61,13 @@ function ChangeRows({ orderId }: { orderId: string }): ReactElement {
   );
 }
 
-function OrderDetail({ order, isJustPlaced }: { order: Order; isJustPlaced: boolean }): ReactElement {
+function OrderDetail({
+  order,
+  isJustPlaced,
+}: {
+  order: Order;
+  isJustPlaced: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <>
