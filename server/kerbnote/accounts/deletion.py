@@ -1,6 +1,7 @@
 """Deleting an account. The retention job removes what is left 30 days later."""
 
-from sqlalchemy import ScalarSelect, delete, exists, func, or_, select, update
+from sqlalchemy import ScalarSelect, cast, delete, exists, func, or_, select, update
+from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
 
 from kerbnote.access.changes import list_shared_grants
 from kerbnote.accounts.locking import lock_user
@@ -17,6 +18,7 @@ from kerbnote.mail.models import QueuedMail
 from kerbnote.memberships.models import Membership, MembershipRole, MembershipStatus
 from kerbnote.orders.models import StickerOrder
 from kerbnote.preferences.models import Preferences
+from kerbnote.push.models import PushDelivery
 from kerbnote.push.notices import send_notice
 from kerbnote.quick_replies.models import QuickReply
 from kerbnote.shipping.models import UNSHIPPED_STATUSES
@@ -61,7 +63,7 @@ async def delete_account(uow: UnitOfWork, *, user: User) -> None:
     await revoke_sessions(uow, user=user)
     for statement in (
         delete(VerificationCode).where(VerificationCode.user_id == user.id),
-        delete(Preferences).where(Preferences.user_id == user.id),
+        update(Preferences).where(Preferences.user_id == user.id).values(auto_reply_text=None),
         delete(QuickReply).where(QuickReply.user_id == user.id),
         delete(Fleet).where(Fleet.owner_id == user.id),
         delete(QueuedMail).where(QueuedMail.recipient == user.email),
@@ -93,6 +95,16 @@ async def _end_memberships(uow: UnitOfWork, user: User) -> None:
         )
         .returning(Membership.owner_id, Membership.user_id)
     )
-    uow.publish_account_change(
-        user_id for row in removed_memberships for user_id in row if user_id is not None
+    related_ids = {user_id for row in removed_memberships for user_id in row if user_id}
+    uow.publish_account_change(related_ids)
+    # Notices to these people, such as "invite accepted", carry the user's name as a parameter.
+    parameter_values = func.jsonb_path_query_array(
+        PushDelivery.notice, cast("$.params.*", JSONPATH), type_=JSONB
+    )
+    await uow.session.execute(
+        delete(PushDelivery).where(
+            PushDelivery.alert_id.is_(None),
+            PushDelivery.user_id.in_(related_ids),
+            parameter_values.contains([user.name]),
+        )
     )

@@ -13,6 +13,7 @@ from kerbnote.core.runtime import Runtime
 from kerbnote.core.throttle import ThrottleCounter
 from kerbnote.devices.models import Device
 from kerbnote.mail.models import QueuedMail
+from kerbnote.memberships.models import Membership, MembershipStatus
 from kerbnote.push.models import PushDelivery
 from kerbnote.scanner.models import DailySalt, ScanEvent
 from kerbnote.vehicles.models import Vehicle
@@ -45,6 +46,7 @@ def _list_expiry_rules(now: datetime) -> list[tuple[type[Base], ColumnElement[bo
             PushDelivery,
             PushDelivery.alert_id.is_(None) & (PushDelivery.finished_at <= now - NOTICE_RETENTION),
         ),
+        (Membership, Membership.status == MembershipStatus.REMOVED),
         (ScanEvent, ScanEvent.at <= now - SCAN_RETENTION),
         (Alert, Alert.created_at <= now - ALERT_RETENTION),
         # In batches first, so that a fleet's cascade is not one long transaction.

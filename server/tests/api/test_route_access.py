@@ -48,7 +48,7 @@ class Parameter(NamedTuple):
 
     @property
     def is_id(self):
-        return re.search(r"(^|_)ids?$", to_snake(self.name)) is not None
+        return re.search(r"(^|_)ids?$", to_snake(self.name)) is not None and self.name != "themeId"
 
 
 def list_operations(app):

@@ -3,6 +3,7 @@ import pytest
 from kerbnote.alerts.models import Alert
 from kerbnote.auth.models import UserSession, VerificationCode
 from kerbnote.core.throttle import ThrottleCounter
+from kerbnote.memberships.models import Membership
 from kerbnote.privacy import retention
 from kerbnote.push.models import PushDelivery
 from kerbnote.scanner.models import DailySalt, ScanEvent
@@ -53,6 +54,16 @@ async def test_deleted_vehicle_is_erased_with_its_last_alert(harness, owner, veh
 
     assert await count_rows_after(harness, Vehicle, days=364) == 1
     assert await count_rows_after(harness, Vehicle, days=1) == 0
+
+
+async def test_address_of_a_removed_recipient_is_deleted(harness):
+    owner = await harness.create_account(tier="ultimate")
+    vehicles = [await owner.create_vehicle()]
+    await harness.add_member(owner, "recipient", vehicles)
+    removed = await harness.add_member(owner, "recipient", vehicles)
+    await owner.request_json("DELETE", f"/recipients/{removed.membership_id}")
+
+    assert await count_rows_after(harness, Membership, minutes=10) == 1
 
 
 async def test_one_run_deletes_more_rows_than_a_batch(harness, vehicle, monkeypatch):
