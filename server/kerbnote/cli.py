@@ -6,8 +6,14 @@ from typing import Annotated
 
 import typer
 
+from kerbnote.core.command_errors import check_settings, exit_on_database_outage
+from kerbnote.core.settings import DatabaseSettings
 from kerbnote.fulfilment import batch_commands, shipment_commands
+from kerbnote.migrations import upgrade_database
 from kerbnote.serving import run_server
+
+# Four workers stay within PostgreSQL's default of 100 connections.
+DEFAULT_WORKER_COUNT = min(os.cpu_count() or 1, 4)
 
 cli = typer.Typer(
     help="Run and operate a Kerbnote server.",
@@ -28,15 +34,11 @@ def parse_trusted_proxies(value: str) -> list[str]:
 
 
 @cli.command()
-def migrate(
-    database_url: Annotated[
-        str, typer.Option(envvar="DATABASE_URL", help="postgresql://user@host/name")
-    ],
-) -> None:
-    """Bring the database schema up to date."""
-    from kerbnote.migrations import upgrade_database
-
-    upgrade_database(database_url)
+def migrate() -> None:
+    """Bring the schema of the database at DATABASE_URL up to date."""
+    check_settings(DatabaseSettings)
+    with exit_on_database_outage():
+        upgrade_database(DatabaseSettings().database_url)
     typer.echo("The database schema is up to date.")
 
 
@@ -44,9 +46,9 @@ def migrate(
 def serve(
     host: Annotated[str, typer.Option(envvar="BIND_HOST", help="Address to bind.")] = "127.0.0.1",
     port: Annotated[int, typer.Option(envvar="PORT", help="Port to bind.")] = 8000,
-    workers: Annotated[int, typer.Option(envvar="WORKERS", min=1, help="Worker processes.")] = min(
-        os.cpu_count() or 1, 4
-    ),
+    workers: Annotated[
+        int, typer.Option(envvar="WORKERS", min=1, help="Worker processes.")
+    ] = DEFAULT_WORKER_COUNT,
     trusted_proxies: Annotated[
         str,
         typer.Option(

@@ -115,7 +115,7 @@ export default {
   async 'delete-app-store'({ open, page, server }) {
     const account = await server.createAccount({ tier: 'premium' });
     await account.addVehicle();
-    await page.route(`${server.url}/billing/*`, async (route) => {
+    await page.route(`${server.url}/billing`, async (route) => {
       const response = await route.fetch();
       const body = (await response.text()).replace('"dev"', '"app_store"');
       await route.fulfill({ response, body });

@@ -11,13 +11,13 @@ from sqlalchemy import exists, select
 
 from kerbnote.codes.models import Code
 from kerbnote.codes.service import create_codes
+from kerbnote.core.command_errors import exit_with_error
 from kerbnote.core.csv_export import format_csv
 from kerbnote.core.fields import clean_text
 from kerbnote.core.i18n import Language
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.fulfilment.command_support import (
     OutputDirectory,
-    exit_with_error,
     run_transaction,
 )
 from kerbnote.fulfilment.exports import write_csv

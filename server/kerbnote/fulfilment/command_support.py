@@ -6,10 +6,9 @@ from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
 
 import typer
-from pydantic import ValidationError
 
 from kerbnote.core.clock import SystemClock
-from kerbnote.core.error_handlers import DATABASE_ERRORS, is_database_unavailable
+from kerbnote.core.command_errors import check_settings, exit_on_database_outage, exit_with_error
 from kerbnote.core.errors import ApiError
 from kerbnote.core.runtime import Runtime, UnitOfWork
 from kerbnote.core.settings import Settings
@@ -32,24 +31,15 @@ class _NoDelivery:
         """There is no connection."""
 
 
-def exit_with_error(message: str) -> NoReturn:
-    typer.echo(f"Error: {message}", err=True)
-    raise typer.Exit(1)
-
-
 def run_transaction(work: Callable[[UnitOfWork], Awaitable[ResultT]]) -> ResultT:
     """Run `work` and commit. Mail that it queues is sent by the running server."""
-    try:
-        settings = Settings()
-    except ValidationError as error:
-        names = (str(problem["loc"][0]).upper() for problem in error.errors())
-        exit_with_error(f"missing or invalid settings: {', '.join(names)}")
+    check_settings(Settings)
     services = Services(
         clock=SystemClock(), push_gateway=_NoDelivery(), mailer=_NoDelivery(), stores={}
     )
 
     async def run_work() -> ResultT:
-        runtime = Runtime(settings, services)
+        runtime = Runtime(Settings(), services)
         try:
             async with runtime.open_unit_of_work() as uow:
                 return await work(uow)
@@ -57,10 +47,7 @@ def run_transaction(work: Callable[[UnitOfWork], Awaitable[ResultT]]) -> ResultT
             await runtime.close_connections()
 
     try:
-        return asyncio.run(run_work())
+        with exit_on_database_outage():
+            return asyncio.run(run_work())
     except ApiError as error:
         exit_with_error(f"{error.message}. Nothing was changed.")
-    except DATABASE_ERRORS as error:
-        if not is_database_unavailable(error):
-            raise
-        exit_with_error(f"the database at DATABASE_URL is unavailable ({type(error).__name__})")

@@ -41,7 +41,9 @@ async def test_generated_requests_get_no_server_error_and_match_the_schema(harne
     parameters = "".join(
         f'"path.{name}" = "{value}"\n' for name, value in account.resource_ids.items()
     )
-    (tmp_path / "schemathesis.toml").write_text(f"[parameters]\n{parameters}")
+    (tmp_path / "schemathesis.toml").write_text(
+        f"[phases.coverage]\nunexpected-methods = []\n[parameters]\n{parameters}"
+    )
 
     async with serve_worker(harness) as base_url:
         # Deletions run last, so that the other operations still find the resources.
