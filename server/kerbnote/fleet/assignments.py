@@ -77,8 +77,9 @@ async def _notify_drivers(
     user_ids = list(filter(None, accepted_ids))
     uow.publish_account_change(user_ids)
     if len(membership_ids) == 1:
-        params = {"fleet": scope.name, "nickname": changes[0][1], "count": len(changes)}
-        await send_notice(uow, user_ids, key, "/", **params)
+        await send_notice(
+            uow, user_ids, key, "/", fleet=scope.name, nickname=changes[0][1], count=len(changes)
+        )
     else:
         # One wording for all keeps an import of thousands of drivers to one statement.
         await send_notice(uow, user_ids, f"{key}_several", "/", fleet=scope.name)

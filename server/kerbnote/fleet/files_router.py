@@ -1,6 +1,6 @@
 """The fleet's uploads and downloads."""
 
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import APIRouter, Query, UploadFile
 from fastapi.responses import Response, StreamingResponse
@@ -16,16 +16,15 @@ from kerbnote.fleet.scope import CurrentFleet
 IMPORT_PATH = "/fleet/vehicles/import"
 # The file and its multipart envelope.
 MAX_IMPORT_BODY_BYTES = MAX_FILE_BYTES + 16 * 1024
+CSV_TYPE = "text/csv"
+PDF_TYPE = "application/pdf"
 
 router = APIRouter(tags=["fleet"])
 
 
-class CsvResponse(StreamingResponse):
-    media_type = "text/csv"
-
-
-class PdfResponse(Response):
-    media_type = "application/pdf"
+def _describe_download(media_type: str) -> dict[str, Any]:
+    """A `response_class` with a media type would also apply to the JSON error responses."""
+    return {"response_class": Response, "responses": {200: {"content": {media_type: {}}}}}
 
 
 def _build_download_headers(filename: str) -> dict[str, str]:
@@ -43,26 +42,30 @@ async def import_fleet_vehicles(
     return await import_vehicles(uow, scope, await file.read(), dry_run=dry_run)
 
 
-@router.get("/fleet/vehicles/export", response_class=CsvResponse)
-async def export_fleet_vehicles(scope: CurrentFleet, uow: RequestUnitOfWork) -> CsvResponse:
+@router.get("/fleet/vehicles/export", **_describe_download(CSV_TYPE))
+async def export_fleet_vehicles(scope: CurrentFleet, uow: RequestUnitOfWork) -> Response:
     chunks = await exports.export_vehicles(uow, scope)
-    return CsvResponse(chunks, headers=_build_download_headers("vehicles.csv"))
+    return StreamingResponse(
+        chunks, media_type=CSV_TYPE, headers=_build_download_headers("vehicles.csv")
+    )
 
 
-@router.get("/fleet/alerts/export", response_class=CsvResponse)
+@router.get("/fleet/alerts/export", **_describe_download(CSV_TYPE))
 async def export_fleet_alerts(
     scope: CurrentFleet,
     uow: RequestUnitOfWork,
     day_count: Annotated[int | None, Query(alias="dayCount", ge=1, le=3660)] = None,
-) -> CsvResponse:
+) -> Response:
     """Export the alerts of the last `dayCount` days, or by default all of them."""
     chunks = await exports.export_alerts(uow, scope, day_count=day_count)
-    return CsvResponse(chunks, headers=_build_download_headers("alerts.csv"))
+    return StreamingResponse(
+        chunks, media_type=CSV_TYPE, headers=_build_download_headers("alerts.csv")
+    )
 
 
-@router.post("/fleet/codes", response_class=PdfResponse)
+@router.post("/fleet/codes", **_describe_download(PDF_TYPE))
 async def export_fleet_codes(
     body: CodeSheetRequest, scope: CurrentFleet, uow: RequestUnitOfWork
-) -> PdfResponse:
+) -> Response:
     content = await exports.export_codes(uow, scope, vehicle_ids=body.vehicle_ids)
-    return PdfResponse(content, headers=_build_download_headers("codes.pdf"))
+    return Response(content, media_type=PDF_TYPE, headers=_build_download_headers("codes.pdf"))
