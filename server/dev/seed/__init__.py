@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from dev.seed.fleet import seed_fleet
 from dev.seed.owners import seed_owners
 from dev.seed.scanner_activity import seed_scanner_activity
 from dev.seed.sharing import seed_downgraded_owner, seed_recipients
@@ -16,6 +17,7 @@ SEED_STEPS = (
     seed_stickers,
     seed_recipients,
     seed_downgraded_owner,
+    seed_fleet,
 )
 
 
