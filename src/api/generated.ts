@@ -1121,18 +1121,21 @@ export type ImportFleetVehiclesApiArg = {
   fleetId?: string | null;
   bodyImportFleetVehicles: BodyImportFleetVehicles;
 };
-export type ExportFleetVehiclesApiResponse = unknown;
+export type ExportFleetVehiclesApiResponse =
+  /** status 200 Successful Response */ string;
 export type ExportFleetVehiclesApiArg = {
   /** By default, the first of `GET /fleets`. */
   fleetId?: string | null;
 };
-export type ExportFleetAlertsApiResponse = unknown;
+export type ExportFleetAlertsApiResponse =
+  /** status 200 Successful Response */ string;
 export type ExportFleetAlertsApiArg = {
   dayCount?: number | null;
   /** By default, the first of `GET /fleets`. */
   fleetId?: string | null;
 };
-export type ExportFleetCodesApiResponse = unknown;
+export type ExportFleetCodesApiResponse =
+  /** status 200 Successful Response */ Blob;
 export type ExportFleetCodesApiArg = {
   /** By default, the first of `GET /fleets`. */
   fleetId?: string | null;

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { deviceBilling } from './billing/device';
 import { createDeviceBrightness } from './brightness/device';
 import { deviceCamera } from './camera/device';
+import { deviceFilePicker } from './filePicker/device';
 import { DeviceHtmlViewer } from './htmlViewer/device';
 import { deviceKeychain } from './keychain/device';
 import { createDeviceNetwork } from './network/device';
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
     billing: deviceBilling,
     brightness: createDeviceBrightness(),
     camera: deviceCamera,
+    filePicker: deviceFilePicker,
     HtmlViewer: DeviceHtmlViewer,
     keychain: deviceKeychain,
     network: createDeviceNetwork(),

@@ -1,6 +1,7 @@
 import type { Billing } from './billing/types';
 import type { Brightness } from './brightness/types';
 import type { Camera } from './camera/types';
+import type { FilePicker } from './filePicker/types';
 import type { HtmlViewer } from './htmlViewer/types';
 import type { Keychain } from './keychain/types';
 import type { Network } from './network/types';
@@ -16,6 +17,7 @@ export interface Services {
   billing: Billing;
   brightness: Brightness;
   camera: Camera;
+  filePicker: FilePicker;
   HtmlViewer: HtmlViewer;
   keychain: Keychain;
   network: Network;

@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native';
 
 import type { Services } from '@/services';
+import type { PickedFile } from '@/services/filePicker/types';
 
 import { createFakeCamera } from './camera';
 import { createFakeBilling } from '../../dev/fakeBilling';
@@ -48,6 +49,7 @@ export function createTestServices(apiUrl: string) {
     billing: createFakeBilling(),
     brightness: { maximise: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
     camera: createFakeCamera(),
+    filePicker: { pickFile: jest.fn(async (): Promise<PickedFile | null> => null) },
     // Tests read the document from this element's `html` or `uri` prop.
     HtmlViewer: (props) => <View accessible {...props} />,
     keychain: createMemoryKeychain(),
@@ -55,6 +57,7 @@ export function createTestServices(apiUrl: string) {
     printer: {
       print: jest.fn(async (_html: string) => {}),
       share: jest.fn(async (_html: string, _fileName: string) => {}),
+      shareBytes: jest.fn(async (_bytes: Uint8Array, _fileName: string, _mimeType: string) => {}),
       shareText: jest.fn(async (_text: string, _fileName: string, _mimeType: string) => {}),
     },
     push: createMemoryPushGateway(),

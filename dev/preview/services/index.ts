@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 
 import { previewCamera } from './camera';
+import { previewFilePicker } from './filePicker';
 import { PreviewHtmlViewer } from './htmlViewer';
 import { previewNetwork } from './network';
 import { previewPrinter } from './printer';
@@ -18,6 +19,7 @@ export function createPreviewServices(): Services {
     ),
     brightness: { maximise: async () => {}, restore: async () => {} },
     camera: previewCamera,
+    filePicker: previewFilePicker,
     HtmlViewer: PreviewHtmlViewer,
     keychain: previewKeychain,
     network: previewNetwork,

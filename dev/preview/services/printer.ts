@@ -6,15 +6,17 @@ async function printHtml(html: string): Promise<void> {
   printWindow?.addEventListener('load', () => printWindow.print());
 }
 
+async function downloadFile(content: BlobPart, fileName: string, mimeType: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+}
+
 export const previewPrinter: Printer = {
   print: printHtml,
   // The browser's print dialog can save the document as a PDF.
   share: printHtml,
-
-  async shareText(text, fileName, mimeType) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    link.download = fileName;
-    link.click();
-  },
+  shareText: downloadFile,
+  shareBytes: downloadFile,
 };

@@ -8,6 +8,17 @@ const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
 // iOS rejects with this code when the user closes the print dialog.
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
+async function shareContent(
+  content: string | Uint8Array,
+  fileName: string,
+  mimeType: string,
+): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType });
+}
+
 export const devicePrinter: Printer = {
   async print(html) {
     try {
@@ -24,10 +35,6 @@ export const devicePrinter: Printer = {
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
-  async shareText(text, fileName, mimeType) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType });
-  },
+  shareText: shareContent,
+  shareBytes: shareContent,
 };

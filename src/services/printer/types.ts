@@ -5,4 +5,5 @@ export interface Printer {
   share(html: string, fileName: string): Promise<void>;
   /** Writes `text` to a file named `fileName` and opens the share sheet. */
   shareText(text: string, fileName: string, mimeType: string): Promise<void>;
+  shareBytes(bytes: Uint8Array<ArrayBuffer>, fileName: string, mimeType: string): Promise<void>;
 }
