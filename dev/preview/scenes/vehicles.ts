@@ -2,6 +2,7 @@ import type { Tier, Vehicle, VehicleCreate } from '@/api/generated';
 import type { TranslationKey } from '@/locales';
 
 import type { DevAccount } from '../../tools/devClient';
+import { addRecipient } from '../../tools/invites';
 import type { Scene, SceneContext, Scenes } from '../screenshots/scene';
 
 const GARAGE: VehicleCreate[] = [
@@ -56,6 +57,15 @@ function createDowngradeScene(path: string): Scene {
   };
 }
 
+function createSharedScene(path: string): Scene {
+  return async (context) => {
+    const { account: owner, vehicles } = await createGarage(context, 'ultimate');
+    const recipient = await context.server.createAccount({ name: 'Sam Taylor' });
+    await addRecipient(context.server, owner, vehicles, recipient);
+    await context.open(path.replace('[id]', vehicles[0].id), recipient);
+  };
+}
+
 function createRequestScene(path: string, outcome: 'stallRequests' | 'failRequests'): Scene {
   return async (context) => {
     await context[outcome]('/vehicles');
@@ -101,6 +111,7 @@ export default {
     await context.page.getByLabel(context.t('vehicles.menu.open', { nickname: 'Camper' })).click();
   },
   'home-paused': createDowngradeScene('/'),
+  'home-shared': createSharedScene('/'),
   'home-fleet': createScene('/', 'business', fleet),
   async 'home-no-results'(context) {
     await createScene('/', 'business', fleet)(context);
@@ -121,6 +132,7 @@ export default {
   'code-long-name': createScene('/vehicles/[id]', 'ultimate', [LONGEST_VEHICLE]),
   'code-loading': createRequestScene('/vehicles/[id]', 'stallRequests'),
   'code-paused': createDowngradeScene('/vehicles/[id]'),
+  'code-shared': createSharedScene('/vehicles/[id]'),
   'code-missing': createScene('/vehicles/unknown', 'free', []),
   'code-regenerate': createScene('/vehicles/[id]', 'premium', GARAGE, 'vehicles.regenerate.action'),
   pdf: createScene('/vehicles/[id]/pdf', 'premium', GARAGE),

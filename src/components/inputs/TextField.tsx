@@ -9,6 +9,7 @@ import { countCharacters } from '@/utils/characters';
 
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { FieldFrame } from './FieldFrame';
+import { useFocusOnRefusal } from './useFocusOnRefusal';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../primitives/Text';
 
@@ -44,6 +45,8 @@ export function TextField({
   const error = meta.touched ? meta.error : undefined;
   const note = hint ?? (isPublic ? t('common.field.public') : undefined);
   const length = countCharacters(value.trim());
+
+  useFocusOnRefusal(name, input);
 
   function handleSubmitEditing(): void {
     if (props.returnKeyType === 'next') KeyboardController.setFocusTo('next');

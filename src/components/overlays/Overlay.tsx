@@ -1,11 +1,13 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Pressable, StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { motion, useTheme } from '@/theme';
 
-import { useModalOverlay } from './OverlayProvider';
+import { useOverlayStack } from './OverlayProvider';
 
 interface OverlayProps {
   onClose: () => void;
@@ -15,24 +17,29 @@ interface OverlayProps {
 /** A scrim over the whole app. A tap on it, Android Back and the iOS escape gesture close it. */
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
+  // A notification can open another screen; the overlay then waits, with its input, for a return.
+  const isFocused = useIsFocused();
+  const isCovered = useOverlayStack(isFocused);
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
   });
 
-  useModalOverlay(true);
   useEffect(() => {
+    if (!isFocused) return;
+    void KeyboardController.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, []);
+  }, [isFocused]);
 
   return (
     <Portal>
       <Animated.View
         entering={FadeIn.duration(motion.fabDuration)}
         exiting={FadeOut.duration(motion.fabDuration)}
+        aria-hidden={isCovered}
         onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}
       >
         <Pressable
           accessible={false}
@@ -44,3 +51,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

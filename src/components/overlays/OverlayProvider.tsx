@@ -1,36 +1,53 @@
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 
 import { ToastHost } from '../feedback/toast';
 
-const OverlayCountContext = createContext<(update: (count: number) => number) => void>(() => {});
+/** The IDs of the open overlays, bottom first, and their setter. */
+const OverlayStackContext = createContext<[string[], Dispatch<SetStateAction<string[]>>] | null>(
+  null,
+);
 
 /** Hosts sheets, dialogs and toasts above the screens. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
-  const [overlayCount, setOverlayCount] = useState(0);
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
   return (
-    <OverlayCountContext value={setOverlayCount}>
+    <OverlayStackContext value={[overlayIds, setOverlayIds]}>
       <Portal.Host>
-        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.screens}>
+        <View aria-hidden={overlayIds.length > 0} collapsable={false} style={styles.screens}>
           {children}
         </View>
       </Portal.Host>
       <ToastHost />
-    </OverlayCountContext>
+    </OverlayStackContext>
   );
 }
 
-/** While `isOpen`, hides the screens from screen readers. Opening also closes the keyboard. */
-export function useModalOverlay(isOpen: boolean): void {
-  const setOverlayCount = use(OverlayCountContext);
+/** Keeps an overlay on the stack while `isOpen`. Returns whether another overlay covers it. */
+export function useOverlayStack(isOpen: boolean): boolean {
+  const context = use(OverlayStackContext);
+  if (!context) throw new Error('useOverlayStack was called outside OverlayProvider');
+  const [overlayIds, setOverlayIds] = context;
+  const overlayId = useId();
+
   useEffect(() => {
     if (!isOpen) return;
-    void KeyboardController.dismiss();
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, [isOpen, setOverlayCount]);
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, [isOpen, overlayId, setOverlayIds]);
+
+  return overlayIds.slice(0, -1).includes(overlayId);
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { renderApp, server } from '../../support';
+import { press, renderApp, server } from '../../support';
 
 test('the dark appearance applies at once and survives a restart', async () => {
   const app = await renderApp({
@@ -8,7 +8,7 @@ test('the dark appearance applies at once and survives a restart', async () => {
     path: '/account/appearance',
   });
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await press('Dark', 'radio');
   expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({ color: '#FFFFFF' });
   await app.restart('/account/appearance');
 
@@ -24,8 +24,8 @@ test('the language follows the phone by default', async () => {
 test('choosing German translates the screens behind too', async () => {
   await renderApp({ account: await server.createAccount(), path: '/account/language' });
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Deutsch' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Zurück' }));
+  await press('Deutsch', 'radio');
+  await press('Zurück');
 
   expect(await screen.findByRole('heading', { name: 'Fahrzeuge' })).toBeOnTheScreen();
 });

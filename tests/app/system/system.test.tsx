@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createTestServices, renderApp, server } from '../../support';
+import { createTestServices, press, renderApp, server } from '../../support';
 
 test('an unknown route leads back to the home screen', async () => {
   await renderApp({ account: await server.createAccount(), path: '/no/such/page' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Go to the start' }));
+  await press('Go to the start');
 
   expect(await screen.findByRole('heading', { name: 'Vehicles' })).toBeOnTheScreen();
 });
@@ -22,7 +22,7 @@ test('a render error shows a screen whose retry brings the app back', async () =
   await screen.findByText('Something broke down');
 
   services.HtmlViewer.mockReturnValue(null);
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await press('Try again');
 
   expect(
     await screen.findByRole('heading', { name: /^(Vehicles|Print your code)$/ }),

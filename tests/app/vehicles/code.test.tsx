@@ -3,8 +3,9 @@ import { setStringAsync } from 'expo-clipboard';
 
 import { formatShortCode } from '@/features/vehicles';
 
-import { openVehicle, pressButton } from './actions';
-import { renderApp, server } from '../../support';
+import { openVehicle } from './openVehicle';
+import { addRecipient } from '../../../dev/tools/invites';
+import { press, renderApp, server } from '../../support';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -15,7 +16,7 @@ test('a short code is shown in two groups of four', () => {
 test('the short code can be copied', async () => {
   const { vehicle } = await openVehicle();
 
-  await pressButton(/^Copy short code/);
+  await press(/^Copy short code/);
 
   await screen.findByText('Short code copied');
   expect(setStringAsync).toHaveBeenCalledWith(formatShortCode(vehicle.shortCode));
@@ -27,7 +28,7 @@ test('the display is bright until the user leaves the code', async () => {
   expect(brightness.maximise).toHaveBeenCalledTimes(1);
   expect(brightness.restore).not.toHaveBeenCalled();
 
-  await pressButton('Back');
+  await press('Back');
 
   await waitFor(() => expect(brightness.restore).toHaveBeenCalledTimes(1));
 });
@@ -35,9 +36,9 @@ test('the display is bright until the user leaves the code', async () => {
 test('regenerating asks first, then shows the new code', async () => {
   const { account, vehicle } = await openVehicle();
 
-  await pressButton('Regenerate code');
+  await press('Regenerate code');
   expect(await screen.findByText(/No stickers or orders are affected/)).toBeOnTheScreen();
-  await pressButton('Regenerate');
+  await press('Regenerate');
 
   await screen.findByText(/^New code ready/);
   const { shortCode } = await account.request('GET', `/vehicles/${vehicle.id}`);
@@ -53,6 +54,18 @@ test('"Order sticker" is marked Premium on Free', async () => {
   );
 });
 
+test('a shared vehicle names its owner and is read-only', async () => {
+  const owner = await server.createAccount({ tier: 'ultimate', name: 'Sam Taylor' });
+  const account = await server.createAccount();
+  await addRecipient(server, owner, [await owner.addVehicle()], account);
+  await renderApp({ account });
+
+  await press('Blue hatch, Shared by Sam Taylor, Code active');
+
+  expect(await screen.findByText(/^You can answer this vehicle’s alerts/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Edit|Regenerate|Order/ })).toBeNull();
+});
+
 test("another account's vehicle is not found", async () => {
   const vehicle = await (await server.createAccount()).addVehicle();
 
@@ -63,10 +76,10 @@ test("another account's vehicle is not found", async () => {
 
 test('Print sends the previewed document to the printer', async () => {
   const { app } = await openVehicle();
-  await pressButton('Download PDF');
+  await press('Download PDF');
   const { html } = (await screen.findByLabelText('PDF preview')).props;
 
-  await pressButton('Print');
+  await press('Print');
 
   await waitFor(() => expect(app.services.printer.print).toHaveBeenCalledWith(html));
 });
@@ -75,7 +88,7 @@ test('a failure to share the PDF is shown', async () => {
   const { app } = await openVehicle('/pdf');
   app.services.printer.share.mockRejectedValue(new Error('ENOSPC'));
 
-  await pressButton('Share or save');
+  await press('Share or save');
 
   expect(await screen.findByText('Couldn’t create the PDF. Try again.')).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { fillField, openVehicle, pressButton } from './actions';
-import { renderApp, server } from '../../support';
+import { openVehicle } from './openVehicle';
+import { fillField, press, renderApp, server } from '../../support';
 
 const SAVE = 'Save and get code';
 
@@ -19,9 +20,9 @@ test('acceptance check 2: adding "Blue hatch" saves it and shows its code and a 
   const account = await server.createAccount();
   await renderApp({ account });
 
-  await pressButton('Add vehicle');
+  await press('Add vehicle');
   await fillField('Nickname', 'Blue hatch');
-  await pressButton(SAVE);
+  await press(SAVE);
 
   expect(await screen.findByRole('img', { name: 'QR code for Blue hatch' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Download PDF' })).toBeOnTheScreen();
@@ -33,13 +34,13 @@ test('acceptance check 3: a second vehicle on Free gets a limit message that lin
   await account.addVehicle();
   await renderApp({ account });
 
-  await pressButton('Add');
-  await pressButton('Add vehicle');
+  await press('Add');
+  await press('Add vehicle');
   await fillField('Nickname', 'Camper');
-  await pressButton(SAVE);
+  await press(SAVE);
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Your plan includes 1 vehicle.');
-  await pressButton('See plans');
+  await press('See plans');
   expect(await screen.findByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
   expect(await listVehicles(account)).toHaveLength(1);
 });
@@ -65,17 +66,32 @@ test.each([
   await fillField('Nickname', 'Camper');
 
   await fillField(label, text);
-  await pressButton(SAVE);
+  await press(SAVE);
 
   expect(await screen.findByText(expectedError)).toBeOnTheScreen();
   expect(screen.getByLabelText(label)).toHaveDisplayValue(text, { normalizer: (value) => value });
+});
+
+test('a refused submission focuses the first invalid field only', async () => {
+  await openAddForm('ultimate');
+  await fillField('Nickname', 'Camper');
+  await fillField('Plate', 'x'.repeat(13));
+  await fillField('Emergency note', 'x'.repeat(81));
+  const { focus } = TextInput.prototype;
+  focus.mockClear();
+
+  await press(SAVE);
+
+  await waitFor(() =>
+    expect(focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(['Plate']),
+  );
 });
 
 test('a nickname of 30 emoji is within the limit', async () => {
   const { account } = await openAddForm();
 
   await fillField('Nickname', '🚗'.repeat(30));
-  await pressButton(SAVE);
+  await press(SAVE);
 
   await screen.findByRole('button', { name: 'Download PDF' });
   expect(await listVehicles(account)).toMatchObject([{ nickname: '🚗'.repeat(30) }]);
@@ -109,11 +125,11 @@ test('saving offline keeps the input, and works after reconnecting', async () =>
   const { app } = await openAddForm();
   await fillField('Nickname', 'Camper');
   await app.goOffline();
-  await pressButton(SAVE);
+  await press(SAVE);
   expect(await screen.findByRole('alert')).toHaveTextContent(/connection/);
 
   await app.goOnline();
-  await pressButton(SAVE);
+  await press(SAVE);
 
   expect(await screen.findByRole('img', { name: 'QR code for Camper' })).toBeOnTheScreen();
 });
@@ -132,8 +148,8 @@ test('"Keep editing" stays on the form with its input', async () => {
   await openAddForm();
   await fillField('Nickname', 'Camper');
 
-  await pressButton('Back');
-  await pressButton('Keep editing');
+  await press('Back');
+  await press('Keep editing');
 
   expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('Camper');
 });
@@ -142,8 +158,8 @@ test('"Discard" leaves the form', async () => {
   await openAddForm();
   await fillField('Nickname', 'Camper');
 
-  await pressButton('Back');
-  await pressButton('Discard');
+  await press('Back');
+  await press('Discard');
 
   expect(await screen.findByText('Add your first vehicle')).toBeOnTheScreen();
 });
@@ -151,10 +167,10 @@ test('"Discard" leaves the form', async () => {
 test('editing saves the colour and the plate switch', async () => {
   const { account } = await openVehicle('/edit', { plate: 'AB12 CDE' });
 
-  fireEvent.press(await screen.findByRole('switch', { name: 'Show plate to passers-by' }));
-  await pressButton('Colour');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Teal' }));
-  await pressButton('Save');
+  await press('Show plate to passers-by', 'switch');
+  await press('Colour');
+  await press('Teal', 'radio');
+  await press('Save');
 
   await screen.findByText('Changes saved');
   expect(await listVehicles(account)).toMatchObject([{ colour: 'teal', showPlate: true }]);
@@ -167,7 +183,7 @@ test('editing after a downgrade keeps the emergency note', async () => {
   await renderApp({ account, path: `/vehicles/${vehicle.id}/edit` });
 
   await fillField('Nickname', 'Camper');
-  await pressButton('Save');
+  await press('Save');
 
   await screen.findByText('Changes saved');
   expect(await listVehicles(account)).toMatchObject([
@@ -179,8 +195,8 @@ test('deleting returns to the empty home screen, unsaved edits or not', async ()
   await openVehicle('/edit');
   await fillField('Nickname', 'Camper');
 
-  await pressButton('Delete vehicle');
-  await pressButton('Delete');
+  await press('Delete vehicle');
+  await press('Delete');
 
   expect(await screen.findByText('Add your first vehicle')).toBeOnTheScreen();
 });

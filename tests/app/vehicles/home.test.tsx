@@ -1,8 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
-import { fillField, pressButton } from './actions';
-import { renderApp, server } from '../../support';
+import { fillField, press, renderApp, server } from '../../support';
 
 const FIRST_TIP = 'A nickname is all you need. Your plate stays private.';
 const SECOND_TIP = 'Put your code low on the windscreen, on the kerb side.';
@@ -37,7 +36,7 @@ test('the tip changes on the next launch and not before', async () => {
 test('a dismissed tip is not replaced', async () => {
   await renderApp({ account: await server.createAccount() });
 
-  await pressButton('Dismiss');
+  await press('Dismiss');
 
   expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
 });
@@ -57,7 +56,7 @@ test('a card names the plate, the code status and the unread count', async () =>
 test('the FAB offers to add a vehicle or link a sticker', async () => {
   await renderApp({ account: await server.createAccount() });
 
-  await pressButton('Add');
+  await press('Add');
 
   expect(await screen.findByRole('button', { name: 'Link printed sticker' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add vehicle' })).toBeOnTheScreen();
@@ -112,7 +111,7 @@ test('a code that was never opened opens offline after a restart', async () => {
   await app.goOffline();
   await app.restart();
 
-  await pressButton('Blue hatch, Code active');
+  await press('Blue hatch, Code active');
 
   expect(await screen.findByRole('img', { name: 'QR code for Blue hatch' })).toBeOnTheScreen();
   expect(screen.getByText('Offline')).toBeOnTheScreen();

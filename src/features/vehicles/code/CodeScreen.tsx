@@ -14,9 +14,11 @@ import { VehicleLoader } from '../shared/VehicleLoader';
 
 function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
-  const entitlements = useEntitlements();
   const { id, active, canManage } = vehicle;
   const isOwner = vehicle.role === 'owner';
+  const ownEntitlements = useEntitlements();
+  // A manager uses the features of the fleet's plan, which has them all.
+  const entitlements = isOwner ? ownEntitlements : undefined;
   return (
     <>
       {canManage && (
@@ -39,7 +41,7 @@ function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
           label={t('vehicles.menu.showAlerts')}
           onPress={() => router.push(`/alerts?vehicleId=${id}`)}
         />
-        {isOwner && (
+        {canManage && (
           <>
             <LinkRow
               icon="chart-bar"

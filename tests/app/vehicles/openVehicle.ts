@@ -1,14 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { renderApp, server } from '../../support';
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 /** Opens `/vehicles/<id><subpath>` for a new account with one vehicle. */
 export async function openVehicle(subpath = '', { tier, ...fields } = {}) {
