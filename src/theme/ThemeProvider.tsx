@@ -34,6 +34,11 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
+/** Renders `children` dark in either appearance, for content over a camera preview. */
+export function DarkThemeScope({ children }: { children: ReactNode }): ReactElement {
+  return <ThemeContext value={darkTheme}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
   return use(ThemeContext);
 }

@@ -9,7 +9,7 @@ export {
   type VehicleValues,
 } from './form/vehicleValues';
 export { formatShortCode } from './shared/formatShortCode';
-export { VehicleCard } from './shared/VehicleCard';
+export { getUnreadLabel, VehicleCard } from './shared/VehicleCard';
 export { VehicleDisc } from './shared/VehicleDisc';
 export { VehiclePickerSheet } from './shared/VehiclePickerSheet';
 export { VehicleScope, type VehicleScreenProps } from './shared/VehicleScope';

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useEntitlements, type Vehicle } from '@/api';
 import { Banner, Button, IconButton, LinkRow, Panel, Screen } from '@/components';
+import { LinkedStickers } from '@/features/linkSticker';
 import { PushPermissionBanner, TestAlertRow } from '@/features/notifications';
 import { useTranslation } from '@/locales';
 
@@ -58,7 +59,11 @@ function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
           </>
         )}
       </Panel>
-      {canManage ? null : <Banner message={t('vehicles.code.readOnly')} />}
+      {canManage ? (
+        <LinkedStickers vehicleId={id} />
+      ) : (
+        <Banner message={t('vehicles.code.readOnly')} />
+      )}
     </>
   );
 }
