@@ -17,7 +17,8 @@ def generate_qr_token() -> str:
 
 
 def generate_short_code(length: int = SHORT_CODE_LENGTH) -> str:
-    return "".join(secrets.choice(SHORT_CODE_ALPHABET) for _ in range(length))
+    # 32 divides 256, so every character is equally likely.
+    return "".join(SHORT_CODE_ALPHABET[byte % 32] for byte in secrets.token_bytes(length))
 
 
 def normalize_short_code(typed_code: str) -> str:

@@ -3,7 +3,18 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, FromClause, Row, Select, or_, select, tuple_, union_all
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    Row,
+    Select,
+    Text,
+    func,
+    or_,
+    select,
+    tuple_,
+    union_all,
+)
 
 from kerbnote.access.queries import (
     NO_START,
@@ -26,7 +37,7 @@ from kerbnote.vehicles.models import Vehicle
 
 def match_vehicle_search(search: str) -> ColumnElement[bool]:
     """Match a part of the nickname, or of the plate whatever its spacing."""
-    compact_plate = Vehicle.plate.regexp_replace("[ -]", "", flags="g")
+    compact_plate = func.translate(Vehicle.plate, " -", "", type_=Text)
     compact_search = search.replace(" ", "").replace("-", "") or search
     return or_(
         Vehicle.nickname.icontains(search, autoescape=True),
