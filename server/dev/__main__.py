@@ -19,6 +19,7 @@ from dev.services import create_dev_services
 from kerbnote.core.clock import SystemClock
 from kerbnote.core.runtime import Runtime
 from kerbnote.observability.logs import configure_logging
+from kerbnote.serving import KEEP_ALIVE_SECONDS
 
 
 async def prepare_sample_data(runtime: Runtime) -> None:
@@ -60,6 +61,7 @@ def run_dev_server(
             port=port,
             log_config=None,
             access_log=False,
+            timeout_keep_alive=KEEP_ALIVE_SECONDS,
             timeout_graceful_shutdown=1,
         )
 
