@@ -83,7 +83,7 @@ export default {
   async 'inbox-offline'(context) {
     await openSeededInbox(context);
     await context.goOffline();
-    await pressButtons(context, 'common.category.headlights_on');
+    await pressButtons(context, 'common.category.emergency');
     await pressButtons(context, 'alerts.detail.acknowledge', 'common.back');
   },
   'inbox-loading': createUnloadedScene('stallRequests', 'inbox'),

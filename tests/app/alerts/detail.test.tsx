@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createAlert, interceptRequests, respondWith } from './support';
+import { createAlert, createOwner, interceptRequests, respondWith } from './support';
+import { addRecipient } from '../../../dev/tools/invites';
 import { press, renderApp, server } from '../../support';
 
 test('shows the category, its sentence, the vehicle and the scan time', async () => {
@@ -84,6 +85,34 @@ test('Unblock undoes a block', async () => {
 
   await waitFor(async () => expect((await fixture.getAlert()).isBlocked).toBe(false));
   expect(screen.queryByText('Scanner blocked')).toBeNull();
+});
+
+async function createSharedAlert() {
+  const { account: owner, vehicle } = await createOwner('ultimate');
+  const recipient = await server.createAccount({ name: 'Sam Taylor' });
+  await addRecipient(server, owner, [vehicle], recipient);
+  await server.sendAlert(vehicle);
+  const [alert] = await owner.listAlerts();
+  return { owner, recipient, path: `/alerts/${alert.id}` };
+}
+
+test('the timeline names the recipient who acknowledged', async () => {
+  const { owner, recipient, path } = await createSharedAlert();
+  await recipient.request('POST', `${path}/acknowledge`);
+
+  await renderApp({ account: owner, path });
+
+  expect(await screen.findByText('Sam Taylor acknowledged it')).toBeOnTheScreen();
+});
+
+test('a recipient is not offered blocking', async () => {
+  const { recipient, path } = await createSharedAlert();
+  await renderApp({ account: recipient, path });
+
+  await press('More actions');
+
+  expect(await screen.findByText('Show vehicle')).toBeOnTheScreen();
+  expect(screen.queryByText('Block this scanner')).toBeNull();
 });
 
 test('another account’s alert is not available', async () => {

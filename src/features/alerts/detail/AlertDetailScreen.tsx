@@ -87,7 +87,7 @@ function LoadedAlertScreen({ alert, nextReminderTime, onRefresh }: LoadedAlertPr
       )}
       <AlertTimeline alert={alert} actions={actions} nextReminderTime={nextReminderTime} />
       {(status === 'new' || status === 'acknowledged') && (
-        <QuickReplies alertId={alertId} actions={actions} />
+        <QuickReplies alert={alert} actions={actions} />
       )}
     </Screen>
   );

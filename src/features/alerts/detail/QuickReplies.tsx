@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ReplyPreset, ReplyRequest } from '@/api';
+import type { Alert, ReplyPreset, ReplyRequest } from '@/api';
 import { Chip, ChipRow, Section } from '@/components';
 import { useTranslation } from '@/locales';
 
@@ -10,11 +10,11 @@ import { useCustomReplies } from '../shared/useCustomReplies';
 const PRESETS: ReplyPreset[] = ['on_my_way', 'five_minutes', 'thank_you', 'already_know'];
 
 interface QuickRepliesProps {
-  alertId: string;
+  alert: Alert;
   actions: AlertActions;
 }
 
-export function QuickReplies({ alertId, actions }: QuickRepliesProps): ReactElement {
+export function QuickReplies({ alert, actions }: QuickRepliesProps): ReactElement {
   const { t } = useTranslation();
   const options: { reply: ReplyRequest; text: string }[] = [
     ...useCustomReplies().map(({ id, text }) => ({ reply: { quickReplyId: id }, text })),
@@ -22,14 +22,17 @@ export function QuickReplies({ alertId, actions }: QuickRepliesProps): ReactElem
   ];
 
   return (
-    <Section title={t('alerts.detail.quickReply')} footer={t('alerts.detail.quickReplyHint')}>
+    <Section
+      title={t('alerts.detail.quickReply')}
+      footer={alert.isTest ? undefined : t('alerts.detail.quickReplyHint')}
+    >
       <ChipRow wrap>
         {options.map(({ reply, text }) => (
           <Chip
             key={reply.quickReplyId ?? reply.preset}
             label={text}
             selected={text === actions.replyText}
-            onPress={() => actions.perform({ type: 'reply', alertId, reply, text })}
+            onPress={() => actions.perform({ type: 'reply', alertId: alert.id, reply, text })}
           />
         ))}
       </ChipRow>
