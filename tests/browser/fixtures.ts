@@ -7,6 +7,7 @@ export { expect } from '@playwright/test';
 
 export const test = base.extend<object, { server: DevClient }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const devServer = await startTemporaryServer({ seed: false });
       await provide(new DevClient(devServer.url));

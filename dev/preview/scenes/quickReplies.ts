@@ -1,5 +1,6 @@
 import type { SceneContext, Scenes } from '../screenshots/scene';
 
+const LONG_PRESS_MS = 600;
 const REPLIES = [
   'Moving it now, sorry!',
   'I’m in the café opposite',
@@ -26,6 +27,17 @@ export default {
       ...REPLIES,
       ...[2, 5, 10, 15, 20, 30].map((n) => `Back in ${n} minutes`),
     ]),
+  async dragged(context) {
+    const { page } = context;
+    await openReplies(context);
+    await page.getByText(REPLIES[0]).hover();
+    await page.mouse.down();
+    await page.waitForTimeout(LONG_PRESS_MS);
+    await page.mouse.move(200, 330, { steps: 12 });
+    const reorderResponse = page.waitForResponse(/quick-reply-order/);
+    await page.mouse.up();
+    await reorderResponse;
+  },
   actions: openActions,
   async edit(context) {
     await openActions(context);

@@ -1,6 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderApp, server } from '../../support';
+import { press, renderApp, server } from '../../support';
 
 /** The first vehicle has three scans, each with an alert, and the second has none. */
 async function createAccountWithActivity() {
@@ -52,10 +52,10 @@ test('alerts are broken down by category', async () => {
 test('choosing another vehicle shows its figures', async () => {
   await openChart();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Blue hatch, change vehicle' }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'Camper' }));
+  await press('Blue hatch, change vehicle');
+  await press('Camper', 'radio');
 
-  expect(await screen.findByText('No scans in the last 30 days')).toBeOnTheScreen();
+  expect(await screen.findByText('No recent scans')).toBeOnTheScreen();
 });
 
 test('the route selects the vehicle', async () => {

@@ -1,6 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp, server } from '../../support';
+import { press, renderApp, server } from '../../support';
 
 async function openThemes() {
   const account = await server.createAccount({ tier: 'ultimate' });
@@ -19,7 +19,7 @@ test('six themes are offered', async () => {
 test('choosing a theme changes the public page', async () => {
   const { vehicle } = await openThemes();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Roadworks' }));
+  await press('Roadworks', 'radio');
 
   await waitFor(async () =>
     expect(await (await fetch(vehicle.qrUrl)).text()).toContain('--background:#ffd21f'),
@@ -29,7 +29,7 @@ test('choosing a theme changes the public page', async () => {
 test('the preview shows the vehicle’s page in the chosen theme', async () => {
   await openThemes();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Roadworks' }));
+  await press('Roadworks', 'radio');
 
   expect(screen.getByLabelText('Roadworks theme, light').props.html).toMatch(
     /--background:#ffd21f.*Blue hatch/s,
@@ -39,7 +39,7 @@ test('the preview shows the vehicle’s page in the chosen theme', async () => {
 test('a preview can be enlarged', async () => {
   await openThemes();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Enlarge the dark preview' }));
+  await press('Enlarge the dark preview');
 
   expect(await screen.findByText(/This preview can’t send alerts/)).toBeOnTheScreen();
 });
@@ -48,7 +48,7 @@ test('a choice made offline is undone with a message', async () => {
   const { app } = await openThemes();
   await app.goOffline();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Neon' }));
+  await press('Neon', 'radio');
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(await screen.findByRole('radio', { name: 'Classic', checked: true })).toBeOnTheScreen();

@@ -1,6 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { isolateServer, renderApp, server } from '../../support';
+import { isolateServer, press, renderApp, server } from '../../support';
 
 isolateServer();
 
@@ -8,7 +8,7 @@ test('acceptance check 7: with reminders off, an emergency gives one siren push'
   const account = await server.createAccount();
   const vehicle = await account.addVehicle();
   await renderApp({ account, path: '/preferences' });
-  await userEvent.press(await screen.findByRole('switch', { name: 'Repeating reminders' }));
+  await press('Repeating reminders', 'switch');
   await waitFor(async () =>
     expect((await account.request('GET', '/preferences')).reminders).toBe(false),
   );
@@ -23,7 +23,7 @@ test('acceptance check 8: in quiet hours there is no push, but an inbox row and 
   const account = await server.createAccount({ tier: 'premium' });
   const vehicle = await account.addVehicle();
   const app = await renderApp({ account, path: '/preferences' });
-  await userEvent.press(await screen.findByRole('switch', { name: 'Quiet hours' }));
+  await press('Quiet hours', 'switch');
   await screen.findByRole('button', { name: 'Thanks, I’ll check soon' });
   await server.setClock(new Date(new Date().setHours(24 + 23, 0, 0, 0)).toISOString());
 

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { Tier } from '@/api';
 
-import { createTestServices, renderApp, server } from '../../support';
+import { createTestServices, fillField, press, renderApp, server } from '../../support';
 
 const QUIET_NIGHTS = { quietStart: '22:00', quietEnd: '07:00' };
 
@@ -19,15 +19,11 @@ async function openPreferences(tier: Tier, stored = {}, services = createTestSer
   return { account, app, expectStored };
 }
 
-async function press(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function writeAutoReply(text: string) {
-  await press('button', 'No auto-reply');
-  await press('button', 'Write your own');
-  fireEvent.changeText(await screen.findByLabelText('Reply'), text);
-  await press('button', 'Save');
+  await press('No auto-reply');
+  await press('Write your own');
+  await fillField('Reply', text);
+  await press('Save');
 }
 
 test('the siren and the reminders start switched on', async () => {
@@ -47,7 +43,7 @@ test('acceptance check 9: quiet hours are absent on Free', async () => {
 test('turning quiet hours on visibly selects the first auto-reply', async () => {
   await openPreferences('premium');
 
-  await press('switch', 'Quiet hours');
+  await press('Quiet hours', 'switch');
 
   expect(await screen.findByRole('button', { name: 'Thanks, I’ll check soon' })).toBeOnTheScreen();
 });
@@ -55,8 +51,8 @@ test('turning quiet hours on visibly selects the first auto-reply', async () => 
 test('the auto-reply can be cleared while quiet hours stay on', async () => {
   const { expectStored } = await openPreferences('premium', QUIET_NIGHTS);
 
-  await press('button', 'Thanks, I’ll check soon');
-  await press('radio', 'No auto-reply');
+  await press('Thanks, I’ll check soon');
+  await press('No auto-reply', 'radio');
 
   await expectStored({ autoReplyPreset: null, quietStart: '22:00' });
 });
@@ -64,9 +60,9 @@ test('the auto-reply can be cleared while quiet hours stay on', async () => {
 test('the time wheel saves on Done', async () => {
   const { expectStored } = await openPreferences('premium', QUIET_NIGHTS);
 
-  await press('button', 'From');
+  await press('From');
   fireEvent.changeText(await screen.findByDisplayValue('22:00'), '21:30');
-  await press('button', 'Done');
+  await press('Done');
 
   await expectStored({ quietStart: '21:30' });
 });
@@ -76,7 +72,7 @@ test('equal times from the time dialog are refused and undone', async () => {
   services.timePicker = { presentation: 'dialog', open: (_value, onChange) => onChange('22:00') };
   await openPreferences('premium', QUIET_NIGHTS, services);
 
-  await press('button', 'Until');
+  await press('Until');
 
   expect(await screen.findByText(/need different start and end times/)).toBeOnTheScreen();
   expect(await screen.findByText('07:00')).toBeOnTheScreen();
@@ -96,7 +92,7 @@ test('a change made offline is undone with a message', async () => {
   const { app } = await openPreferences('free');
   await app.goOffline();
 
-  await press('switch', 'Siren');
+  await press('Siren', 'switch');
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(await screen.findByRole('switch', { name: 'Siren', checked: true })).toBeOnTheScreen();
@@ -139,8 +135,8 @@ test('an auto-reply with a phone number stays in the form with the reason', asyn
 test('free text on Premium leads to Plans', async () => {
   await openPreferences('premium');
 
-  await press('button', 'No auto-reply');
-  await press('button', 'Write your own');
+  await press('No auto-reply');
+  await press('Write your own');
 
   expect(await screen.findByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
 });
@@ -158,7 +154,7 @@ test('free text kept from a higher plan is not shown as the auto-reply', async (
 test('unticking a category mutes it', async () => {
   const { expectStored } = await openPreferences('ultimate');
 
-  await press('checkbox', 'Bad parking');
+  await press('Bad parking', 'checkbox');
 
   await expectStored({ mutedCategories: ['bad_parking'] });
 });

@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import ReorderableList from 'react-native-reorderable-list';
 
 import type { QuickReplyPage } from '@/api';
 
-import { renderApp, server } from '../../support';
+import { fillField, press, renderApp, server } from '../../support';
 
 async function openReplies(...texts: string[]) {
   const account = await server.createAccount({ tier: 'ultimate' });
@@ -19,11 +19,11 @@ async function openReplies(...texts: string[]) {
 }
 
 async function pressButtons(...names: string[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) await press(name);
 }
 
 async function saveText(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Reply'), text);
+  await fillField('Reply', text);
   await pressButtons('Save');
 }
 
@@ -97,7 +97,7 @@ test('saving offline keeps the text', async () => {
 test('closing the form with typed text asks first', async () => {
   await openReplies();
   await pressButtons('Add a reply');
-  fireEvent.changeText(await screen.findByLabelText('Reply'), 'Half a rep');
+  await fillField('Reply', 'Half a rep');
 
   await pressButtons('Close');
 
