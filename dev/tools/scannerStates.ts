@@ -118,6 +118,9 @@ export const NOTICE_STATES = {
   async expired({ page, server }) {
     await page.goto(`${server.url}/status/unknown`);
   },
+  async privacy({ page, server }) {
+    await page.goto(`${server.url}/privacy`);
+  },
   async unavailable({ page, server }) {
     await page.goto(`${server.url}/dev/outage`);
   },

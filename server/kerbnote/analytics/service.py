@@ -46,7 +46,7 @@ async def compute_analytics(uow: UnitOfWork, *, grant: VehicleGrant) -> Analytic
         .group_by("day_number", Alert.category)
         .order_by(Alert.category)
     )
-    scans_by_day = Counter[int](dict(scan_rows.tuples().all()))
+    scans_by_day = Counter[int](dict(scan_rows.all()))
     alerts_by_day = Counter[int]()
     alerts_by_category = Counter[AlertCategory]()
     for day_number, category, count in alert_rows:

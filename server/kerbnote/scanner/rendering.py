@@ -44,7 +44,7 @@ def render_html(
     *,
     language: Language,
     theme_id: int,
-    color_scheme: ColorScheme | None = None,
+    color_scheme: ColorScheme | None,
     **context: object,
 ) -> str:
     return _environment.get_template(template_name).render(
@@ -70,6 +70,7 @@ def render_page(
         template_name,
         language=resolve_language(request),
         theme_id=theme_id,
+        color_scheme=None,
         script=script,
         is_preview=False,
         build_url=partial(add_selected_language, request),
