@@ -1,35 +1,16 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import {
-  api,
-  getErrorMessage,
-  type Membership,
-  type MembershipRole,
-  useLeaveMembershipMutation,
-} from '@/api';
-import {
-  Badge,
-  ConfirmDialog,
-  IconDisc,
-  type IconName,
-  LinkRow,
-  Panel,
-  Row,
-  showToast,
-} from '@/components';
+import type { Membership, MembershipRole } from '@/api';
+import { Badge, IconDisc, type IconName, LinkRow, Panel, Row } from '@/components';
 import { VehicleDisc } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 
-api.enhanceEndpoints({
-  endpoints: {
-    leaveMembership: { invalidatesTags: ['memberships', 'account', 'vehicles', 'alerts'] },
-  },
-});
+import { LeaveRow } from './LeaveRow';
 
 const MAX_LISTED_VEHICLE_COUNT = 5;
 
-const ROLE_ICONS: Record<MembershipRole, IconName> = {
+export const ROLE_ICONS: Record<MembershipRole, IconName> = {
   recipient: 'account-heart-outline',
   driver: 'steering',
   manager: 'account-tie-outline',
@@ -37,8 +18,6 @@ const ROLE_ICONS: Record<MembershipRole, IconName> = {
 
 export function MembershipPanel({ membership }: { membership: Membership }): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [leaveMembership, { isLoading }] = useLeaveMembershipMutation();
   const { role, paused, vehicles } = membership;
   const name = membership.fleetName ?? membership.ownerName;
   const unlistedCount = vehicles.length - MAX_LISTED_VEHICLE_COUNT;
@@ -47,13 +26,6 @@ export function MembershipPanel({ membership }: { membership: Membership }): Rea
   function describeAccess(): string {
     if (paused) return t('invites.pausedReason');
     return t(hasNoVehicles ? 'invites.noVehicles' : `invites.role.${role}`);
-  }
-
-  async function handleLeave(): Promise<void> {
-    const { error } = await leaveMembership({ membershipId: membership.id });
-    setIsConfirming(false);
-    if (error) showToast(getErrorMessage(error), 'error');
-    else showToast(t('invites.leave.done'));
   }
 
   return (
@@ -89,24 +61,7 @@ export function MembershipPanel({ membership }: { membership: Membership }): Rea
           onPress={() => router.navigate('/fleet')}
         />
       )}
-      <Row
-        icon="exit-to-app"
-        label={t('invites.leave.action')}
-        aria-label={t('invites.leave.label', { name })}
-        destructive
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        visible={isConfirming}
-        destructive
-        icon="exit-to-app"
-        title={t('invites.leave.title')}
-        message={t('invites.leave.message', { name })}
-        confirmLabel={t('invites.leave.action')}
-        loading={isLoading}
-        onConfirm={handleLeave}
-        onCancel={() => setIsConfirming(false)}
-      />
+      <LeaveRow membershipId={membership.id} name={name} />
     </Panel>
   );
 }
