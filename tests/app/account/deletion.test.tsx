@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from './actions';
-import { renderApp, server } from '../../support';
+import { press, renderApp, server } from '../../support';
 
 // The dev server has no App Store or Google Play subscriptions.
 function reportSubscriptionProvider(provider: string) {
@@ -21,8 +20,8 @@ test('deleting the account returns to Welcome and ends its sign-in', async () =>
   const account = await server.createAccount();
   await renderApp({ account, path: '/account/delete' });
 
-  await pressButton('Delete my account');
-  await pressButton('Delete for good');
+  await press('Delete my account');
+  await press('Delete for good');
 
   expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
   expect(await screen.findByRole('tab', { name: 'Create account' })).toBeSelected();
@@ -40,10 +39,10 @@ test('a fleet owner is told what happens to the fleet and its codes', async () =
 
 test('deleting offline fails and keeps the session', async () => {
   const app = await renderApp({ account: await server.createAccount(), path: '/account/delete' });
-  await pressButton('Delete my account');
+  await press('Delete my account');
   await app.goOffline();
 
-  await pressButton('Delete for good');
+  await press('Delete for good');
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Delete account' })).toBeOnTheScreen();
@@ -57,7 +56,7 @@ test('an App Store subscriber is taken to subscription management first', async 
   await screen.findByText('Cancel your subscription first');
   expect(screen.queryByRole('button', { name: 'Delete my account' })).toBeNull();
 
-  await pressButton('Manage subscription');
+  await press('Manage subscription');
 
   expect(openManagement).toHaveBeenCalledWith('app_store');
   expect(await screen.findByRole('button', { name: 'Delete my account' })).toBeOnTheScreen();

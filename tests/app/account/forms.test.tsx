@@ -1,28 +1,27 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { fillForm, pressButton } from './actions';
 import { readMailedCode } from '../../../dev/tools/mailedCodes';
-import { renderApp, server } from '../../support';
+import { fillField, press, renderApp, server } from '../../support';
 
 async function openAccountPage(linkName: string | RegExp) {
   const account = await server.createAccount();
   const app = await renderApp({ account, path: '/account' });
-  await pressButton(linkName);
+  await press(linkName);
   return { account, app };
 }
 
 async function openPasswordReset(email: string) {
   await renderApp();
-  await userEvent.press(screen.getByRole('tab', { name: 'Sign in' }));
-  await fillForm({ 'E-mail': email });
-  await pressButton('Forgot your password?');
+  await press('Sign in', 'tab');
+  await fillField('E-mail', email);
+  await press('Forgot your password?');
 }
 
 test('a saved name appears on Account', async () => {
   await openAccountPage(/Edit profile/);
 
-  await fillForm({ Name: 'Zoë 李' });
-  await pressButton('Save');
+  await fillField('Name', 'Zoë 李');
+  await press('Save');
 
   expect(await screen.findByRole('button', { name: /Edit profile: Zoë 李/ })).toBeOnTheScreen();
 });
@@ -30,18 +29,18 @@ test('a saved name appears on Account', async () => {
 test('an empty name is refused', async () => {
   await openAccountPage(/Edit profile/);
 
-  await fillForm({ Name: '  ' });
-  await pressButton('Save');
+  await fillField('Name', '  ');
+  await press('Save');
 
   expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
 });
 
 test('a failed save keeps the input', async () => {
   const { app } = await openAccountPage(/Edit profile/);
-  await fillForm({ Name: 'Sam Reid' });
+  await fillField('Name', 'Sam Reid');
   await app.goOffline();
 
-  await pressButton('Save');
+  await press('Save');
 
   expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam Reid');
@@ -49,9 +48,9 @@ test('a failed save keeps the input', async () => {
 
 test('leaving with an unsaved name asks first', async () => {
   await openAccountPage(/Edit profile/);
-  await fillForm({ Name: 'Sam Reid' });
+  await fillField('Name', 'Sam Reid');
 
-  await pressButton('Back');
+  await press('Back');
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
@@ -59,8 +58,8 @@ test('leaving with an unsaved name asks first', async () => {
 test('the mailed code confirms the e-mail', async () => {
   const { account } = await openAccountPage('Confirm e-mail');
 
-  await fillForm({ Code: (await readMailedCode(server, account.email)).toLowerCase() });
-  await pressButton('Confirm');
+  await fillField('Code', (await readMailedCode(server, account.email)).toLowerCase());
+  await press('Confirm');
 
   expect(await screen.findByText('E-mail confirmed')).toBeOnTheScreen();
   expect((await account.request('GET', '/account')).emailConfirmed).toBe(true);
@@ -69,18 +68,19 @@ test('the mailed code confirms the e-mail', async () => {
 test('a wrong confirmation code is named beside the field', async () => {
   await openAccountPage('Confirm e-mail');
 
-  await fillForm({ Code: 'AAAA-AAAA' });
-  await pressButton('Confirm');
+  await fillField('Code', 'AAAA-AAAA');
+  await press('Confirm');
 
   expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
 });
 
 test('a mistyped address can be replaced before it is confirmed', async () => {
   const { account } = await openAccountPage('Confirm e-mail');
-  await pressButton('Use another address');
+  await press('Use another address');
 
-  await fillForm({ 'New e-mail': `new.${account.email}`, 'Current password': account.password });
-  await pressButton('Change e-mail');
+  await fillField('New e-mail', `new.${account.email}`);
+  await fillField('Current password', account.password);
+  await press('Change e-mail');
 
   expect(await screen.findByText(new RegExp(`sent to new.${account.email}`))).toBeOnTheScreen();
 });
@@ -88,8 +88,9 @@ test('a mistyped address can be replaced before it is confirmed', async () => {
 test('changing the password keeps this phone signed in', async () => {
   const { account } = await openAccountPage(/Change password/);
 
-  await fillForm({ 'Current password': account.password, 'New password': 'a new passphrase' });
-  await pressButton('Change password');
+  await fillField('Current password', account.password);
+  await fillField('New password', 'a new passphrase');
+  await press('Change password');
 
   expect(await screen.findByRole('heading', { name: 'Account' })).toBeOnTheScreen();
   await expect(server.signIn(account.email, 'a new passphrase')).resolves.toBeDefined();
@@ -98,8 +99,9 @@ test('changing the password keeps this phone signed in', async () => {
 test('a wrong current password is named and signs nobody out', async () => {
   await openAccountPage(/Change password/);
 
-  await fillForm({ 'Current password': 'wrong', 'New password': 'a new passphrase' });
-  await pressButton('Change password');
+  await fillField('Current password', 'wrong');
+  await fillField('New password', 'a new passphrase');
+  await press('Change password');
 
   expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
 });
@@ -107,12 +109,13 @@ test('a wrong current password is named and signs nobody out', async () => {
 test('a forgotten password is reset with the mailed code, which signs in', async () => {
   const account = await server.createAccount();
   await openPasswordReset(account.email);
-  await pressButton('Send code');
+  await press('Send code');
   await screen.findByText('Check your inbox');
 
   const code = await readMailedCode(server, account.email, /reset/);
-  await fillForm({ Code: code, 'New password': 'a new passphrase' });
-  await pressButton('Save and sign in');
+  await fillField('Code', code);
+  await fillField('New password', 'a new passphrase');
+  await press('Save and sign in');
 
   expect(await screen.findByRole('heading', { name: 'Vehicles' })).toBeOnTheScreen();
   await expect(server.signIn(account.email, 'a new passphrase')).resolves.toBeDefined();
@@ -121,7 +124,7 @@ test('a forgotten password is reset with the mailed code, which signs in', async
 test('an unknown address gets the same reset screen', async () => {
   await openPasswordReset(`${crypto.randomUUID()}@example.com`);
 
-  await pressButton('Send code');
+  await press('Send code');
 
   expect(await screen.findByText(/has an account, we’ve sent it a code/)).toBeOnTheScreen();
 });
@@ -129,7 +132,7 @@ test('an unknown address gets the same reset screen', async () => {
 test('entering an existing reset code needs the address first', async () => {
   await openPasswordReset('');
 
-  await pressButton('I already have a code');
+  await press('I already have a code');
 
   expect(await screen.findByText('Enter your e-mail address.')).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from './actions';
-import { renderApp, server } from '../../support';
+import { press, renderApp, server } from '../../support';
 
 async function openDevicesWithSecondSession() {
   const account = await server.createAccount();
@@ -22,7 +21,7 @@ test('unblocking the only blocked scanner shows the empty state', async () => {
   await renderApp({ account, path: '/account/blocked' });
   await screen.findByText('Bad parking');
 
-  await pressButton('Unblock');
+  await press('Unblock');
 
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
 });
@@ -30,8 +29,8 @@ test('unblocking the only blocked scanner shows the empty state', async () => {
 test('signing out another device ends its session and removes its row', async () => {
   const requestAsOtherDevice = await openDevicesWithSecondSession();
 
-  await pressButton('Sign out Pixel 9');
-  await pressButton('Sign out');
+  await press('Sign out Pixel 9');
+  await press('Sign out');
 
   await waitFor(() => expect(screen.queryByText('Pixel 9')).toBeNull());
   await expect(requestAsOtherDevice()).rejects.toThrow('401');
@@ -40,8 +39,8 @@ test('signing out another device ends its session and removes its row', async ()
 test('signing out all other devices keeps this one', async () => {
   const requestAsOtherDevice = await openDevicesWithSecondSession();
 
-  await pressButton('Sign out all other devices');
-  await pressButton('Sign out');
+  await press('Sign out all other devices');
+  await press('Sign out');
 
   await screen.findByText('Signed out');
   await expect(requestAsOtherDevice()).rejects.toThrow('401');

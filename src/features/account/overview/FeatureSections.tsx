@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { type Entitlements, type Tier, useAccount } from '@/api';
 import { Panel, Section } from '@/components';
+import { GiftRow } from '@/features/gift';
 import { useTranslation } from '@/locales';
 
 import { RouteRow } from './RouteRow';
@@ -29,35 +30,26 @@ export function FeatureSections(): ReactElement {
             label={t('account.links.orders')}
             badge={getLockBadge('stickerOrders', 'premium')}
           />
-          <RouteRow
-            route="/account/gift"
-            icon="gift-outline"
-            label={t('account.links.gift')}
-            badge={getLockBadge('scentGift', 'premium')}
-          />
+          <GiftRow />
         </Panel>
       </Section>
 
       <Section title={t('account.sections.alerts')}>
         <Panel>
-          <RouteRow
-            route="/preferences"
-            icon="bell-outline"
-            label={t('account.links.notifications')}
-          />
+          <RouteRow route="/preferences" icon="bell-outline" label={t('preferences.title')} />
           <RouteRow
             route="/quick-replies"
             icon="message-reply-text-outline"
-            label={t('account.links.quickReplies')}
+            label={t('quickReplies.title')}
             badge={getLockBadge('customReplies', 'ultimate')}
           />
           <RouteRow
             route="/recipients"
             icon="account-multiple-outline"
-            label={t('account.links.recipients')}
+            label={t('recipients.title')}
             badge={getLockBadge('recipients', 'ultimate')}
           />
-          <RouteRow route="/invite" icon="email-open-outline" label={t('account.links.invites')} />
+          <RouteRow route="/invite" icon="email-open-outline" label={t('invites.title')} />
         </Panel>
       </Section>
 
@@ -66,13 +58,13 @@ export function FeatureSections(): ReactElement {
           <RouteRow
             route="/page-theme"
             icon="palette-outline"
-            label={t('account.links.pageTheme')}
+            label={t('pageTheme.title')}
             badge={getLockBadge('pageThemes', 'ultimate')}
           />
           <RouteRow
             route="/analytics"
             icon="chart-bar"
-            label={t('account.links.analytics')}
+            label={t('analytics.title')}
             badge={getLockBadge('analytics', 'ultimate')}
           />
           <RouteRow route="/account/blocked" icon="cancel" label={t('account.blocked.title')} />
