@@ -51,9 +51,9 @@ async def invite_member(
 async def invite_members(
     uow: UnitOfWork, *, owner: User, inviter: User, role: MembershipRole, emails: Collection[str]
 ) -> dict[str, UUID]:
-    """Invite the drivers or managers among `emails` who have no membership yet.
+    """Invite each of `emails` that has no membership yet, without a throttle or a count limit.
 
-    Returns the membership ID of each address except the owner's own. The caller throttles.
+    Returns the membership ID of each address except the owner's own.
     """
     owner = await _lock_entitled_owner(uow, owner, role)
     known_ids = await find_membership_ids(uow, owner=owner, role=role, emails=emails)

@@ -5,7 +5,6 @@ from sqlalchemy import select
 from starlette.responses import JSONResponse
 
 from kerbnote.accounts.models import User
-from kerbnote.billing.account_data import erase_billing_data
 from kerbnote.billing.models import Subscription
 from kerbnote.billing.recheck import recheck_subscriptions
 from tests.support.app_store import to_milliseconds
@@ -26,11 +25,6 @@ async def google_subscriber(owner, google_play):
     google_play.set_subscription("token", expires_at=PERIOD_END)
     await verify_receipt(owner, "google_play", "token")
     return owner
-
-
-async def erase_account(harness, account):
-    async with harness.runtime.open_unit_of_work() as uow:
-        await erase_billing_data(uow, await uow.session.get_one(User, account.id))
 
 
 async def list_transaction_ids(harness):
@@ -155,17 +149,11 @@ async def test_concurrent_workers_check_a_subscription_once(
     assert google_play.read_count == 2  # The verification and one check.
 
 
-async def test_deletion_ends_the_entitlement_at_once(harness, google_subscriber):
-    await erase_account(harness, google_subscriber)
-
-    assert await get_tier(google_subscriber) == "free"
-
-
 async def test_deletion_cancels_on_google_play_after_an_outage(
     harness, google_subscriber, google_play
 ):
     google_play.error_status_code = 503
-    await erase_account(harness, google_subscriber)
+    await google_subscriber.request_json("DELETE", "/account")
     await harness.advance_clock(seconds=30)
     google_play.error_status_code = None
 
@@ -176,8 +164,14 @@ async def test_deletion_cancels_on_google_play_after_an_outage(
 
 
 async def test_deletion_erases_an_app_store_subscription(harness, apple_subscriber):
-    await erase_account(harness, apple_subscriber)
+    await apple_subscriber.request_json("DELETE", "/account")
 
     await harness.advance_clock(seconds=30)
 
     assert await list_transaction_ids(harness) == []
+
+
+async def test_deletion_ends_the_entitlement_at_once(harness, google_subscriber):
+    await google_subscriber.request_json("DELETE", "/account")
+
+    assert (await harness.execute(select(User.tier))).scalars().all() == ["free"]

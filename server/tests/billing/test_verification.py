@@ -1,9 +1,7 @@
 import asyncio
 
 import pytest
-from sqlalchemy import update
 
-from kerbnote.accounts.models import User
 from tests.support.billing import PERIOD_END, get_tier, verify_receipt
 
 pytestmark = pytest.mark.usefixtures("production_stores")
@@ -118,7 +116,7 @@ async def test_new_purchase_by_another_account_moves_the_subscription(harness, o
 
 async def test_subscription_of_a_deleted_account_can_be_restored(harness, owner, app_store):
     app_store.set_subscription("1000", expires_at=PERIOD_END, account_id=str(owner.id))
-    await harness.execute(update(User).values(deleted_at=harness.clock.now()))
+    await owner.request_json("DELETE", "/account")
 
     response = await verify_receipt(await harness.create_account(), "app_store", "1000")
 

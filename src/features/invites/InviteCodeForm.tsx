@@ -10,7 +10,7 @@ import { useTranslation } from '@/locales';
 
 api.enhanceEndpoints({
   endpoints: {
-    acceptInvite: { invalidatesTags: ['memberships', 'account', 'vehicles', 'alerts'] },
+    acceptInvite: { invalidatesTags: ['memberships', 'account', 'vehicles', 'alerts', 'fleet'] },
   },
 });
 

@@ -25,8 +25,8 @@ export function CurrentPlan({
   const paymentAction = { label: t('plans.action.manage'), onPress: onManage };
 
   function describeNextStep(): string | undefined {
-    if (subscription?.status === 'grace_period') return undefined;
-    if (subscription?.status !== 'active') return t('plans.status.free');
+    if (!subscription) return t('plans.status.free');
+    if (subscription.status !== 'active') return undefined;
     const { renewalTier } = subscription;
     if (!renewalTier) return t('plans.status.ends', { date });
     return renewalTier === tier

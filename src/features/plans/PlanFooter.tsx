@@ -1,10 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { BillingStatus, Plan } from '@/api';
-import { Banner, Button, ConfirmDialog } from '@/components';
+import { Banner, Button, ConfirmDialog, Icon, Text } from '@/components';
 import { useTranslation } from '@/locales';
 import type { StorePlan } from '@/services/billing/types';
 import { useIsOnline } from '@/store';
+import { sizes, spacing } from '@/theme';
 
 import type { PlanAction } from './planAction';
 import type { PurchaseFlow } from './usePurchaseFlow';
@@ -44,6 +46,33 @@ export function PlanFooter({
     else if (storePlan) void flow.purchasePlan(storePlan.planId);
   }
 
+  function renderAction(): ReactElement {
+    if (notice?.isUnverified) {
+      return <Button label={t('common.retry')} icon="refresh" onPress={flow.retryVerification} />;
+    }
+    const label = t(`plans.action.${action}`, { tier, date });
+    if (action === 'current' || action === 'scheduled') {
+      return (
+        <View style={styles.statement}>
+          <Icon name={action === 'current' ? 'check-circle' : 'calendar-clock'} color="success" />
+          <Text variant="bodyMedium" style={styles.label}>
+            {label}
+          </Text>
+        </View>
+      );
+    }
+    const hasNoPrice = isPurchase && !storePlan;
+    return (
+      <Button
+        label={hasNoPrice && !isOnline ? t('plans.action.offline') : label}
+        variant={action === 'upgrade' ? 'primary' : 'secondary'}
+        loading={flow.operation === 'purchase'}
+        disabled={hasNoPrice}
+        onPress={needsConfirmation ? () => setIsConfirming(true) : applyAction}
+      />
+    );
+  }
+
   return (
     <>
       {notice && (
@@ -54,21 +83,7 @@ export function PlanFooter({
           onDismiss={flow.clearNotice}
         />
       )}
-      {notice?.isUnverified ? (
-        <Button label={t('common.retry')} icon="refresh" onPress={flow.retryVerification} />
-      ) : (
-        <Button
-          label={
-            isPurchase && !storePlan && !isOnline
-              ? t('plans.action.offline')
-              : t(`plans.action.${action}`, { tier, date })
-          }
-          variant={action === 'upgrade' ? 'primary' : 'secondary'}
-          loading={flow.operation === 'purchase'}
-          disabled={action === 'current' || action === 'scheduled' || (isPurchase && !storePlan)}
-          onPress={needsConfirmation ? () => setIsConfirming(true) : applyAction}
-        />
-      )}
+      {renderAction()}
       <ConfirmDialog
         visible={isConfirming}
         icon="swap-vertical"
@@ -86,3 +101,14 @@ export function PlanFooter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  statement: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+});

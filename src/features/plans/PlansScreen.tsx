@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { type BillingStatus, type Plan, useGetBillingStatusQuery, useListPlansQuery } from '@/api';
@@ -57,9 +58,13 @@ function Plans({ plans, status, onRefresh }: PlansProps): ReactElement {
   const isOnline = useIsOnline();
   const { storePlans, reloadPrices } = useStorePrices();
   const flow = usePurchaseFlow(status);
-  const [selectedIndex, setSelectedIndex] = useState(() =>
-    Math.min(plans.findIndex(({ tier }) => tier === status.tier) + 1, plans.length - 1),
-  );
+  const { tier: linkedTier } = useLocalSearchParams<{ tier?: string }>();
+  // A locked feature links to the plan that includes it. Otherwise the next plan up is selected.
+  const [selectedIndex, setSelectedIndex] = useState(() => {
+    const tiers: string[] = plans.map(({ tier }) => tier);
+    const nextIndex = Math.min(tiers.indexOf(status.tier) + 1, tiers.length - 1);
+    return Math.max(tiers.indexOf(linkedTier ?? ''), nextIndex);
+  });
   const plan = plans[selectedIndex];
   const subscriptionProvider = status.subscription?.billingProvider;
 

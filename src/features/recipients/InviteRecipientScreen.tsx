@@ -35,6 +35,7 @@ export function InviteRecipientScreen(): ReactElement {
           name="email"
           label={t('recipients.form.email')}
           hint={t('recipients.form.emailHint')}
+          placeholder={t('recipients.form.emailPlaceholder')}
           returnKeyType="done"
         />
       </Panel>

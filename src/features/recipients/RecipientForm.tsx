@@ -31,7 +31,7 @@ export function RecipientForm({
   const formik = useFormik({
     initialValues,
     validationSchema: object({
-      email: createEmailSchema(t),
+      email: createEmailSchema(t).required(t('recipients.form.emailRequired')),
       vehicleIds: array().min(1, t('recipients.form.vehicleRequired')),
     }),
     async onSubmit(values, { setFieldError }): Promise<void> {

@@ -81,7 +81,10 @@ function RecipientList({
           icon="lock-outline"
           title={t('recipients.paused.title')}
           message={t('recipients.paused.message')}
-          action={{ label: t('common.seePlans'), onPress: () => router.push('/plans') }}
+          action={{
+            label: t('common.seePlans'),
+            onPress: () => router.push('/plans?tier=ultimate'),
+          }}
         />
       )}
       <Section

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { inviteRecipient, readInviteCode } from '../../../dev/tools/invites';
-import { renderApp, server } from '../../support';
+import { fillField, press, renderApp, server } from '../../support';
 
 let owner, member, code;
 
@@ -15,8 +15,8 @@ beforeEach(async () => {
 
 async function submitCode(text) {
   await renderApp({ account: member, path: '/invite' });
-  fireEvent.changeText(await screen.findByLabelText('Invite code'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Accept invite' }));
+  await fillField('Invite code', text);
+  await press('Accept invite');
 }
 
 test.each([
@@ -45,6 +45,15 @@ test('a link that launches the app fills in the code', async () => {
   expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue(code);
 });
 
+test('Back from a link that launched the app leads to the home screen', async () => {
+  await renderApp({ account: member, path: `/invite/${code}` });
+  await screen.findByLabelText('Invite code');
+
+  await press('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Vehicles' })).toBeOnTheScreen();
+});
+
 test('a link opened in the running app fills in the code', async () => {
   await renderApp({ account: member, path: '/plans' });
 
@@ -56,7 +65,7 @@ test('a link opened in the running app fills in the code', async () => {
 test('a link opened while signed out leads to the sign-in form', async () => {
   await renderApp({ path: `/invite/${code}` });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+  await press('Continue');
 
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
 });
@@ -66,10 +75,10 @@ test('a link opened while signed out survives a restart and the sign-in', async 
   await screen.findByText('You’ve been invited');
   await app.restart();
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Sign in' }));
-  fireEvent.changeText(screen.getByLabelText('E-mail'), member.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), member.password);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await press('Sign in', 'tab');
+  await fillField('E-mail', member.email);
+  await fillField('Password', member.password);
+  await press('Sign in');
 
   expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue(code);
 });
@@ -77,8 +86,8 @@ test('a link opened while signed out survives a restart and the sign-in', async 
 test('leaving removes the membership on both sides', async () => {
   await submitCode(code);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Leave Alex Morgan' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Leave' }));
+  await press('Leave Alex Morgan');
+  await press('Leave');
 
   expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
   expect((await owner.request('GET', '/recipients')).items).toEqual([]);

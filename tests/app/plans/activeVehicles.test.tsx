@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { renderApp, server } from '../../support';
+import { press, renderApp, server } from '../../support';
 
 async function openAfterDowngrade(tier) {
   const account = await server.createAccount({ tier: 'ultimate' });
@@ -21,8 +21,8 @@ test('on Free, the chosen vehicle replaces the oldest as the active one', async 
   const account = await openAfterDowngrade('free');
   expect(await screen.findByRole('radio', { name: 'Hatch' })).toBeChecked();
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Van' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Keep this one active' }));
+  await press('Van', 'radio');
+  await press('Keep this one active');
 
   await screen.findByText('Active vehicles saved');
   expect(await listActiveNicknames(account)).toEqual(['Van']);
@@ -33,9 +33,9 @@ test('on Premium, a fourth vehicle can be ticked only after another is unticked'
   await screen.findByText('3 of 3 chosen');
   expect(screen.getByRole('checkbox', { name: 'Scooter' })).toBeDisabled();
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Camper' }));
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Scooter' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Keep these 3 active' }));
+  await press('Camper', 'checkbox');
+  await press('Scooter', 'checkbox');
+  await press('Keep these 3 active');
 
   await screen.findByText('Active vehicles saved');
   expect(await listActiveNicknames(account)).toEqual(['Hatch', 'Van', 'Scooter']);

@@ -1,7 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp, server } from '../../support';
-import { createTestServices } from '../../support/services';
+import { createTestServices, press, renderApp, server } from '../../support';
 
 async function openPlans({ tier, outcome = 'purchased', billing = {} } = {}) {
   const account = await server.createAccount({ tier });
@@ -10,14 +9,6 @@ async function openPlans({ tier, outcome = 'purchased', billing = {} } = {}) {
   const app = await renderApp({ account, services, path: '/plans' });
   await screen.findByRole('radio', { name: /^Premium, (£|Price)/ });
   return { ...app, account };
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function selectPlan(name) {
-  fireEvent.press(screen.getByRole('radio', { name: new RegExp(`^${name},`) }));
 }
 
 async function getTier(account) {
@@ -38,7 +29,7 @@ test('lists every plan with the store’s price and marks the current one', asyn
 test('a selected plan shows what it adds to the plan below it', async () => {
   await openPlans();
 
-  selectPlan('Ultimate');
+  await press(/^Ultimate,/, 'radio');
 
   expect(screen.getByRole('heading', { name: 'Everything in Premium, plus' })).toBeOnTheScreen();
   expect(screen.getByText('Up to 10 vehicles')).toBeOnTheScreen();
@@ -46,10 +37,16 @@ test('a selected plan shows what it adds to the plan below it', async () => {
   expect(screen.queryByText('Quiet hours')).toBeNull();
 });
 
+test('a link from a locked feature selects the plan that includes it', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/plans?tier=ultimate' });
+
+  expect(await screen.findByRole('radio', { name: /^Ultimate,/ })).toBeChecked();
+});
+
 test('buying a plan grants it and shows its renewal date', async () => {
   const { account } = await openPlans();
 
-  pressButton('Get Premium');
+  await press('Get Premium');
 
   expect(await screen.findByText('You’re on Premium')).toBeOnTheScreen();
   expect(screen.getByText(/^Renews on \d+ \w+ \d{4}$/)).toBeOnTheScreen();
@@ -62,7 +59,7 @@ test.each([
 ])('a %s purchase says so and grants nothing', async (outcome, message) => {
   const { account } = await openPlans({ outcome });
 
-  pressButton('Get Premium');
+  await press('Get Premium');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(await getTier(account)).toBe('free');
@@ -70,7 +67,7 @@ test.each([
 
 test('a pending purchase completes when the store delivers it', async () => {
   const { services } = await openPlans({ outcome: 'pending' });
-  pressButton('Get Premium');
+  await press('Get Premium');
   await screen.findByText('Waiting for your payment');
 
   services.billing.deliverPurchase('premium');
@@ -85,7 +82,7 @@ test('an unavailable store disables buying until a retry reaches it', async () =
   expect(screen.getByRole('button', { name: 'Get Premium' })).toBeDisabled();
   services.billing.outcome = 'purchased';
 
-  pressButton('Try again');
+  await press('Try again');
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Get Premium' })).toBeEnabled());
 });
@@ -95,7 +92,7 @@ test('buying offline needs a connection and never opens the store', async () => 
   const { goOffline } = await openPlans({ billing: { purchase } });
   await goOffline();
 
-  pressButton('Get Premium');
+  await press('Get Premium');
 
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   expect(purchase).not.toHaveBeenCalled();
@@ -110,7 +107,7 @@ test('a purchase interrupted before verification completes at the next launch', 
     network.setOnline(false);
     return purchase(...args);
   };
-  pressButton('Get Premium');
+  await press('Get Premium');
   await screen.findByText('Your purchase is safe');
   expect(await getTier(app.account)).toBe('free');
 
@@ -124,7 +121,7 @@ test('restoring grants the store account’s plan', async () => {
   const receipts = [{ billingProvider: 'dev', receipt: 'ultimate' }];
   await openPlans({ billing: { restore: async () => ({ status: 'purchased', receipts }) } });
 
-  pressButton('Restore purchases');
+  await press('Restore purchases');
 
   expect(await screen.findByText('You’re on Ultimate')).toBeOnTheScreen();
 });
@@ -132,19 +129,19 @@ test('restoring grants the store account’s plan', async () => {
 test('restoring without a purchase says that there is none', async () => {
   await openPlans();
 
-  pressButton('Restore purchases');
+  await press('Restore purchases');
 
   expect(await screen.findByText(/no Kerbnote plan to restore/)).toBeOnTheScreen();
 });
 
 test('a downgrade explains its effect before it opens the store', async () => {
   const { account } = await openPlans({ tier: 'ultimate' });
-  selectPlan('Premium');
+  await press(/^Premium,/, 'radio');
 
-  pressButton('Change to Premium');
+  await press('Change to Premium');
   expect(await screen.findByText(/up to 3 vehicles stay active/)).toBeOnTheScreen();
   expect(await getTier(account)).toBe('ultimate');
-  pressButton('Continue');
+  await press('Continue');
 
   expect(await screen.findByText('You’re on Premium')).toBeOnTheScreen();
 });
@@ -152,10 +149,10 @@ test('a downgrade explains its effect before it opens the store', async () => {
 test('changing to Free opens the store’s subscription page', async () => {
   const openSubscriptionManagement = jest.fn();
   await openPlans({ tier: 'premium', billing: { openSubscriptionManagement } });
-  selectPlan('Free');
+  await press(/^Free,/, 'radio');
 
-  pressButton('Change to Free');
-  fireEvent.press(await screen.findByRole('button', { name: 'Cancel in the store' }));
+  await press('Change to Free');
+  await press('Cancel in the store');
 
   expect(openSubscriptionManagement).toHaveBeenCalledWith('dev');
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   addRecipient,
@@ -6,7 +6,7 @@ import {
   inviteRecipient,
   readInviteCode,
 } from '../../../dev/tools/invites';
-import { renderApp, server } from '../../support';
+import { fillField, press, renderApp, server } from '../../support';
 
 let owner, hatch, camper;
 
@@ -16,21 +16,17 @@ beforeEach(async () => {
   camper = await owner.addVehicle({ nickname: 'Camper' });
 });
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitInviteForm(email, nickname) {
-  fireEvent.changeText(await screen.findByLabelText('Their e-mail'), email);
-  if (nickname) fireEvent.press(await screen.findByRole('checkbox', { name: nickname }));
-  await pressButton('Send invite');
+  await fillField('Their e-mail', email);
+  if (nickname) await press(nickname, 'checkbox');
+  await press('Send invite');
 }
 
 async function openWithActiveRecipient() {
   const member = await server.createAccount({ name: 'Sam Taylor' });
   await addRecipient(server, owner, [hatch], member);
   await renderApp({ account: owner, path: '/recipients' });
-  await pressButton(/Sam Taylor/);
+  await press(/Sam Taylor/);
   return member;
 }
 
@@ -49,13 +45,13 @@ test('acceptance check 11: the owner and an active recipient both receive an ale
     });
   }
   await renderApp({ account: owner, path: '/recipients' });
-  await pressButton('Invite someone');
+  await press('Invite someone');
   await submitInviteForm(member.email, 'Blue hatch');
   await screen.findByText('Invited');
   await renderApp({ account: member, path: '/invite' });
   const code = await readInviteCode(server, member.email);
-  fireEvent.changeText(await screen.findByLabelText('Invite code'), code);
-  await pressButton('Accept invite');
+  await fillField('Invite code', code);
+  await press('Accept invite');
   await screen.findByText('Alex Morgan');
 
   await server.sendAlert(hatch, 'window_open');
@@ -123,8 +119,8 @@ test('resending mails a new code', async () => {
   const firstCode = await readInviteCode(server, email);
   await renderApp({ account: owner, path: '/recipients' });
 
-  await pressButton(new RegExp(email));
-  await pressButton('Resend invite');
+  await press(new RegExp(email));
+  await press('Resend invite');
 
   await screen.findByText(`Invite sent to ${email}`);
   expect(await readInviteCode(server, email)).not.toBe(firstCode);
@@ -133,9 +129,9 @@ test('resending mails a new code', async () => {
 test('changing a recipient’s vehicles updates the list and their access', async () => {
   const member = await openWithActiveRecipient();
 
-  await pressButton('Choose vehicles');
-  fireEvent.press(await screen.findByRole('checkbox', { name: camper.nickname }));
-  await pressButton('Save');
+  await press('Choose vehicles');
+  await press(camper.nickname, 'checkbox');
+  await press('Save');
 
   expect(await screen.findByText('Blue hatch, Camper')).toBeOnTheScreen();
   expect(await listNicknames(member)).toEqual(['Blue hatch', 'Camper']);
@@ -144,9 +140,9 @@ test('changing a recipient’s vehicles updates the list and their access', asyn
 test('removing a recipient ends their access', async () => {
   const member = await openWithActiveRecipient();
 
-  await pressButton('Remove');
+  await press('Remove');
   await screen.findByText('Remove Sam Taylor?');
-  await pressButton('Remove');
+  await press('Remove');
 
   expect(await screen.findByText('Share alerts with your family')).toBeOnTheScreen();
   expect(await listNicknames(member)).toEqual([]);
