@@ -2,11 +2,8 @@ import type { TranslationKey } from '@/locales';
 
 import type { DevAccount } from '../../tools/devClient';
 import { readMailedCode } from '../../tools/mailedCodes';
+import { pressButton } from '../screenshots/actions';
 import type { Scene, SceneContext, Scenes } from '../screenshots/scene';
-
-function pressButton({ page, t }: SceneContext, key: TranslationKey): Promise<void> {
-  return page.getByRole('button', { name: t(key), exact: true }).click();
-}
 
 function fillField({ page, t }: SceneContext, key: TranslationKey, text: string): Promise<void> {
   return page.getByRole('textbox', { name: t(key), exact: true }).fill(text);
