@@ -7,6 +7,7 @@ from types import FrameType
 
 import uvicorn
 from fastapi import FastAPI
+from pydantic_settings import BaseSettings
 
 from kerbnote.billing.stores.settings import AppStoreSettings, GooglePlaySettings
 from kerbnote.core.command_errors import check_settings, exit_with_error
@@ -71,7 +72,7 @@ def create_worker_app() -> FastAPI:
 
 def _check_configuration() -> None:
     """Fail in the parent process, which would otherwise restart a failing worker for ever."""
-    store_settings = {
+    store_settings: dict[str, type[BaseSettings]] = {
         "APP_STORE_KEY_PATH": AppStoreSettings,
         "GOOGLE_PLAY_SERVICE_ACCOUNT_PATH": GooglePlaySettings,
     }
