@@ -3,20 +3,15 @@ import { randomUUID } from 'node:crypto';
 import type { Recipient } from '@/api/generated';
 
 import type { DevAccount, DevClient } from './devClient';
+import { readMailedCode } from './mailedCodes';
 
 export function createUniqueEmail(name: string): string {
   return `${name}.${randomUUID().slice(0, 6)}@example.com`;
 }
 
 /** Returns the code in the newest invite mailed to `email`. */
-export async function readInviteCode(server: DevClient, email: string): Promise<string> {
-  const { items } = await server.request<{ items: { text: string }[] }>(
-    'GET',
-    `/dev/mail?recipient=${encodeURIComponent(email)}`,
-  );
-  const code = items.flatMap(({ text }) => text.match(/^\w{4}-\w{4}-\w{4}$/m) ?? []).at(-1);
-  if (!code) throw new Error(`No invite was mailed to email=${email}`);
-  return code;
+export function readInviteCode(server: DevClient, email: string): Promise<string> {
+  return readMailedCode(server, email, 3);
 }
 
 export function inviteRecipient(

@@ -108,11 +108,13 @@ test('a wrong current password is named and signs nobody out', async () => {
 
 test('a forgotten password is reset with the mailed code, which signs in', async () => {
   const account = await server.createAccount();
+  // Sends the sign-up's code first, so that the reset code is the newest.
+  await readMailedCode(server, account.email);
   await openPasswordReset(account.email);
   await press('Send code');
   await screen.findByText('Check your inbox');
 
-  const code = await readMailedCode(server, account.email, /reset/);
+  const code = await readMailedCode(server, account.email);
   await fillField('Code', code);
   await fillField('New password', 'a new passphrase');
   await press('Save and sign in');
