@@ -3,6 +3,7 @@ import type { TranslationKey } from '@/locales';
 
 import type { DevAccount } from '../../tools/devClient';
 import { addRecipient } from '../../tools/invites';
+import { pressButton } from '../screenshots/actions';
 import type { Scene, SceneContext, Scenes } from '../screenshots/scene';
 
 const GARAGE: VehicleCreate[] = [
@@ -26,13 +27,6 @@ async function createGarage(
   const vehicles: Vehicle[] = [];
   for (const fields of garage) vehicles.push(await account.addVehicle(fields));
   return { account, vehicles };
-}
-
-function pressButton({ page, t }: SceneContext, key: TranslationKey): Promise<void> {
-  return page
-    .getByRole('button', { name: t(key) })
-    .last()
-    .click();
 }
 
 /** Opens `path`, in which "[id]" is the first vehicle, then presses the buttons named by `keys`. */
@@ -105,7 +99,10 @@ export default {
     await createScene('/', 'premium', [LONGEST_VEHICLE, ...GARAGE.slice(1)])(context);
     await context.goOffline();
   },
-  'home-fab': createScene('/', 'premium', GARAGE, 'vehicles.home.add'),
+  async 'home-fab'(context) {
+    await createScene('/', 'premium', GARAGE)(context);
+    await context.page.getByLabel(context.t('vehicles.home.add'), { exact: true }).click();
+  },
   async 'home-menu'(context) {
     await createScene('/', 'premium', GARAGE)(context);
     await context.page.getByLabel(context.t('vehicles.menu.open', { nickname: 'Camper' })).click();

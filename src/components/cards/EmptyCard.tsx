@@ -66,7 +66,7 @@ export function LockedFeature({ tier, ...props }: LockedFeatureProps): ReactElem
     <EmptyCard
       colour="purple"
       badge={<Badge icon="lock-outline" label={label} />}
-      action={{ label: t('common.seePlans'), onPress: () => router.push('/plans') }}
+      action={{ label: t('common.seePlans'), onPress: () => router.push(`/plans?tier=${tier}`) }}
       {...props}
     />
   );

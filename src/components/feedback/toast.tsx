@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
+import { useIsOnline } from '@/store';
 import { motion, radii, shadows, sizes, spacing, useTheme } from '@/theme';
 
 import { haptics } from './haptics';
@@ -62,11 +63,13 @@ const toastConfig = { success: renderToast, error: renderToast, info: renderToas
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
   const duration = useReducedMotion() ? 0 : motion.overlayDuration;
   return (
     <Toast
       config={toastConfig}
-      topOffset={insets.top + spacing.sm}
+      // Below the header and the offline strip, so that the back button stays within reach.
+      topOffset={insets.top + sizes.touchTarget + 2 * spacing.md + (isOnline ? 0 : spacing.xl)}
       animationConfig={{ type: 'timing', duration }}
     />
   );

@@ -67,7 +67,7 @@ export function VehicleFields({ vehicle }: { vehicle?: Vehicle }): ReactElement 
             label={t('vehicles.form.emergencyNote')}
             description={t('vehicles.form.emergencyNoteLocked')}
             badge={t('common.tier.ultimate')}
-            onPress={() => router.push('/plans')}
+            onPress={() => router.push('/plans?tier=ultimate')}
           />
         )}
       </Panel>

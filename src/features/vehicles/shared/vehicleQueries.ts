@@ -7,6 +7,7 @@ import {
   getErrorCode,
   getPageItems,
   useGetVehicleQuery,
+  useLoadMore,
   type Vehicle,
   type VehiclePage,
 } from '@/api';
@@ -49,6 +50,7 @@ export function useVehicleList(search = ''): VehicleList {
   // While typing, the previous results stay on screen, unless the new search has failed.
   const data = query.error ? query.currentData : query.data;
   const vehicles = useMemo(() => (data ? getPageItems(data) : []), [data]);
+  const loadMore = useLoadMore(query);
   const firstPageLength = listQuery.data?.pages[0]?.items.length ?? 0;
 
   return {
@@ -56,9 +58,7 @@ export function useVehicleList(search = ''): VehicleList {
     vehicles,
     isSearchable: search !== '' || firstPageLength > MAX_UNSEARCHED_COUNT,
     isLoadingMore: query.isFetchingNextPage,
-    loadMore: () => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
+    loadMore,
   };
 }
 
