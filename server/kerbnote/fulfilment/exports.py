@@ -51,11 +51,12 @@ def write_csv(path: Path, text: str) -> None:
 
 
 def _build_row(shipment: Shipment) -> tuple[str | int | None, ...]:
+    address = dict(shipment.address or ())
     return (
         shipment.number,
         shipment.status,
         shipment.created_at.isoformat(timespec="seconds"),
-        *(shipment.address and getattr(shipment.address, name) for name in Address.model_fields),
+        *map(address.get, Address.model_fields),
         format_address(shipment.address),
         shipment.carrier,
         shipment.tracking_number,

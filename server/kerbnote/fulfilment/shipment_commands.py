@@ -88,8 +88,8 @@ def _build_table(shipments: Sequence[Shipment]) -> Table:
             str(shipment.number),
             shipment.status,
             f"{shipment.created_at:%Y-%m-%d}",
-            shipment.address and shipment.address.name,
-            shipment.address and shipment.address.country,
+            shipment.address.name if shipment.address else None,
+            shipment.address.country if shipment.address else None,
             shipment.tracking_number,
         )
     return table

@@ -47,7 +47,7 @@ class PostalRules:
 def load_postal_rules() -> dict[str, PostalRules]:
     """Return the rules by ISO 3166-1 alpha-2 code."""
     rules = {}
-    for territory in get_locale(Language.EN).territories:
+    for territory in map(str, get_locale(Language.EN).territories):
         # Territories include continents and unions, which have no postal rules.
         with suppress(ValueError):
             rules[territory] = _load_country_rules(territory)

@@ -32,7 +32,10 @@ async def test_postal_code_is_stored_as_its_country_writes_it(owner, country, ty
 @pytest.mark.parametrize(
     ("fields", "expected"),
     [
-        ({"postalCode": "12345"}, {"field": "postalCode", "reason": "invalid", "example": "EC1Y 8SY"}),
+        (
+            {"postalCode": "12345"},
+            {"field": "postalCode", "reason": "invalid", "example": "EC1Y 8SY"},
+        ),
         ({"postalCode": ""}, {"field": "postalCode", "reason": "required"}),
         ({"country": "US", "postalCode": "95014"}, {"field": "region", "reason": "required"}),
         ({"region": "Avon"}, {"field": "region", "reason": "unused"}),
