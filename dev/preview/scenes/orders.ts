@@ -56,7 +56,7 @@ export default {
 
   async 'design-label-refused'(context) {
     await openForm(context);
-    await chooseDesign(context, 'strip', 'white', 'Beep beep 🚗');
+    await chooseDesign(context, 'strip', 'white', 'Beep beep ★');
   },
 
   async 'design-loading'(context) {

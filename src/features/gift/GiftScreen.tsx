@@ -70,6 +70,7 @@ function GiftDetail({ gift }: { gift: Gift }): ReactElement {
         <Section title={format.month(latestShipment.createdAt)}>
           <ShipmentTimeline
             shipment={latestShipment}
+            printingIcon="package-variant-closed"
             getLabel={(status) => t(`gift.shipment.${status}`)}
           />
         </Section>

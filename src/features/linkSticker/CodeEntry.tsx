@@ -81,6 +81,7 @@ export function CodeEntry({ access, onType, onScan }: CodeEntryProps): ReactElem
             name="stickerCode"
             label={t('linkSticker.type.label')}
             hint={t('linkSticker.type.hint')}
+            placeholder="XXXX-XXXX"
             autoFocus={canScan}
             autoCapitalize="characters"
             autoComplete="off"

@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginTop: spacing.xs,
+    marginBottom: spacing.lg,
     marginHorizontal: spacing.lg,
     overflow: 'hidden',
     borderRadius: radii.sheet,

@@ -23,12 +23,19 @@ export function useScanHandler(): ScanHandler {
   // Frames arrive faster than renders, so these cannot be state.
   const seenOutcomes = useRef(new Map<string, ScanOutcome>());
   const isBusy = useRef(false);
+  const hasLostFocus = useRef(false);
 
+  // Returning from the next step starts afresh.
   useFocusEffect(
     useCallback(() => {
-      seenOutcomes.current.clear();
-      isBusy.current = false;
-      setOutcome(undefined);
+      if (hasLostFocus.current) {
+        seenOutcomes.current.clear();
+        isBusy.current = false;
+        setOutcome(undefined);
+      }
+      return () => {
+        hasLostFocus.current = true;
+      };
     }, []),
   );
 

@@ -14,7 +14,8 @@ test('a listed order opens with its tracking number', async () => {
   await markShipment(server, 'order', order, 'shipped');
   await renderApp({ account, path: '/orders' });
 
-  await press(/Blue hatch.*Shipped/s);
+  await screen.findByText('Shipped');
+  await press('Blue hatch');
 
   expect(await screen.findByText('KB123456785GB')).toBeOnTheScreen();
 });

@@ -56,11 +56,11 @@ PALETTES = {
     StickerBackground.BLUE: _create_palette("#2456A8", shade="#183C7C"),
     StickerBackground.TEAL: _create_palette("#1A6A70", shade="#104C52", accent="#FFC48A"),
     StickerBackground.GREEN: _create_palette("#1F6B4B", shade="#144D36", accent="#D6F08C"),
+    StickerBackground.BLACK: _create_palette("#161618", shade="#38383E", accent="#FFA726"),
     StickerBackground.YELLOW: _create_palette(
         YELLOW, shade="#F2B62E", text=INK, accent=INK, on_accent=WHITE
     ),
     StickerBackground.WHITE: _create_palette(
         WHITE, shade="#EFE4DB", text=INK, accent="#B5421A", on_accent=WHITE
     ),
-    StickerBackground.BLACK: _create_palette("#161618", shade="#38383E", accent="#FFA726"),
 }

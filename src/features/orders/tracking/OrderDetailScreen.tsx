@@ -87,7 +87,11 @@ function OrderDetail({
         labelLayer={order.labelLayer}
         label={order.design.label}
       />
-      <ShipmentTimeline shipment={order} getLabel={(status) => t(`orders.status.${status}`)} />
+      <ShipmentTimeline
+        shipment={order}
+        printingIcon="printer-outline"
+        getLabel={(status) => t(`orders.status.${status}`)}
+      />
       <Section footer={order.canChange ? t('orders.detail.changeNote') : undefined}>
         <Panel>
           <Row

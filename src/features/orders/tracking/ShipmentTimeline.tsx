@@ -5,20 +5,24 @@ import type { Shipment, ShipmentStatus } from '@/api';
 import { IconButton, type IconName, Panel, Row, showToast, TimelineRow } from '@/components';
 import { useTranslation } from '@/locales';
 
-const STEP_ICONS: Record<ShipmentStatus, IconName> = {
+const STEP_ICONS = {
   paid: 'check-circle-outline',
-  printing: 'package-variant-closed',
   shipped: 'truck-delivery-outline',
   cancelled: 'close-circle-outline',
-};
+} as const;
 
 interface ShipmentTimelineProps {
   shipment: Shipment;
+  printingIcon: IconName;
   /** The words for each status. */
   getLabel: (status: ShipmentStatus) => string;
 }
 
-export function ShipmentTimeline({ shipment, getLabel }: ShipmentTimelineProps): ReactElement {
+export function ShipmentTimeline({
+  shipment,
+  printingIcon,
+  getLabel,
+}: ShipmentTimelineProps): ReactElement {
   const { t, format } = useTranslation();
   const { status, trackingNumber, cancellationReason } = shipment;
   const times = {
@@ -48,7 +52,7 @@ export function ShipmentTimeline({ shipment, getLabel }: ShipmentTimelineProps):
       {steps.map((step) => (
         <TimelineRow
           key={step}
-          icon={STEP_ICONS[step]}
+          icon={step === 'printing' ? printingIcon : STEP_ICONS[step]}
           label={getLabel(step)}
           description={
             step === 'cancelled' && cancellationReason
