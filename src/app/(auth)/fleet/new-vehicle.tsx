@@ -1,0 +1,1 @@
+export { AddFleetVehicleScreen as default } from '@/features/fleet/vehicles/AddFleetVehicleScreen';

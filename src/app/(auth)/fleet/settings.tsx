@@ -1,0 +1,1 @@
+export { FleetSettingsScreen as default } from '@/features/fleet/settings/FleetSettingsScreen';
