@@ -60,7 +60,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       `${__dirname}/modules/store-billing/app.plugin.js`,
       { isStoreBuild: process.env.STORE_BUILD === '1' },
