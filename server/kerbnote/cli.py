@@ -9,8 +9,6 @@ import typer
 from kerbnote.core.command_errors import check_settings, exit_on_database_outage
 from kerbnote.core.settings import DatabaseSettings
 from kerbnote.fulfilment import batch_commands, shipment_commands
-from kerbnote.migrations import upgrade_database
-from kerbnote.serving import run_server
 
 # Four workers stay within PostgreSQL's default of 100 connections.
 DEFAULT_WORKER_COUNT = min(os.cpu_count() or 1, 4)
@@ -36,6 +34,8 @@ def parse_trusted_proxies(value: str) -> list[str]:
 @cli.command()
 def migrate() -> None:
     """Bring the schema of the database at DATABASE_URL up to date."""
+    from kerbnote.migrations import upgrade_database
+
     check_settings(DatabaseSettings)
     with exit_on_database_outage():
         upgrade_database(DatabaseSettings().database_url)
@@ -58,6 +58,9 @@ def serve(
     ] = "",
 ) -> None:
     """Serve the API and the scanner page, and run deliveries and jobs."""
+    # Importing the whole application would double the start-up time of every other command.
+    from kerbnote.serving import run_server
+
     run_server(
         host=host,
         port=port,
