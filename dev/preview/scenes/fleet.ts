@@ -48,7 +48,8 @@ function press(key: TranslationKey, role: 'button' | 'tab' | 'radio' = 'button')
 }
 
 function pressText(text: string): Step {
-  return ({ page }) => page.getByText(text, { exact: true }).filter({ visible: true }).last().click();
+  return ({ page }) =>
+    page.getByText(text, { exact: true }).filter({ visible: true }).last().click();
 }
 
 function chooseFile(content: string, encoding: BufferEncoding = 'utf8'): Step {

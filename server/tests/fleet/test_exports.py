@@ -44,7 +44,17 @@ async def test_exports_escape_formulas(harness, owner):
 @pytest.mark.parametrize("language", ["en", "es", "de", "fr"])
 async def test_vehicle_export_imports_again_unchanged(owner, driver, language):
     await owner.patch_json("/account", language=language)
-    nicknames = ["=1+1", "'=2", "-", 'a;=b, "c"', "東京 👩‍🔧", "Twin", "Twin", "Nickname", "```"]
+    nicknames = [
+        "=1+1",
+        "'=2",
+        "-",
+        'a;=b, "c"',
+        "東京 👩‍🔧\u00ad",
+        "Twin",
+        "Twin",
+        "Nickname",
+        "```",
+    ]
     for nickname in nicknames:
         await owner.create_vehicle(nickname)
     for colour in VehicleColour:

@@ -17,7 +17,7 @@ MAX_COLUMN_COUNT = 256
 
 # The tab comes first so that a one-column file keeps the commas and semicolons in its values.
 _DELIMITERS = "\t,;|"
-_INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u00ad\u200b\u200e\u200f\u2060\ufeff"))
+_INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200e\u200f\u2060\ufeff"))
 # A table copied from a chat ends with a Markdown code fence.
 _CODE_FENCE_RECORD = ["```"]
 _EMPTY_PLACEHOLDERS = frozenset({"-", "–", "—", "n/a", "#n/a"})

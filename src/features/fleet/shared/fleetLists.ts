@@ -16,6 +16,7 @@ import {
   type ListFleetAlertsApiArg,
   type ListFleetMembersApiArg,
   type ListFleetVehiclesApiArg,
+  useLoadMore,
 } from '@/api';
 import type { QueryResult } from '@/components';
 
@@ -44,6 +45,7 @@ type Pages<Item> = InfiniteData<CursorPage<Item>, Cursor>;
 interface PagedQuery<Item> extends QueryResult<Pages<Item>> {
   currentData?: Pages<Item>;
   hasNextPage: boolean;
+  isFetching: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage: () => unknown;
 }
@@ -58,15 +60,14 @@ export interface PagedList<Item> {
 }
 
 function usePagedList<Item extends { id: string }>(query: PagedQuery<Item>): PagedList<Item> {
-  // While a new filter loads, the previous rows stay on screen, unless it has failed.
-  const pages = query.error ? query.currentData : query.data;
+  // While a new filter loads, the previous rows stay on screen, but not a previous empty state.
+  const keepsPreviousRows = !query.error && query.data?.pages[0].items.length !== 0;
+  const pages = keepsPreviousRows ? query.data : query.currentData;
   return {
     query: { ...query, data: pages },
     data: useMemo(() => (pages ? getPageItems(pages) : []), [pages]),
     isLoadingMore: query.isFetchingNextPage,
-    onEndReached: () => {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
+    onEndReached: useLoadMore(query),
     keyExtractor: (item) => item.id,
   };
 }

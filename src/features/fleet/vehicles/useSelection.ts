@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
 
 const NO_IDS: ReadonlySet<string> = new Set();
@@ -18,14 +19,16 @@ export function useSelection(): Selection {
   const [ids, setIds] = useState<ReadonlySet<string>>();
   const isActive = ids !== undefined;
 
-  useEffect(() => {
-    if (!isActive) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIds(undefined);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isActive]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setIds(undefined);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isActive]),
+  );
 
   const toggle = useCallback((id: string) => {
     setIds((current) => {
