@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type ColorName, radii, sizes, spacing, useTheme } from '@/theme';
+import { type ColorName, sizes, spacing, useTheme } from '@/theme';
 
 import { ScalePressable } from './ScalePressable';
 import { Icon, type IconName } from '../primitives/Icon';
@@ -63,6 +63,8 @@ export function Button({
           variant={compact ? 'label' : 'bodyMedium'}
           color={foreground}
           align="center"
+          // Buttons sit in a fixed footer, which must leave room for the content.
+          maxFontSizeMultiplier={1.6}
           style={styles.label}
         >
           {label}
@@ -79,7 +81,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: sizes.button / 2,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   content: {

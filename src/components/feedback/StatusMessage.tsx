@@ -35,7 +35,7 @@ export function StatusMessage({
           {title}
         </Text>
         {message && (
-          <Text color="textSecondary" align="center">
+          <Text color="textSecondary" align="center" style={styles.message}>
             {message}
           </Text>
         )}
@@ -49,5 +49,6 @@ export function StatusMessage({
 const styles = StyleSheet.create({
   panel: { gap: spacing.md, padding: spacing.xl },
   summary: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
-  title: { marginTop: spacing.sm },
+  title: { alignSelf: 'stretch', marginTop: spacing.sm },
+  message: { alignSelf: 'stretch' },
 });

@@ -34,14 +34,19 @@ export function SheetHeader({
 }: Pick<SheetProps, 'title' | 'description' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <View>
-      <View style={styles.titleRow}>
-        <Text variant="heading" role="heading" style={styles.title}>
+    <View style={styles.titleRow}>
+      <View style={styles.title}>
+        <Text variant="heading" role="heading">
           {title}
         </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        {description && <Text variant="secondary">{description}</Text>}
       </View>
-      {description && <Text variant="secondary">{description}</Text>}
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        onPress={onClose}
+        style={styles.closeButton}
+      />
     </View>
   );
 }
@@ -144,4 +149,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
+  closeButton: { alignSelf: 'flex-start' },
 });
