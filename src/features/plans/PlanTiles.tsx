@@ -103,12 +103,8 @@ function PlanTile({ tier, price, isCurrent, isSelected, onPress }: PlanTileProps
           )}
         </View>
         <View>
-          <Text variant="heading" maxFontSizeMultiplier={1.25}>
-            {name}
-          </Text>
-          <Text variant="secondary" maxFontSizeMultiplier={1.5}>
-            {price}
-          </Text>
+          <Text variant="heading">{name}</Text>
+          <Text variant="secondary">{price}</Text>
         </View>
       </GradientCard>
     </ScalePressable>
@@ -133,7 +129,9 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, margin: -RING_WIDTH - RING_GAP },
   cell: {
     flexGrow: 1,
-    flexBasis: '40%',
+    // Two to a row, unless large text needs the whole row.
+    minWidth: '49%',
+    maxWidth: '100%',
     padding: RING_GAP,
     borderWidth: RING_WIDTH,
     borderRadius: radii.card + RING_WIDTH + RING_GAP,
