@@ -53,11 +53,11 @@ export const THEMED_STATES = {
   },
   async longestForm(context) {
     await openForm(context, {
-      nickname: 'Grandad’s very old campervan 🚐',
+      nickname: 'Grandmother’s orange campervan',
       plate: 'WWW-WW 9999E',
       showPlate: true,
       emergencyNote:
-        'Our dog sometimes travels in the back. Please check he is all right, and send it',
+        'Our dog sometimes travels in the back. Please check he is well and wait with him',
     });
   },
   async mutedCategory(context) {
@@ -120,6 +120,12 @@ export const NOTICE_STATES = {
   },
   async privacy({ page, server }) {
     await page.goto(`${server.url}/privacy`);
+  },
+  async invite({ page, server }) {
+    await page.goto(`${server.url}/invite/7K4MQ2XD91TB`);
+  },
+  async unknownInvite({ page, server }) {
+    await page.goto(`${server.url}/invite/x`);
   },
   async unavailable({ page, server }) {
     await page.goto(`${server.url}/dev/outage`);

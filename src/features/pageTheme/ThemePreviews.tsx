@@ -9,7 +9,7 @@ import { motion, spacing } from '@/theme';
 import { PagePreview } from './PagePreview';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-const THUMBNAIL_PAGE_HEIGHT = 670;
+const THUMBNAIL_PAGE_HEIGHT = 660;
 const FULL_PAGE_HEIGHT = 900;
 
 type ColorScheme = (typeof COLOR_SCHEMES)[number];

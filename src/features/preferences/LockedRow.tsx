@@ -18,7 +18,7 @@ export function LockedRow({ tier, onBeforeNavigate, ...row }: LockedRowProps): R
       accessibilityHint={t('common.seePlans')}
       onPress={() => {
         onBeforeNavigate?.();
-        router.push('/plans');
+        router.push(`/plans?tier=${tier}`);
       }}
       {...row}
     />

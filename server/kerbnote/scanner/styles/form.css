@@ -25,6 +25,9 @@ label {
   line-height: 1.2;
   cursor: pointer;
 }
+label:last-child:nth-child(odd) {
+  grid-column: 1 / -1;
+}
 label:has(:checked) {
   border-color: var(--primary);
   box-shadow: 0 0 0 1.5px var(--primary);

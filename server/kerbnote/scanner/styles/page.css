@@ -45,6 +45,7 @@ footer,
 .hint,
 .countdown {
   text-align: center;
+  text-wrap: balance;
 }
 header p,
 h1 span,
@@ -134,6 +135,9 @@ footer p {
 .prose h2 {
   margin-top: 24px;
   font-size: 1.25rem;
+}
+.prose ul {
+  padding-left: 20px;
 }
 .prose p,
 .prose li {
