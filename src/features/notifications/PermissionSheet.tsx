@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Illustration, Panel, Row, Sheet } from '@/components';
 import { useVehicleList } from '@/features/vehicles';
@@ -7,16 +7,22 @@ import { useTranslation } from '@/locales';
 import { pushExplanationSeen, requestPushPermission, useAppDispatch } from '@/store';
 import { spacing } from '@/theme';
 
+/** On a shorter screen the illustration would push the buttons out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 750;
+
 /** Explains the system's dialog beforehand, once there is a vehicle that can be alerted about. */
 export function PermissionSheet(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasVehicle = useVehicleList().vehicles.length > 0;
+  const { height, fontScale } = useWindowDimensions();
   const close = (): void => void dispatch(pushExplanationSeen());
 
   return (
     <Sheet visible={hasVehicle} title={t('notifications.explanation.title')} onClose={close}>
-      <Illustration icon="bell-ring" colour="orange" />
+      {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && (
+        <Illustration icon="bell-ring" colour="orange" />
+      )}
       <Panel>
         <Row icon="flash-outline" label={t('notifications.explanation.instant')} />
         <Row icon="alarm-light-outline" label={t('notifications.explanation.siren')} />

@@ -9,14 +9,14 @@ import { createRecordedPushGateway } from '../../../dev/push/recordedPushGateway
 import { server } from '../../support/server';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-notifications', () =>
-  Object.fromEntries(
-    Object.entries(jest.requireActual('expo-notifications')).map(([name, value]) => [
-      name,
-      typeof value === 'function' ? jest.fn() : value,
-    ]),
-  ),
-);
+// The package's entry needs native modules that jest-expo lacks, so only its enums are real.
+jest.mock('expo-notifications', () => {
+  const enums = jest.requireActual('expo-notifications/src/NotificationChannelManager.types');
+  return new Proxy(
+    { ...enums, __esModule: true },
+    { get: (exports, name) => (exports[name] ??= jest.fn()) },
+  );
+});
 
 const native: any = Notifications;
 const DATA = { userId: 'user-1', alertId: 'alert-1' };
@@ -45,7 +45,7 @@ afterEach(() => {
 });
 
 test('the response that launched the app is handled once, though the listener repeats it', () => {
-  const response = createResponse(Notifications.DEFAULT_ACTION_IDENTIFIER);
+  const response = createResponse('expo.modules.notifications.actions.DEFAULT');
   native.getLastNotificationResponse.mockReturnValue(response);
 
   const { handleResponse } = installHandlers();

@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  titles: { flexGrow: 1, flexShrink: 1 },
   repeated: { alignItems: 'flex-start', gap: spacing.xs },
 });
