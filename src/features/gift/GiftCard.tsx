@@ -11,7 +11,7 @@ import { fixedColors, gradients, spacing } from '@/theme';
 function ScentDrawing({ color }: { color: string }): ReactElement {
   const line = { fill: 'none', strokeWidth: 2.5, strokeLinecap: 'round' } as const;
   return (
-    <Svg width={96} height={132} viewBox="0 0 96 132">
+    <Svg width={84} height={105} viewBox="0 0 96 120">
       <Rect x={20} y={36} width={56} height={84} rx={16} fill={fixedColors.white} />
       <Path d="M48 0V44" stroke={fixedColors.white} {...line} />
       <Circle cx={48} cy={48} r={3.5} fill={color} />
@@ -35,20 +35,23 @@ export function GiftCard({ gift }: { gift: Gift }): ReactElement {
   const summary = gift.status === 'scheduled' && !isPacking ? 'next_month' : gift.status;
   return (
     <GradientCard gradient={gradient} style={styles.card}>
-      <View style={styles.text}>
-        <Badge tone="onCard" label={t(`gift.status.${gift.status}`)} />
-        <Text variant="heading">{t('gift.headline')}</Text>
-        <Text>{t(`gift.summary.${summary}`)}</Text>
+      <View style={styles.top}>
+        <View style={styles.text}>
+          <Badge tone="onCard" label={t(`gift.status.${gift.status}`)} />
+          <Text variant="heading">{t('gift.headline')}</Text>
+        </View>
+        <View aria-hidden style={styles.drawing}>
+          <ScentDrawing color={gradient.stops[0]} />
+        </View>
       </View>
-      <View aria-hidden style={styles.drawing}>
-        <ScentDrawing color={gradient.stops[0]} />
-      </View>
+      <Text>{t(`gift.summary.${summary}`)}</Text>
     </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.sm },
+  card: { gap: spacing.sm },
+  top: { flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1, alignItems: 'flex-start', gap: spacing.sm },
   drawing: { marginTop: -spacing.lg },
 });

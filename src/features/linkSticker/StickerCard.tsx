@@ -29,7 +29,7 @@ export function StickerCard({ icon, caption, shortCode }: StickerCardProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
   tile: {
     alignItems: 'center',
     paddingHorizontal: spacing.md,
@@ -38,5 +38,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: fixedColors.white,
   },
-  caption: { flex: 1, gap: spacing.xs },
+  // Moves below the tile when large text or a narrow screen leaves less than this.
+  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: spacing.xs },
 });

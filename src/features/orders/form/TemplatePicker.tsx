@@ -1,6 +1,6 @@
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Artwork, LabelPreview, StickerPalette, StickerTemplate } from '@/api';
 import { haptics, ScalePressable, Section, Text } from '@/components';
@@ -8,9 +8,6 @@ import { useTranslation } from '@/locales';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { StickerArtwork } from '../artwork/StickerArtwork';
-
-/** Below this width, in dp at the normal font size, four names do not fit side by side. */
-const MIN_SINGLE_ROW_WIDTH = 280;
 
 interface TemplatePickerProps {
   artworks: Artwork[];
@@ -25,9 +22,7 @@ export function TemplatePicker({
 }: TemplatePickerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
   const [{ value }, , { setValue }] = useField<StickerTemplate>('template');
-  const flexBasis = width / fontScale < MIN_SINGLE_ROW_WIDTH ? '40%' : '20%';
   const selectedArtwork = artworks.find(({ template }) => template === value);
   const size = t('orders.design.size', {
     width: selectedArtwork?.width ?? 0,
@@ -51,7 +46,7 @@ export function TemplatePicker({
                 haptics.select();
                 void setValue(artwork.template);
               }}
-              style={[styles.tile, { flexBasis, borderColor, backgroundColor: colors.surface }]}
+              style={[styles.tile, { borderColor, backgroundColor: colors.surface }]}
             >
               <View style={styles.thumbnail}>
                 <StickerArtwork
@@ -74,12 +69,14 @@ export function TemplatePicker({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
+    // Four share a row, and a name that large text widens wraps the row instead of breaking.
     flexGrow: 1,
+    minWidth: '22%',
     gap: spacing.xs,
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
     borderWidth: 2,
     borderRadius: radii.card,
   },
-  thumbnail: { height: 56, marginHorizontal: spacing.xs },
+  thumbnail: { width: 58, height: 56, alignSelf: 'center' },
 });
