@@ -41,6 +41,8 @@ export function SegmentedControl<Value extends string>({
               color={isSelected ? 'text' : 'textSecondary'}
               align="center"
               maxFontSizeMultiplier={1.5}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {option.label}
             </Text>

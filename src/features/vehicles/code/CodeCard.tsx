@@ -26,7 +26,7 @@ export function CodeCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
       vehicle={vehicle}
       accessory={
         vehicle.plate && (
-          <Text variant="label" align="right" style={styles.plate}>
+          <Text variant="label" style={styles.plate}>
             {vehicle.plate}
           </Text>
         )
@@ -54,7 +54,7 @@ export function CodeCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  plate: { maxWidth: '38%', letterSpacing: 1 },
+  plate: { letterSpacing: 1 },
   code: { alignItems: 'center', gap: spacing.xs, marginBottom: -spacing.sm },
   copyButton: {
     minHeight: sizes.touchTarget,

@@ -43,14 +43,17 @@ export function getUnreadLabel(
 
 interface VehicleCardFrameProps {
   vehicle: VehicleSummary;
-  /** At the end of the nickname's row. */
+  /** At the end of the nickname's row, or below it when it does not fit. */
   accessory?: ReactNode;
+  /** Leaves the top corner free for a menu button drawn over the card. */
+  hasMenu?: boolean;
   children: ReactNode;
 }
 
 export function VehicleCardFrame({
   vehicle,
   accessory,
+  hasMenu,
   children,
 }: VehicleCardFrameProps): ReactElement {
   const { t } = useTranslation();
@@ -66,29 +69,28 @@ export function VehicleCardFrame({
           color={gradient.stops[0]}
           background={gradient.foreground}
         />
-        <View style={styles.grow}>
-          <Text variant="heading">{vehicle.nickname}</Text>
-          {sharingLabel && <Text variant="secondary">{sharingLabel}</Text>}
+        <View style={styles.titles}>
+          <View style={styles.grow}>
+            <Text variant="heading">{vehicle.nickname}</Text>
+            {sharingLabel && <Text variant="secondary">{sharingLabel}</Text>}
+          </View>
+          {accessory}
         </View>
-        {accessory}
+        {hasMenu && <View style={styles.menuSpace} />}
       </View>
       {children}
     </GradientCard>
   );
 }
 
-interface VehicleCardProps {
-  vehicle: VehicleSummary;
-  /** Leaves the top corner free for a menu button drawn over the card. */
-  hasMenu?: boolean;
-}
+type VehicleCardProps = Pick<VehicleCardFrameProps, 'vehicle' | 'hasMenu'>;
 
 export function VehicleCard({ vehicle, hasMenu }: VehicleCardProps): ReactElement {
   const { t } = useTranslation();
   const { plate, qrUrl, active } = vehicle;
   const unreadLabel = getUnreadLabel(t, vehicle);
   return (
-    <VehicleCardFrame vehicle={vehicle} accessory={hasMenu && <View style={styles.menuSpace} />}>
+    <VehicleCardFrame vehicle={vehicle} hasMenu={hasMenu}>
       <View style={styles.footer}>
         <View style={[styles.grow, styles.details]}>
           {unreadLabel && (
@@ -120,6 +122,7 @@ export function VehicleCard({ vehicle, hasMenu }: VehicleCardProps): ReactElemen
 const styles = StyleSheet.create({
   card: { minHeight: VEHICLE_CARD_HEIGHT, justifyContent: 'space-between' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   menuSpace: { width: spacing.xl },
   grow: { flexGrow: 1, flexShrink: 1 },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
