@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { FleetSummary } from '@/api';
 import { GradientCard, Icon, type IconName, ScalePressable, Skeleton, Text } from '@/components';
@@ -11,7 +11,6 @@ import type { ConsoleNavigation } from '../shared/filters';
 /** The server stops counting here. */
 const MAX_OPEN_ALERT_COUNT = 1000;
 const CARD_HEIGHT = 112;
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.4;
 
 interface CountCardProps {
   count: string;
@@ -44,7 +43,7 @@ function CountCard({ count, label, detail, icon, colour, onPress }: CountCardPro
 
 export function SummarySkeleton(): ReactElement {
   return (
-    <View style={[styles.cards, styles.row]}>
+    <View style={styles.cards}>
       <View style={styles.cell}>
         <Skeleton height={CARD_HEIGHT} />
       </View>
@@ -61,10 +60,9 @@ export function SummaryCards({
   onShowVehicles,
 }: { summary: FleetSummary } & ConsoleNavigation): ReactElement {
   const { t, format } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const calmColour = openAlertCount > 0 ? 'orange' : 'green';
   return (
-    <View style={[styles.cards, fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE && styles.row]}>
+    <View style={styles.cards}>
       <CountCard
         count={
           openAlertCount < MAX_OPEN_ALERT_COUNT
@@ -97,9 +95,9 @@ export function SummaryCards({
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.md },
-  row: { flexDirection: 'row' },
-  cell: { flex: 1, flexBasis: 'auto', width: '100%' },
+  // Large text stacks the cards.
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
   card: { flexGrow: 1, minHeight: CARD_HEIGHT, padding: spacing.lg, gap: 0 },
   countRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
