@@ -81,6 +81,10 @@ export default {
     await pressButton(context, 'account.reset.submit');
   },
 
+  async 'privacy-page'({ page, server }) {
+    await page.goto(`${server.url}/privacy`);
+  },
+
   'blocked-empty': createScene('/account/blocked'),
 
   async blocked({ open, server }) {
