@@ -37,5 +37,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/tests/support/globalSetup.ts',
   globalTeardown: '<rootDir>/tests/support/globalTeardown.ts',
+  // Screen tests use real timers, and one that outlives its screen would keep Jest running.
+  forceExit: true,
   testTimeout: 120_000,
 };

@@ -31,7 +31,7 @@ export type AppStore = Store<RootState> & {
   rehydration: Promise<void>;
   /** Writes pending changes to storage. */
   flush(): Promise<void>;
-  /** Stops the listeners and writes pending changes to storage. */
+  /** Stops the listeners and requests, and writes pending changes to storage. */
   close(): Promise<void>;
 };
 
@@ -69,6 +69,8 @@ export function createStore(services: Services): AppStore {
       listeners.clearListeners();
       persistor.pause();
       await persistor.flush();
+      // Aborts the running requests and clears the cache's eviction timers.
+      store.dispatch(baseApi.util.resetApiState());
     },
   };
   services.push.setHandlers(createPushHandlers(appStore, services.push, replayQueue));

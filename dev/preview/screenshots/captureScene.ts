@@ -14,6 +14,11 @@ export interface CaptureOptions extends SceneEnvironment {
   viewport: { width: number; height: number };
 }
 
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps?: { maxFontSizeMultiplier?: number } | null;
+}
+
 // react-native-web has no font scale, so the rendered text is enlarged. Icons keep their size.
 async function scaleFonts(page: Page, fontScale: number): Promise<void> {
   await page.locator('[dir=auto], [dir=auto] *, input, textarea').evaluateAll((elements, scale) => {
@@ -23,9 +28,17 @@ async function scaleFonts(page: Page, fontScale: number): Promise<void> {
     });
     for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
       if (/material/i.test(fontFamily) || element.dataset.scaled) continue;
+      // maxFontSizeMultiplier does not reach the DOM, so it is read from the React tree.
+      let fiber: Fiber | null = Object.entries(element).find(([key]) =>
+        key.startsWith('__reactFiber'),
+      )?.[1];
+      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+      const factor = Math.min(scale, fiber?.memoizedProps?.maxFontSizeMultiplier ?? scale);
+
       element.dataset.scaled = 'true';
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+      if (lineHeight !== 'normal')
+        element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
     }
   }, fontScale);
 }

@@ -7,9 +7,11 @@ import { renderApp, server } from '../../support';
 import { renderAppWithVehicle } from './renderAppWithVehicle';
 
 function fetchAccount({ store }) {
-  return act(async () =>
-    store.dispatch(api.endpoints.getAccount.initiate(undefined, { forceRefetch: true })),
-  );
+  return act(async () => {
+    // A forced refetch would join a request that is already running.
+    await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
+    return store.dispatch(api.endpoints.getAccount.initiate(undefined, { forceRefetch: true }));
+  });
 }
 
 function waitUntilRevoked(account) {
