@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import type { Browser } from 'playwright-core';
 
 import { fillField, press, renderApp, server } from '../../support';

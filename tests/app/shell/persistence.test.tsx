@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { selectAppearance, selectUserId, setAppearance, signOut, startSession } from '@/store';
 import { createStore } from '@/store/createStore';
 
-import { createTestServices, renderApp, server } from '../../support';
 import { renderAppWithVehicle } from './renderAppWithVehicle';
+import { createTestServices, renderApp, server } from '../../support';
 
 test('vehicles open from the cache after a restart offline', async () => {
   const { app } = await renderAppWithVehicle();

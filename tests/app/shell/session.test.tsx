@@ -3,8 +3,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { api } from '@/api';
 import { selectIsSignedIn, signOut } from '@/store';
 
-import { renderApp, server } from '../../support';
 import { renderAppWithVehicle } from './renderAppWithVehicle';
+import { renderApp, server } from '../../support';
 
 function fetchAccount({ store }) {
   return act(async () => {
