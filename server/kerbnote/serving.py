@@ -1,6 +1,7 @@
 """Runs the production application under uvicorn."""
 
 import asyncio
+import gc
 import os
 import signal
 from types import FrameType
@@ -21,6 +22,8 @@ GRACEFUL_SHUTDOWN_SECONDS = 20
 KEEP_ALIVE_SECONDS = 75
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 WORKER_HEALTH_CHECK_SECONDS = 30
+# Above what the requests in flight allocate, so that their objects are freed without a collection.
+GC_ALLOCATION_THRESHOLD = 20_000
 # uvicorn stops accepting within 0.1 s, so a repeated poll cannot reach the stopping worker.
 LONG_POLL_RELEASE_DELAY_SECONDS = 0.5
 
@@ -55,6 +58,9 @@ def create_worker_app() -> FastAPI:
     uvicorn closes WebSockets when it stops, but it would wait for each long poll to time out.
     """
     app = create_production_app()
+    # A full collection would otherwise traverse every imported module and stall all requests.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     loop = asyncio.get_running_loop()
     stop_server = signal.getsignal(signal.SIGTERM)
 

@@ -17,8 +17,7 @@ class Alert(Base):
         Index(None, "scanner_key"),
         Index(
             "ix_alerts_unread",
-            "owner_id",
-            "vehicle_id",
+            *("owner_id", "vehicle_id", "created_at"),
             postgresql_where=text("status = 'new' AND NOT is_hidden"),
         ),
         Index(

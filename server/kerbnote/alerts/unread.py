@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    ColumnElement,
     CompoundSelect,
     ScalarSelect,
     Select,
@@ -12,6 +13,7 @@ from sqlalchemy import (
     func,
     literal_column,
     select,
+    true,
     union_all,
 )
 
@@ -22,37 +24,42 @@ from kerbnote.vehicles.models import Vehicle
 MAX_UNREAD_COUNT = 100
 
 
+_CAP: ColumnElement[int] = literal_column(str(MAX_UNREAD_COUNT))
+_UNREAD_ALERTS = select(Alert.vehicle_id).where(IS_UNREAD).correlate_except(Alert)
+
+
 def select_vehicle_unread_count(*, since: SQLColumnExpression[datetime]) -> ScalarSelect[int]:
     """Count for the `Vehicle` of the enclosing query."""
-    return _count_rows(
-        select(Alert.vehicle_id)
-        .where(
-            IS_UNREAD,
-            Alert.owner_id == Vehicle.owner_id,
-            Alert.vehicle_id == Vehicle.id,
-            Alert.created_at >= since,
-        )
-        .correlate_except(Alert)
-    )
+    return _count_rows(_select_vehicle_unread_alerts(Vehicle.owner_id, Vehicle.id, since))
 
 
 def select_user_unread_count(user_id: UUID | SQLColumnExpression[Any]) -> ScalarSelect[int]:
     """Count for the vehicles that the user owns, covers or drives."""
     shared = select_shared_vehicles(user_id)
-    is_shared_alert = (
-        (Alert.owner_id == shared.c.owner_id)
-        & (Alert.vehicle_id == shared.c.vehicle_id)
-        & (Alert.created_at >= shared.c.since)
+    # The limit keeps this one index lookup a vehicle; as a join it may read every unread alert.
+    shared_alerts = (
+        _select_vehicle_unread_alerts(shared.c.owner_id, shared.c.vehicle_id, shared.c.since)
+        .limit(_CAP)
+        .lateral()
     )
-    unread_alerts = select(Alert.vehicle_id).where(IS_UNREAD)
     return _count_rows(
         union_all(
-            unread_alerts.where(Alert.owner_id == user_id).correlate_except(Alert),
-            unread_alerts.join(shared, is_shared_alert).correlate_except(Alert, shared),
+            _UNREAD_ALERTS.where(Alert.owner_id == user_id),
+            select(shared_alerts).select_from(shared).join(shared_alerts, true()),
         )
     )
 
 
+def _select_vehicle_unread_alerts(
+    owner_id: SQLColumnExpression[UUID],
+    vehicle_id: SQLColumnExpression[UUID],
+    since: SQLColumnExpression[datetime],
+) -> Select[UUID]:
+    return _UNREAD_ALERTS.where(
+        Alert.owner_id == owner_id, Alert.vehicle_id == vehicle_id, Alert.created_at >= since
+    )
+
+
 def _count_rows(rows: Select[UUID] | CompoundSelect[UUID]) -> ScalarSelect[int]:
-    capped_rows = rows.limit(literal_column(str(MAX_UNREAD_COUNT))).subquery()
+    capped_rows = rows.limit(_CAP).subquery()
     return select(func.count()).select_from(capped_rows).scalar_subquery()

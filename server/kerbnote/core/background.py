@@ -7,6 +7,7 @@ import structlog
 logger = structlog.get_logger()
 
 RESTART_DELAY_SECONDS = 1
+BATCHING_DELAY_SECONDS = 0.01
 
 
 async def repeat_forever(step: Callable[[], Awaitable[object]]) -> None:
@@ -17,6 +18,15 @@ async def repeat_forever(step: Callable[[], Awaitable[object]]) -> None:
         except Exception:
             logger.exception("background_step_failed", step=step.__qualname__)
             await asyncio.sleep(RESTART_DELAY_SECONDS)
+
+
+async def wait_for_next_batch(batch_size: int, max_batch_size: int) -> None:
+    """Under load, let work accumulate: a statement costs far more than one of its rows.
+
+    After a lone item the worker is idle, and after a full batch it is behind, so neither waits.
+    """
+    if 1 < batch_size < max_batch_size:
+        await asyncio.sleep(BATCHING_DELAY_SECONDS)
 
 
 async def wait_for_wakeup(wakeup: asyncio.Event, timeout_seconds: float) -> None:

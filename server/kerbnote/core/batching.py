@@ -6,6 +6,8 @@ from collections.abc import Awaitable, Callable, Sequence
 from contextvars import Context
 from typing import Generic, TypeVar
 
+from kerbnote.core.background import wait_for_next_batch
+
 MAX_BATCH_SIZE = 100
 MAX_WAITING_COUNT = 5000
 
@@ -49,3 +51,4 @@ class Batcher(Generic[ItemT, ResultT]):
                     future.set_exception(result)
                 else:
                     future.set_result(result)
+            await wait_for_next_batch(len(batch), MAX_BATCH_SIZE)

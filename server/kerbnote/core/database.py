@@ -67,7 +67,13 @@ def build_driver_url(database_url: str) -> URL:
     return url.set(drivername="postgresql+asyncpg", query=query)
 
 
-def create_engine(database_url: str, *, pool_size: int, **server_settings: str) -> AsyncEngine:
+def create_engine(
+    database_url: str,
+    *,
+    pool_size: int,
+    command_timeout: float | None = None,
+    **server_settings: str,
+) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url),
         pool_size=pool_size,
@@ -76,6 +82,7 @@ def create_engine(database_url: str, *, pool_size: int, **server_settings: str) 
         hide_parameters=True,
         connect_args={
             "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": command_timeout,
             "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
             # Compiling a query to machine code takes longer than any query here runs.
             "server_settings": {"jit": "off", **server_settings},

@@ -6,7 +6,7 @@ from collections import deque
 
 import asyncpg
 
-from kerbnote.core.background import wait_for_wakeup
+from kerbnote.core.background import wait_for_next_batch, wait_for_wakeup
 from kerbnote.core.database import CONNECT_TIMEOUT_SECONDS
 from kerbnote.core.events import Event, EventBus, EventType
 
@@ -68,3 +68,4 @@ class EventRelay:
         except Exception:
             self._pending.extendleft(reversed(batch))
             raise
+        await wait_for_next_batch(batch_size, EVENTS_PER_NOTIFICATION)

@@ -8,7 +8,7 @@ from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Uuid, any_, bindparam, func, select
+from sqlalchemy import Row, Uuid, bindparam, func, literal_column, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from kerbnote.access.queries import OWNER_ROLE, vehicle_access
@@ -32,7 +32,20 @@ class AudienceMember:
     quiet_hours: QuietHours | None
 
 
-_access = vehicle_access.c
+_vehicle_ids = (
+    func.unnest(bindparam("vehicle_ids", type_=ARRAY(Uuid)))
+    .table_valued("id")
+    .render_derived("vehicle_ids")
+)
+_grants = (
+    select(vehicle_access)
+    .where(vehicle_access.c.vehicle_id == _vehicle_ids.c.id)
+    # The offset keeps this one lookup a vehicle; as a join it may read a whole fleet.
+    .offset(literal_column("0"))
+    .correlate(_vehicle_ids)
+    .lateral("grants")
+)
+_access = _grants.c
 _SELECT_AUDIENCE = (
     select(
         _access.vehicle_id,
@@ -53,13 +66,12 @@ _SELECT_AUDIENCE = (
         .scalar_subquery()
         .label("device_ids"),
     )
+    .select_from(_vehicle_ids)
+    .join(_grants, true())
     .join(User, User.id == _access.user_id)
     .join(Preferences, Preferences.user_id == _access.user_id)
     .outerjoin(Fleet, (Fleet.owner_id == _access.user_id) & (_access.role == OWNER_ROLE))
-    .where(
-        _access.vehicle_id == any_(bindparam("vehicle_ids", type_=ARRAY(Uuid))),
-        _access.since <= bindparam("at"),
-    )
+    .where(_access.since <= bindparam("at"))
     .order_by(_access.vehicle_id, _access.user_id)
 )
 

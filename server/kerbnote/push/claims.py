@@ -55,6 +55,16 @@ _claimed = (
     .returning(*PushDelivery.__table__.c)
     .cte("claimed")
 )
+_claimed_users = select(_claimed.c.user_id).distinct().subquery()
+_badges = (
+    select(
+        _claimed_users.c.user_id,
+        select_user_unread_count(_claimed_users.c.user_id).label("unread_count"),
+    )
+    .cte("badges")
+    # Counts once for each user, not once for each push.
+    .prefix_with("MATERIALIZED")
+)
 _CLAIM_DELIVERIES = (
     select(
         _claimed.c.id,
@@ -82,9 +92,10 @@ _CLAIM_DELIVERIES = (
             vehicle_access.c.since <= Alert.created_at,
         )
         .label("has_access"),
-        select_user_unread_count(_claimed.c.user_id).label("unread_count"),
+        _badges.c.unread_count,
     )
     .select_from(_claimed)
+    .join(_badges, _badges.c.user_id == _claimed.c.user_id)
     .outerjoin(Device, (Device.id == _claimed.c.device_id) & (Device.user_id == _claimed.c.user_id))
     .outerjoin(User, User.id == _claimed.c.user_id)
     .outerjoin(Preferences, Preferences.user_id == _claimed.c.user_id)
@@ -131,7 +142,9 @@ def _build_alert_payload(row: ClaimRow) -> PushPayload:
     )
     is_first_push = row.kind is PushKind.ALERT
     body_key = f"alerts.message.{row.category}" if is_first_push else f"alerts.push.{row.kind}"
-    uses_siren = row.category is AlertCategory.EMERGENCY and row.siren
+    # A retry can be due long after someone has answered.
+    is_answered = row.attempt_count > 1 and row.status is not AlertStatus.NEW
+    uses_siren = row.category is AlertCategory.EMERGENCY and row.siren and not is_answered
     collapse_suffix = row.kind if row.kind is PushKind.ESCALATION else row.reminder_index
     return PushPayload(
         user_id=row.user_id,

@@ -4,7 +4,7 @@ import asyncio
 
 import structlog
 
-from kerbnote.core.background import wait_for_wakeup
+from kerbnote.core.background import wait_for_next_batch, wait_for_wakeup
 from kerbnote.core.runtime import Runtime
 from kerbnote.push.claims import CLAIM_BATCH_SIZE, Claim, claim_deliveries
 from kerbnote.push.gateway import PushDevice, PushOutcome, PushPayload, PushResult
@@ -31,7 +31,10 @@ class PushDispatcher:
     async def dispatch_when_due(self) -> None:
         if len(self._send_tasks) >= MAX_CONCURRENT_SEND_COUNT:
             await asyncio.wait(self._send_tasks, return_when=asyncio.FIRST_COMPLETED)
-        elif await self._start_sends() < CLAIM_BATCH_SIZE:
+            return
+        claimed_count = await self._start_sends()
+        await wait_for_next_batch(claimed_count, CLAIM_BATCH_SIZE)
+        if claimed_count < CLAIM_BATCH_SIZE:
             await wait_for_wakeup(self._runtime.push_wakeup, POLL_INTERVAL_SECONDS)
 
     async def record_when_ready(self) -> None:

@@ -375,7 +375,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_alerts_unread",
         "alerts",
-        ["owner_id", "vehicle_id"],
+        ["owner_id", "vehicle_id", "created_at"],
         unique=False,
         postgresql_where=sa.text("status = 'new' AND NOT is_hidden"),
     )
