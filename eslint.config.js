@@ -1,9 +1,9 @@
-const { existsSync, readdirSync } = require('node:fs');
+const { readdirSync } = require('node:fs');
 
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-const featureNames = existsSync('src/features') ? readdirSync('src/features') : [];
+const featureNames = readdirSync('src/features');
 
 // A layer may import only the layers after it. Directories in one layer may import each other.
 const layers = [

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // Without this, Expo replaces fetch with a native module that is a stub in Jest.
@@ -39,5 +41,9 @@ module.exports = {
   globalTeardown: '<rootDir>/tests/support/globalTeardown.ts',
   // Screen tests use real timers, and one that outlives its screen would keep Jest running.
   forceExit: true,
+  // Each worker may start a server of its own, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(availableParallelism(), 3),
+  // Each test file loads the whole app, so a worker is replaced before it exhausts its heap.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
 };

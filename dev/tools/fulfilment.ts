@@ -18,7 +18,7 @@ export const ADDRESS: Address = {
   country: 'GB',
 };
 
-export const TRACKING = { carrier: 'Royal Mail', trackingNumber: 'KB123456785GB' };
+const TRACKING = { carrier: 'Royal Mail', trackingNumber: 'KB123456785GB' };
 
 export function createSticker(server: DevClient): Promise<PrintedSticker> {
   return server.request('POST', '/dev/stickers');
