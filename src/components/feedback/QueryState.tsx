@@ -21,7 +21,7 @@ interface ErrorStateProps {
   isRetrying?: boolean;
 }
 
-export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps): ReactElement {
+function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (

@@ -10,7 +10,7 @@ import { Panel } from '../panels/Panel';
 import { Icon } from '../primitives/Icon';
 
 const DEBOUNCE_DELAY = 250;
-const MAX_SEARCH_LENGTH = 50;
+const MAX_SEARCH_LENGTH = 100;
 
 export interface SearchFieldProps {
   /** Also the placeholder. */

@@ -5,10 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/locales';
 import { spacing } from '@/theme';
-import { toggleItem } from '@/utils/toggleItem';
 
 import { Sheet, SheetFrame, SheetHeader, type SheetProps } from './Sheet';
-import { Button } from '../buttons/Button';
 import { SearchField, type SearchFieldProps } from '../inputs/SearchField';
 import { Panel, PanelSlice } from '../panels/Panel';
 import type { RowProps } from '../panels/Row';
@@ -35,10 +33,9 @@ interface OptionSheetProps<Value> extends Omit<SheetProps, 'children' | 'isDirty
   footer?: ReactNode;
 }
 
-interface SelectionProps<Value> {
-  role: 'radio' | 'checkbox';
-  selectedValues: readonly Value[];
-  onToggle: (value: Value) => void;
+export interface PickerSheetProps<Value> extends OptionSheetProps<Value> {
+  value: Value | undefined;
+  onChange: (value: Value) => unknown;
 }
 
 /** Lower case without accents, so that "oster" finds "Österreich". */
@@ -101,22 +98,20 @@ function LongList<Value>({
   );
 }
 
-function OptionSheet<Value>({
-  visible,
-  role,
-  selectedValues,
-  onToggle,
-  ...props
-}: OptionSheetProps<Value> & SelectionProps<Value>): ReactNode {
+/** Picks one option and closes. */
+export function PickerSheet<Value>({ visible, value: selectedValue, onChange, ...props }: PickerSheetProps<Value>): ReactNode {
   const { options, search, empty, footer, title, description, onClose } = props;
 
   function renderOption({ value, ...row }: PickerOption<Value>): ReactElement {
     return (
       <CheckRow
         key={String(value)}
-        role={role}
-        checked={selectedValues.includes(value)}
-        onChange={() => onToggle(value)}
+        role="radio"
+        checked={value === selectedValue}
+        onChange={() => {
+          onClose();
+          onChange(value);
+        }}
         {...row}
       />
     );
@@ -135,53 +130,6 @@ function OptionSheet<Value>({
       {options.length > 0 ? <Panel>{options.map(renderOption)}</Panel> : empty}
       {footer}
     </Sheet>
-  );
-}
-
-export interface PickerSheetProps<Value> extends OptionSheetProps<Value> {
-  value: Value | undefined;
-  onChange: (value: Value) => unknown;
-}
-
-/** Picks one option and closes. */
-export function PickerSheet<Value>({
-  value,
-  onChange,
-  ...props
-}: PickerSheetProps<Value>): ReactElement {
-  return (
-    <OptionSheet
-      {...props}
-      role="radio"
-      selectedValues={[value as Value]}
-      onToggle={(chosenValue) => {
-        props.onClose();
-        onChange(chosenValue);
-      }}
-    />
-  );
-}
-
-interface MultiPickerSheetProps<Value> extends OptionSheetProps<Value> {
-  values: readonly Value[];
-  /** Called on every toggle. */
-  onChange: (values: Value[]) => unknown;
-}
-
-export function MultiPickerSheet<Value>({
-  values,
-  onChange,
-  ...props
-}: MultiPickerSheetProps<Value>): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <OptionSheet
-      footer={<Button label={t('common.done')} onPress={props.onClose} />}
-      {...props}
-      role="checkbox"
-      selectedValues={values}
-      onToggle={(value) => onChange(toggleItem(values, value))}
-    />
   );
 }
 

@@ -1,5 +1,4 @@
 // The screens import other features, so routes import them directly and this file stays acyclic.
-export { VehicleFields } from './form/VehicleFields';
 export { VehicleForm } from './form/VehicleForm';
 export {
   createVehicleSchema,
@@ -9,7 +8,7 @@ export {
   type VehicleValues,
 } from './form/vehicleValues';
 export { formatShortCode } from './shared/formatShortCode';
-export { getUnreadLabel, VehicleCard } from './shared/VehicleCard';
+export { getUnreadLabel } from './shared/VehicleCard';
 export { VehicleDisc } from './shared/VehicleDisc';
 export { VehiclePickerSheet } from './shared/VehiclePickerSheet';
 export { VehicleScope, type VehicleScreenProps } from './shared/VehicleScope';
