@@ -1,3 +1,4 @@
+import { Footnote } from '../panels/Section';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
@@ -20,6 +21,8 @@ interface ListProps<Item> extends Pick<
   /** Scrolls with the list, above the items. */
   listHeader?: ReactNode;
   listFooter?: ReactNode;
+  /** Explains the items, below the last one. */
+  note?: string;
   /** Puts a gap between cards. Without it, PanelSlice items join. */
   separated?: boolean;
   isLoadingMore?: boolean;
@@ -34,6 +37,7 @@ export function QueryList<Item>({
   empty,
   listHeader,
   listFooter,
+  note,
   separated,
   isLoadingMore,
   onRefresh = query.refetch,
@@ -71,8 +75,8 @@ export function QueryList<Item>({
         </View>
       }
       ListFooterComponent={
-        <View style={styles.block}>
-          <View />
+<View style={styles.block}>
+<View>{note && list.data?.length ? <Footnote text={note} /> : null}</View>
           {isLoadingMore && (
             <ActivityIndicator aria-label={t('common.loading')} color={colors.icon} />
           )}

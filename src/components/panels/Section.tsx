@@ -25,6 +25,14 @@ export function SectionTitle({
   );
 }
 
+export function Footnote({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="secondary" style={styles.footer}>
+      {text}
+    </Text>
+  );
+}
+
 interface SectionProps {
   title?: string;
   /** A note below the content. */
@@ -37,11 +45,7 @@ export function Section({ title, footer, children }: SectionProps): ReactElement
     <View>
       {title && <SectionTitle title={title} isFirst />}
       <View style={styles.content}>{children}</View>
-      {footer && (
-        <Text variant="secondary" style={styles.footer}>
-          {footer}
-        </Text>
-      )}
+      {footer && <Footnote text={footer} />}
     </View>
   );
 }

@@ -10,6 +10,6 @@ export {
 export { formatShortCode } from './shared/formatShortCode';
 export { getUnreadLabel } from './shared/VehicleCard';
 export { VehicleDisc } from './shared/VehicleDisc';
-export { VehiclePickerSheet } from './shared/VehiclePickerSheet';
+export { describeVehicleOption, VehiclePickerSheet } from './shared/VehiclePickerSheet';
 export { VehicleScope, type VehicleScreenProps } from './shared/VehicleScope';
 export { useVehicle, useVehicleList } from './shared/vehicleQueries';

@@ -1,39 +1,26 @@
 import type { ReactElement } from 'react';
 
-import { type Block, getErrorMessage, getPageItems, useDeleteBlockMutation } from '@/api';
-import {
-  Button,
-  CategoryIcon,
-  EmptyCard,
-  ListScreen,
-  PanelSlice,
-  Row,
-  showToast,
-  Text,
-} from '@/components';
+import { type Block, getErrorMessage, useDeleteBlockMutation } from '@/api';
+import { Button, CategoryIcon, EmptyCard, ListScreen, PanelSlice, Row, showToast, usePagedList } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { useListBlockPagesInfiniteQuery } from './listQueries';
 
 export function BlockedScannersScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useListBlockPagesInfiniteQuery();
-  const blocks = query.data ? getPageItems(query.data) : [];
+  const list = usePagedList(useListBlockPagesInfiniteQuery());
+  const blocks = list.data;
 
   return (
     <ListScreen
       title={t('account.blocked.title')}
-      query={query}
-      data={blocks}
-      keyExtractor={(block) => block.id}
+      {...list}
       renderItem={({ item, index }) => (
         <PanelSlice isFirst={index === 0} isLast={index === blocks.length - 1}>
           <BlockRow block={item} />
         </PanelSlice>
       )}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-      isLoadingMore={query.isFetchingNextPage}
-      listFooter={blocks.length > 0 && <Text variant="secondary">{t('account.blocked.note')}</Text>}
+      note={t('account.blocked.note')}
       empty={
         <EmptyCard
           icon="shield-check-outline"

@@ -1,24 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import {
-  getErrorMessage,
-  getPageItems,
-  type SignedInDevice,
-  useRevokeOtherSessionsMutation,
-  useRevokeSessionMutation,
-} from '@/api';
-import {
-  Badge,
-  Button,
-  ConfirmDialog,
-  IconButton,
-  IconDisc,
-  ListScreen,
-  PanelSlice,
-  Row,
-  showToast,
-  Text,
-} from '@/components';
+import { getErrorMessage, type SignedInDevice, useRevokeOtherSessionsMutation, useRevokeSessionMutation } from '@/api';
+import { Badge, Button, ConfirmDialog, IconButton, IconDisc, ListScreen, PanelSlice, Row, showToast, usePagedList } from '@/components';
 import { type Translate, useTranslation } from '@/locales';
 
 import { useListSessionPagesInfiniteQuery } from './listQueries';
@@ -31,11 +14,11 @@ function getDeviceName(t: Translate, device: SignedInDevice): string {
 
 export function DevicesScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useListSessionPagesInfiniteQuery();
+  const list = usePagedList(useListSessionPagesInfiniteQuery());
   const [revokeSession, revocation] = useRevokeSessionMutation();
   const [revokeOtherSessions, bulkRevocation] = useRevokeOtherSessionsMutation();
   const [target, setTarget] = useState<SignedInDevice | 'others'>();
-  const devices = (query.data ? getPageItems(query.data) : []).sort(
+  const devices = [...list.data].sort(
     (first, second) => Number(second.isCurrent) - Number(first.isCurrent),
   );
 
@@ -51,21 +34,16 @@ export function DevicesScreen(): ReactElement {
   return (
     <ListScreen
       title={t('account.devices.title')}
-      query={query}
+      {...list}
       data={devices}
-      keyExtractor={(device) => device.id}
       renderItem={({ item, index }) => (
         <PanelSlice isFirst={index === 0} isLast={index === devices.length - 1}>
           <DeviceRow device={item} onSignOut={() => setTarget(item)} />
         </PanelSlice>
       )}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-      isLoadingMore={query.isFetchingNextPage}
       // The current session is always listed.
       empty={null}
-      listFooter={
-        devices.length > 0 && <Text variant="secondary">{t('account.devices.note')}</Text>
-      }
+      note={t('account.devices.note')}
       footer={
         devices.length > 1 && (
           <Button

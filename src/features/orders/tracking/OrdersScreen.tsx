@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { getPageItems, useEntitlements } from '@/api';
-import { EmptyCard, IconButton, ListScreen, PanelSlice } from '@/components';
+import { useEntitlements } from '@/api';
+import { EmptyCard, IconButton, ListScreen, PanelSlice, usePagedList } from '@/components';
 import { VehiclePickerSheet } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 
@@ -12,26 +12,22 @@ import { LockedOrders, ORDER_ILLUSTRATION } from '../LockedOrders';
 
 export function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = orderApi.useListOrderPagesInfiniteQuery();
+  const list = usePagedList(orderApi.useListOrderPagesInfiniteQuery());
   const isLocked = useEntitlements()?.stickerOrders === false;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const orders = query.data ? getPageItems(query.data) : [];
+  const orders = list.data;
   const newOrder = { label: t('orders.design.title'), onPress: () => setIsPickerOpen(true) };
 
   return (
     <ListScreen
       title={t('orders.list.title')}
       actions={!isLocked && orders.length > 0 && <IconButton icon="plus" {...newOrder} />}
-      query={query}
-      data={orders}
-      keyExtractor={(order) => order.id}
+      {...list}
       renderItem={({ item, index }) => (
         <PanelSlice isFirst={index === 0} isLast={index === orders.length - 1}>
           <OrderRow order={item} />
         </PanelSlice>
       )}
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-      isLoadingMore={query.isFetchingNextPage}
       empty={
         isLocked ? (
           <LockedOrders />

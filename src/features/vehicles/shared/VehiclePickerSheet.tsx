@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import type { Vehicle } from '@/api';
-import { IconDisc, type PickerOption, PickerSheet, QueryState, Text } from '@/components';
+import { PagedPickerSheet, type RowProps, StatusMessage } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { VehicleDisc } from './VehicleDisc';
@@ -21,49 +22,38 @@ interface VehiclePickerSheetProps {
   ownedOnly?: boolean;
 }
 
-function OpenPicker({
-  value,
-  onChange,
-  allLabel,
-  ownedOnly,
-  ...sheet
-}: VehiclePickerSheetProps): ReactElement {
+export function describeVehicleOption({ nickname, plate, colour }: Pick<Vehicle, 'nickname' | 'plate' | 'colour'>): RowProps {
+  return { label: nickname, description: plate ?? undefined, leading: <VehicleDisc colour={colour} /> };
+}
+
+function OpenPicker({ value, allLabel, ownedOnly, ...sheet }: Omit<VehiclePickerSheetProps, 'visible'>): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const { query, vehicles, isSearchable, loadMore } = useVehicleList(search);
+  const data = vehicles.filter((vehicle) => !ownedOnly || vehicle.canManage);
 
-  const options: PickerOption<string | null>[] = vehicles
-    .filter((vehicle) => !ownedOnly || vehicle.canManage)
-    .map((vehicle) => ({
-      value: vehicle.id,
-      label: vehicle.nickname,
-      description: vehicle.plate ?? undefined,
-      leading: <VehicleDisc colour={vehicle.colour} />,
-    }));
-  if (allLabel && !search && query.data) {
-    options.unshift({
-      value: null,
-      label: allLabel,
-      leading: <IconDisc icon="car-multiple" size={40} />,
-    });
+  function openAddVehicle(): void {
+    sheet.onClose();
+    router.push('/vehicles/new');
   }
 
   return (
-    <PickerSheet
+    <PagedPickerSheet
       {...sheet}
-      options={options}
+      list={{ query, data, onEndReached: loadMore }}
       value={value ?? null}
-      onChange={(vehicleId) => onChange(vehicles.find(({ id }) => id === vehicleId) ?? null)}
-      search={isSearchable ? { label: t('vehicles.search.label'), onSearch: setSearch } : undefined}
-      onEndReached={loadMore}
+      nullLabel={allLabel}
+      nullIcon="car-multiple"
+      isSearchable={isSearchable}
+      searchLabel={t('vehicles.search.label')}
+      onSearch={setSearch}
+      describeItem={describeVehicleOption}
       empty={
-        <QueryState query={query}>
-          {() => (
-            <Text color="textSecondary" align="center">
-              {t(search ? 'common.field.noResults' : 'vehicles.picker.empty')}
-            </Text>
-          )}
-        </QueryState>
+        <StatusMessage
+          icon="car-side"
+          title={t('vehicles.empty.title')}
+          action={{ label: t('vehicles.add'), onPress: openAddVehicle }}
+        />
       }
     />
   );

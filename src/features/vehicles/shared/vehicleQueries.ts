@@ -11,7 +11,7 @@ import {
   type Vehicle,
   type VehiclePage,
 } from '@/api';
-import type { QueryResult } from '@/components';
+import { MAX_UNSEARCHED_COUNT, type QueryResult } from '@/components';
 import { useAppSelector } from '@/store';
 
 const SEARCH_CACHE_SECONDS = 30;
@@ -40,7 +40,7 @@ interface VehicleList {
   loadMore: () => void;
 }
 
-const MAX_UNSEARCHED_COUNT = 8;
+
 
 /** The vehicles that the user owns, covers or drives, filtered by `search` unless it is empty. */
 export function useVehicleList(search = ''): VehicleList {
