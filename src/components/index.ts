@@ -13,7 +13,7 @@ export { haptics } from './feedback/haptics';
 export {  type QueryResult, QueryState } from './feedback/QueryState';
 export { Skeleton, SkeletonGroup, SkeletonRows } from './feedback/Skeleton';
 export { StatusMessage } from './feedback/StatusMessage';
-export { showToast } from './feedback/toast';
+export { showResultToast, showToast } from './feedback/toast';
 export { useOptimisticData } from './feedback/useOptimisticData';
 export { PickerField, SelectField, SwitchField } from './inputs/ChoiceFields';
 export { createTextSchema } from './inputs/createTextSchema';

@@ -1,3 +1,4 @@
+import { getErrorMessage } from '@/api';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -33,6 +34,12 @@ export function showToast(
   });
   AccessibilityInfo.announceForAccessibility(message);
   if (tone !== 'info') haptics[tone]();
+}
+
+/** Shows the cause of a request's `error`, or `successMessage` if it has none. */
+export function showResultToast(error: unknown, successMessage: string): void {
+  if (error) showToast(getErrorMessage(error), 'error');
+  else showToast(successMessage);
 }
 
 function ToastCard({ type, text1, isVisible, onPress }: ToastConfigParams<unknown>): ReactElement {

@@ -1,23 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import {
-  getErrorMessage,
-  type QuickReply,
-  useCreateQuickReplyMutation,
-  useDeleteQuickReplyMutation,
-  useUpdateQuickReplyMutation,
-} from '@/api';
-import {
-  ActionSheet,
-  Button,
-  ConfirmDialog,
-  EmptyCard,
-  QueryState,
-  Screen,
-  ScreenFrame,
-  showToast,
-  SkeletonRows,
-} from '@/components';
+import { type QuickReply, useCreateQuickReplyMutation, useDeleteQuickReplyMutation, useUpdateQuickReplyMutation } from '@/api';
+import { ActionSheet, Button, ConfirmDialog, EmptyCard, QueryState, Screen, ScreenFrame, showResultToast, SkeletonRows } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { ILLUSTRATION } from './illustration';
@@ -44,8 +28,7 @@ export function ReplyEditor(): ReactElement {
   async function confirmDeletion(reply: QuickReply): Promise<void> {
     const { error } = await deleteReply({ replyId: reply.id });
     closeOverlay();
-    if (error) showToast(getErrorMessage(error), 'error');
-    else showToast(t('quickReplies.deleted'), 'success');
+    showResultToast(error, t('quickReplies.deleted'));
   }
 
   function renderActions(reply: QuickReply): ReactElement {

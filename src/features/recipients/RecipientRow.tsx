@@ -1,13 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import {
-  getErrorMessage,
-  type Recipient,
-  useRemoveRecipientMutation,
-  useResendRecipientInviteMutation,
-} from '@/api';
-import { ActionSheet, Badge, ConfirmDialog, Icon, IconDisc, Row, showToast } from '@/components';
+import { type Recipient, useRemoveRecipientMutation, useResendRecipientInviteMutation } from '@/api';
+import { ActionSheet, Badge, ConfirmDialog, Icon, IconDisc, Row, showResultToast } from '@/components';
 import { InviteStatusBadge } from '@/features/invites';
 import { useTranslation } from '@/locales';
 
@@ -40,15 +35,13 @@ export function RecipientRow({ recipient, isLocked }: RecipientRowProps): ReactE
 
   async function handleResend(): Promise<void> {
     const { error } = await resendInvite({ recipientId });
-    if (error) showToast(getErrorMessage(error), 'error');
-    else showToast(t('recipients.sent', { email }));
+    showResultToast(error, t('recipients.sent', { email }));
   }
 
   async function handleRemove(): Promise<void> {
     const { error } = await removeRecipient({ recipientId });
     setOverlay(undefined);
-    if (error) showToast(getErrorMessage(error), 'error');
-    else showToast(t('recipients.removal.done', { name }));
+    showResultToast(error, t('recipients.removal.done', { name }));
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { type Block, getErrorMessage, useDeleteBlockMutation } from '@/api';
-import { Button, CategoryIcon, EmptyCard, ListScreen, PanelSlice, Row, showToast, usePagedList } from '@/components';
+import { type Block, useDeleteBlockMutation } from '@/api';
+import { Button, CategoryIcon, EmptyCard, ListScreen, PanelSlice, Row, showResultToast, usePagedList } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { useListBlockPagesInfiniteQuery } from './listQueries';
@@ -39,8 +39,7 @@ function BlockRow({ block }: { block: Block }): ReactElement {
 
   async function unblockScanner(): Promise<void> {
     const { error } = await deleteBlock({ blockId: block.id });
-    if (error) showToast(getErrorMessage(error), 'error');
-    else showToast(t('account.blocked.unblocked'), 'success');
+    showResultToast(error, t('account.blocked.unblocked'));
   }
 
   return (

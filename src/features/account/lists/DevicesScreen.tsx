@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { getErrorMessage, type SignedInDevice, useRevokeOtherSessionsMutation, useRevokeSessionMutation } from '@/api';
-import { Badge, Button, ConfirmDialog, IconButton, IconDisc, ListScreen, PanelSlice, Row, showToast, usePagedList } from '@/components';
+import { type SignedInDevice, useRevokeOtherSessionsMutation, useRevokeSessionMutation } from '@/api';
+import { Badge, Button, ConfirmDialog, IconButton, IconDisc, ListScreen, PanelSlice, Row, showResultToast, usePagedList } from '@/components';
 import { type Translate, useTranslation } from '@/locales';
 
 import { useListSessionPagesInfiniteQuery } from './listQueries';
@@ -27,8 +27,7 @@ export function DevicesScreen(): ReactElement {
       ? revokeSession({ sessionId: target.id })
       : revokeOtherSessions());
     setTarget(undefined);
-    if (error) showToast(getErrorMessage(error), 'error');
-    else showToast(t('account.devices.signedOut'), 'success');
+    showResultToast(error, t('account.devices.signedOut'));
   }
 
   return (

@@ -1,12 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import {
-  type FleetMember,
-  getErrorMessage,
-  useRemoveFleetMemberMutation,
-  useResendFleetInviteMutation,
-} from '@/api';
-import { ActionSheet, ConfirmDialog, Icon, Row, showToast } from '@/components';
+import { type FleetMember, useRemoveFleetMemberMutation, useResendFleetInviteMutation } from '@/api';
+import { ActionSheet, ConfirmDialog, Icon, Row, showResultToast } from '@/components';
 import { useTranslation } from '@/locales';
 
 import type { ConsoleNavigation } from '../shared/filters';
@@ -45,15 +40,13 @@ export function MemberRow({
 
   async function handleResend(): Promise<void> {
     const { error } = await resendInvite(params);
-    const message = error ? getErrorMessage(error) : t('recipients.sent', { email: member.email });
-    showToast(message, error ? 'error' : 'success');
+    showResultToast(error, t('recipients.sent', { email: member.email }));
   }
 
   async function handleRemove(): Promise<void> {
     const { error } = await removeMember(params);
     setIsRemoving(false);
-    const message = error ? getErrorMessage(error) : t('recipients.removal.done', { name });
-    showToast(message, error ? 'error' : 'success');
+    showResultToast(error, t('recipients.removal.done', { name }));
   }
 
   // A manager leaves from the fleet's settings.

@@ -1,20 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { getErrorMessage, type Order } from '@/api';
-import {
-  Banner,
-  ConfirmDialog,
-  LinkRow,
-  Panel,
-  QueryState,
-  Row,
-  Screen,
-  Section,
-  showToast,
-  Skeleton,
-  SkeletonRows,
-} from '@/components';
+import type { Order } from '@/api';
+import { Banner, ConfirmDialog, LinkRow, Panel, QueryState, Row, Screen, Section, showResultToast, Skeleton, SkeletonRows } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { ShipmentTimeline } from './ShipmentTimeline';
@@ -29,8 +17,7 @@ function ChangeRows({ orderId }: { orderId: string }): ReactElement {
   async function confirmCancellation(): Promise<void> {
     const { error } = await cancelOrder({ orderId });
     setIsConfirming(false);
-    if (error) showToast(getErrorMessage(error), 'error');
-    else showToast(t('orders.cancel.done'));
+    showResultToast(error, t('orders.cancel.done'));
   }
 
   return (

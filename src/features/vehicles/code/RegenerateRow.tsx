@@ -6,7 +6,7 @@ import {
   useLazyGetRegenerationImpactQuery,
   useRegenerateCodeMutation,
 } from '@/api';
-import { ConfirmDialog, LinkRow, showToast } from '@/components';
+import { ConfirmDialog, LinkRow, showResultToast, showToast } from '@/components';
 import { type Translate, useTranslation } from '@/locales';
 
 function describeImpact(t: Translate, { stickerCount, orderCount }: RegenerationImpact): string {
@@ -37,8 +37,7 @@ export function RegenerateRow({ vehicleId }: { vehicleId: string }): ReactElemen
   async function handleConfirm(): Promise<void> {
     const { error } = await regenerateCode({ vehicleId });
     setImpact(undefined);
-    if (error) showToast(getErrorMessage(error), 'error');
-    else showToast(t('vehicles.regenerate.done'));
+    showResultToast(error, t('vehicles.regenerate.done'));
   }
 
   return (
