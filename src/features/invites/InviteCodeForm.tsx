@@ -1,11 +1,11 @@
+import { typography } from '@/theme';
 import { router } from 'expo-router';
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
-import { KeyboardController } from 'react-native-keyboard-controller';
-import { object, string } from 'yup';
+import { string } from 'yup';
 
-import { api, getErrorMessage, useAcceptInviteMutation } from '@/api';
-import { Button, haptics, Panel, Section, showToast, TextField } from '@/components';
+import { api, useAcceptInviteMutation } from '@/api';
+import { Button, Panel, Section, showToast, TextField, useRequestForm } from '@/components';
 import { useTranslation } from '@/locales';
 
 api.enhanceEndpoints({
@@ -24,23 +24,19 @@ function extractCode(text = ''): string {
 export function InviteCodeForm({ initialCode }: { initialCode: string }): ReactElement {
   const { t } = useTranslation();
   const [acceptInvite] = useAcceptInviteMutation();
-  const formik = useFormik({
+  const { form: formik } = useRequestForm({
     initialValues: { code: initialCode },
-    validationSchema: object({
+    fieldSchemas: {
       code: string().test(
         'length',
         t('invites.form.wrongLength', { length: CODE_LENGTH }),
         (text) => extractCode(text).length === CODE_LENGTH,
       ),
-    }),
-    async onSubmit({ code }, { resetForm, setFieldError }): Promise<void> {
-      void KeyboardController.dismiss();
-      const { data, error } = await acceptInvite({ inviteAcceptance: { code: extractCode(code) } });
-      if (!data) {
-        haptics.error();
-        return setFieldError('code', getErrorMessage(error));
-      }
-      resetForm({ values: { code: '' } });
+    },
+    getErrorField: () => 'code' as const,
+    async sendRequest({ code }): Promise<void> {
+      const data = await acceptInvite({ inviteAcceptance: { code: extractCode(code) } }).unwrap();
+      formik.resetForm({ values: { code: '' } });
       showToast(t('invites.form.accepted'));
       if (data.role !== 'recipient' && !data.paused) router.replace('/fleet');
     },
@@ -59,6 +55,7 @@ export function InviteCodeForm({ initialCode }: { initialCode: string }): ReactE
             autoComplete="one-time-code"
             autoCorrect={false}
             returnKeyType="go"
+style={typography.code}
           />
         </Panel>
         <Button

@@ -1,3 +1,4 @@
+export { createInviteEmailSchema, InviteEmailField } from './InviteEmailField';
 export { InviteStatusBadge } from './InviteStatusBadge';
 export { usePendingInvite } from './usePendingInvite';
 export { LeaveRow } from './LeaveRow';

@@ -1,9 +1,9 @@
+import { InviteEmailField } from '@/features/invites';
 import { type ReactElement, useState } from 'react';
 
 import { useInviteRecipientMutation } from '@/api';
-import { Panel, showToast, TextField } from '@/components';
+import { showToast } from '@/components';
 import { useVehicleList } from '@/features/vehicles';
-import { EMAIL_INPUT_PROPS } from '@/features/welcome';
 import { useTranslation } from '@/locales';
 
 import { RecipientForm } from './RecipientForm';
@@ -27,18 +27,7 @@ export function InviteRecipientScreen(): ReactElement {
         showToast(t('recipients.sent', { email }));
       }}
     >
-      <Panel>
-        <TextField
-          {...EMAIL_INPUT_PROPS}
-          // Autofill would offer the user's own address.
-          autoComplete="off"
-          name="email"
-          label={t('recipients.form.email')}
-          hint={t('recipients.form.emailHint')}
-          placeholder={t('recipients.form.emailPlaceholder')}
-          returnKeyType="done"
-        />
-      </Panel>
+      <InviteEmailField returnKeyType="done" />
     </RecipientForm>
   );
 }

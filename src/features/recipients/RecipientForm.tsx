@@ -1,12 +1,11 @@
-import { FormikProvider, useFormik } from 'formik';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { KeyboardController } from 'react-native-keyboard-controller';
-import { array, object } from 'yup';
+import { createInviteEmailSchema } from '@/features/invites';
+import { FormikProvider } from 'formik';
+import type { ReactElement, ReactNode } from 'react';
+import { array } from 'yup';
 
-import { getErrorCode, getErrorMessage, getInvalidFields, type RecipientCreate } from '@/api';
-import { Banner, Button, haptics, navigateBack, useDiscardGuard } from '@/components';
+import { getErrorCode, type RecipientCreate } from '@/api';
+import { Banner, Button, navigateBack, useDiscardGuard, useRequestForm } from '@/components';
 import { VehicleChecklistScreen } from '@/features/plans';
-import { createEmailSchema } from '@/features/welcome';
 import { useTranslation } from '@/locales';
 
 interface RecipientFormProps {
@@ -27,32 +26,19 @@ export function RecipientForm({
   children,
 }: RecipientFormProps): ReactElement {
   const { t } = useTranslation();
-  const [saveError, setSaveError] = useState<string>();
-  const formik = useFormik({
+  const { form: formik, errorMessage: saveError } = useRequestForm({
     initialValues,
-    validationSchema: object({
-      email: createEmailSchema(t).required(t('recipients.form.emailRequired')),
+    fieldSchemas: {
+      email: createInviteEmailSchema(t),
       vehicleIds: array().min(1, t('recipients.form.vehicleRequired')),
-    }),
-    async onSubmit(values, { setFieldError }): Promise<void> {
-      setSaveError(undefined);
-      void KeyboardController.dismiss();
-      try {
-        await onSave({ ...values, email: values.email.trim() });
-        guard.allowExit();
-        navigateBack();
-      } catch (error) {
-        haptics.error();
-        const code = getErrorCode(error);
-        if (code === 'already_invited' || code === 'invite_to_self') {
-          setFieldError('email', getErrorMessage(error));
-        } else if (getInvalidFields(error).includes('email')) {
-          setFieldError('email', t('welcome.emailInvalid'));
-        } else {
-          setSaveError(getErrorMessage(error));
-        }
-      }
     },
+    async sendRequest(values): Promise<void> {
+      await onSave({ ...values, email: values.email.trim() });
+      guard.allowExit();
+      navigateBack();
+    },
+    getErrorField: (error) =>
+      ['already_invited', 'invite_to_self'].includes(getErrorCode(error) ?? '') ? 'email' : undefined,
   });
   const guard = useDiscardGuard(formik.dirty);
   const vehicleError = formik.submitCount > 0 ? formik.errors.vehicleIds?.toString() : undefined;

@@ -5,23 +5,13 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useRequestPasswordResetMutation, useResetPasswordMutation } from '@/api';
-import {
-  Banner,
-  Button,
-  Panel,
-  Screen,
-  Section,
-  showToast,
-  StatusMessage,
-  TextField,
-} from '@/components';
+import { Banner, Button, Panel, Screen, Section, showToast, StatusMessage, TextField, useRequestForm } from '@/components';
 import { createEmailSchema, createNewPasswordSchema, EMAIL_INPUT_PROPS } from '@/features/welcome';
 import { useTranslation } from '@/locales';
 import { startSession, useAppDispatch } from '@/store';
 
 import { CodeField, createCodeSchema, NewPasswordField } from './fields';
 import { ResendCodeButton } from './ResendCodeButton';
-import { useRequestForm } from './useRequestForm';
 
 export function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation();

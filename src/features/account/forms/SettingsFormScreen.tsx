@@ -1,9 +1,8 @@
 import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Banner, Button, navigateBack, Screen, showToast, useDiscardGuard } from '@/components';
+import { Banner, Button, navigateBack, type RequestFormOptions, Screen, showToast, useDiscardGuard, useRequestForm } from '@/components';
 
-import { type RequestFormOptions, useRequestForm } from './useRequestForm';
 
 interface SettingsFormScreenProps<Values> extends RequestFormOptions<Values> {
   title: string;

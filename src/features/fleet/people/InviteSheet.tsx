@@ -1,16 +1,9 @@
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
-import { object } from 'yup';
 
-import {
-  type FleetInvite,
-  type FleetMember,
-  getErrorMessage,
-  useInviteFleetMemberMutation,
-} from '@/api';
-import { Button, CheckRow, Panel, Sheet, showToast, TextField } from '@/components';
-import { ROLE_ICONS } from '@/features/invites';
-import { createEmailSchema, EMAIL_INPUT_PROPS } from '@/features/welcome';
+import { type FleetInvite, type FleetMember, useInviteFleetMemberMutation } from '@/api';
+import { Button, CheckRow, Panel, Sheet, showToast, useRequestForm } from '@/components';
+import { createInviteEmailSchema, InviteEmailField, ROLE_ICONS } from '@/features/invites';
 import { useTranslation } from '@/locales';
 
 import type { FleetProps } from '../shared/FleetScope';
@@ -27,12 +20,12 @@ interface InviteSheetProps extends FleetProps {
 export function InviteSheet({ fleet, onDriverInvited, onClose }: InviteSheetProps): ReactElement {
   const { t } = useTranslation();
   const [inviteMember] = useInviteFleetMemberMutation();
-  const formik = useFormik<Required<FleetInvite>>({
+  const { form: formik } = useRequestForm<Required<FleetInvite>>({
     initialValues: { email: '', role: 'driver' },
-    validationSchema: object({ email: createEmailSchema(t) }),
-    async onSubmit(fleetInvite, { setErrors }) {
-      const { data: member, error } = await inviteMember({ fleetId: fleet.id, fleetInvite });
-      if (!member) return setErrors({ email: getErrorMessage(error) });
+    fieldSchemas: { email: createInviteEmailSchema(t) },
+    getErrorField: () => 'email',
+    async sendRequest(fleetInvite) {
+      const member = await inviteMember({ fleetId: fleet.id, fleetInvite }).unwrap();
       onClose();
       if (onDriverInvited) onDriverInvited(member);
       else showToast(t('recipients.sent', { email: member.email }));
@@ -47,16 +40,7 @@ export function InviteSheet({ fleet, onDriverInvited, onClose }: InviteSheetProp
         isDirty={formik.values.email !== ''}
         onClose={onClose}
       >
-        <Panel>
-          <TextField
-            {...EMAIL_INPUT_PROPS}
-            name="email"
-            label={t('recipients.form.email')}
-            hint={t('recipients.form.emailHint')}
-            autoComplete="off"
-            returnKeyType="send"
-          />
-        </Panel>
+        <InviteEmailField returnKeyType="send" />
         {!onDriverInvited && (
           <Panel role="radiogroup">
             {ROLES.map((role) => (

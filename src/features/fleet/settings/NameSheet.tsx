@@ -1,9 +1,7 @@
-import { FormikProvider, useFormik } from 'formik';
 import type { ReactElement } from 'react';
-import { object } from 'yup';
 
-import { getErrorMessage, useUpdateFleetMutation } from '@/api';
-import { Button, createTextSchema, Panel, Sheet, showToast, TextField } from '@/components';
+import { useUpdateFleetMutation } from '@/api';
+import { showToast, TextSheet } from '@/components';
 import { useTranslation } from '@/locales';
 
 import type { FleetProps } from '../shared/FleetScope';
@@ -14,38 +12,23 @@ const MAX_NAME_LENGTH = 60;
 export function NameSheet({ fleet, onClose }: FleetProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [updateFleet] = useUpdateFleetMutation();
-  const formik = useFormik({
-    initialValues: { name: fleet.isNamed ? fleet.name : '' },
-    validationSchema: object({
-      name: createTextSchema(t, MAX_NAME_LENGTH).required(t('common.field.required')),
-    }),
-    async onSubmit(fleetUpdate, { setErrors }) {
-      const { error } = await updateFleet({ fleetId: fleet.id, fleetUpdate });
-      if (error) return setErrors({ name: getErrorMessage(error) });
-      onClose();
-      showToast(t('fleet.settings.nameSaved'));
-    },
-  });
+  
+  async function saveName(name: string): Promise<void> {
+    await updateFleet({ fleetId: fleet.id, fleetUpdate: { name } }).unwrap();
+    showToast(t('fleet.settings.nameSaved'));
+  }
 
   return (
-    <FormikProvider value={formik}>
-      <Sheet visible title={t('fleet.feed.nameFleet')} isDirty={formik.dirty} onClose={onClose}>
-        <Panel>
-          <TextField
-            name="name"
-            label={t('fleet.settings.name')}
-            hint={t('fleet.settings.nameHint')}
-            limit={MAX_NAME_LENGTH}
-            autoCapitalize="words"
-            returnKeyType="go"
-          />
-        </Panel>
-        <Button
-          label={t('common.save')}
-          loading={formik.isSubmitting}
-          onPress={formik.submitForm}
-        />
-      </Sheet>
-    </FormikProvider>
+    <TextSheet
+      title={t(fleet.isNamed ? 'fleet.settings.rename' : 'fleet.feed.nameFleet')}
+      initialText={fleet.isNamed ? fleet.name : ''}
+      label={t('fleet.settings.name')}
+      hint={t('fleet.settings.nameHint')}
+      limit={MAX_NAME_LENGTH}
+      requiredMessage={t('common.field.required')}
+      autoCapitalize="words"
+      onSave={saveName}
+      onClose={onClose}
+    />
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import { FormikProvider, useFormik } from 'formik';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { KeyboardController } from 'react-native-keyboard-controller';
+import { FormikProvider } from 'formik';
+import type { ReactElement, ReactNode } from 'react';
 
 import {
   getErrorCode,
@@ -10,18 +9,12 @@ import {
   type Vehicle,
   type VehicleCreate,
 } from '@/api';
-import { Banner, Button, haptics, Screen, useDiscardGuard } from '@/components';
+import { Banner, Button, Screen, useDiscardGuard, useRequestForm } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { DeleteVehicleRow } from './DeleteVehicleRow';
 import { VehicleFields } from './VehicleFields';
-import {
-  createVehicleSchema,
-  EMPTY_VEHICLE_VALUES,
-  getVehicleFieldErrors,
-  toVehicleInput,
-  toVehicleValues,
-} from './vehicleValues';
+import { createVehicleSchemas, EMPTY_VEHICLE_VALUES, toVehicleInput, toVehicleValues } from './vehicleValues';
 
 interface VehicleLimitBannerProps {
   limit: number;
@@ -65,23 +58,13 @@ export function VehicleForm({
   onSaved,
 }: VehicleFormProps): ReactElement {
   const { t } = useTranslation();
-  const [saveError, setSaveError] = useState<unknown>();
-  const formik = useFormik({
+  const { form: formik, error: saveError } = useRequestForm({
     initialValues: vehicle ? toVehicleValues(vehicle) : EMPTY_VEHICLE_VALUES,
-    validationSchema: createVehicleSchema(t),
-    async onSubmit(values, { setErrors }): Promise<void> {
-      setSaveError(undefined);
-      void KeyboardController.dismiss();
-      try {
-        const savedVehicle = await onSave(toVehicleInput(values));
-        guard.allowExit();
-        onSaved(savedVehicle);
-      } catch (error) {
-        haptics.error();
-        const fieldErrors = getVehicleFieldErrors(error);
-        if (fieldErrors) setErrors(fieldErrors);
-        else setSaveError(error);
-      }
+    fieldSchemas: createVehicleSchemas(t),
+    async sendRequest(values): Promise<void> {
+      const savedVehicle = await onSave(toVehicleInput(values));
+      guard.allowExit();
+      onSaved(savedVehicle);
     },
   });
   const guard = useDiscardGuard(formik.dirty);

@@ -1,7 +1,6 @@
-import type { FormikErrors } from 'formik';
-import { type AnyObjectSchema, object } from 'yup';
+import type { Schema } from 'yup';
 
-import { getErrorMessage, getInvalidFields, type Vehicle, type VehicleCreate } from '@/api';
+import type { Vehicle, VehicleCreate } from '@/api';
 import { createTextSchema } from '@/components';
 import type { Translate } from '@/locales';
 
@@ -23,14 +22,14 @@ export const EMPTY_VEHICLE_VALUES: VehicleValues = {
   emergencyNote: '',
 };
 
-export function createVehicleSchema(t: Translate): AnyObjectSchema {
-  return object({
+export function createVehicleSchemas(t: Translate): Record<keyof typeof VEHICLE_TEXT_LIMITS, Schema> {
+ return {
     nickname: createTextSchema(t, VEHICLE_TEXT_LIMITS.nickname).required(
       t('vehicles.form.nicknameRequired'),
     ),
     plate: createTextSchema(t, VEHICLE_TEXT_LIMITS.plate),
     emergencyNote: createTextSchema(t, VEHICLE_TEXT_LIMITS.emergencyNote),
-  });
+};
 }
 
 export function toVehicleValues({
@@ -55,8 +54,3 @@ export function toVehicleInput(values: VehicleValues): Required<VehicleCreate> {
   };
 }
 
-/** Returns the server's refusal of one field, or undefined if `error` is about something else. */
-export function getVehicleFieldErrors(error: unknown): FormikErrors<VehicleValues> | undefined {
-  const field = getInvalidFields(error).find((name) => name in VEHICLE_TEXT_LIMITS);
-  return field ? { [field]: getErrorMessage(error) } : undefined;
-}
