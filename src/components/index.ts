@@ -24,6 +24,7 @@ export { navigateBack } from './layout/Header';
 export { ListScreen, QueryList } from './layout/ListScreen';
 export { Screen } from './layout/Screen';
 export { ScreenFrame, useContentPadding } from './layout/ScreenFrame';
+export { useBackHandler } from './layout/useBackHandler';
 export { type PagedList, usePagedList } from './layout/usePagedList';
 export { useRefreshControl } from './layout/useRefreshControl';
 export { ActionSheet } from './overlays/ActionSheet';

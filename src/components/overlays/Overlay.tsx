@@ -1,6 +1,7 @@
+import { useBackHandler } from '../layout/useBackHandler';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Pressable, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -20,16 +21,10 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   // A notification can open another screen; the overlay then waits, with its input, for a return.
   const isFocused = useIsFocused();
   const isCovered = useOverlayStack(isFocused);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackHandler(true, onClose);
 
   useEffect(() => {
-    if (!isFocused) return;
-    void KeyboardController.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
+    if (isFocused) void KeyboardController.dismiss();
   }, [isFocused]);
 
   return (

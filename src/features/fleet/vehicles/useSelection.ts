@@ -1,6 +1,5 @@
-import { useFocusEffect } from 'expo-router';
+import { useBackHandler } from '@/components';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
@@ -19,16 +18,7 @@ export function useSelection(): Selection {
   const [ids, setIds] = useState<ReadonlySet<string>>();
   const isActive = ids !== undefined;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIds(undefined);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  useBackHandler(isActive, () => setIds(undefined));
 
   const toggle = useCallback((id: string) => {
     setIds((current) => {

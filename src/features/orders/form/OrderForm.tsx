@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { BackHandler, useWindowDimensions } from 'react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Language, OrderOptions, ShippingOptions } from '@/api';
-import { Button, haptics, Panel, Row, Screen, Sheet, useDiscardGuard } from '@/components';
+import { Button, haptics, Panel, Row, Screen, Sheet, useBackHandler, useDiscardGuard } from '@/components';
 import { useVehicle } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 
@@ -40,15 +40,7 @@ export function OrderForm(props: OrderFormProps): ReactElement {
   const guard = useDiscardGuard(formik.dirty);
   const isDesigning = form.step === 'design';
 
-  const returnToDesign = useEffectEvent(form.returnToDesign);
-  useEffect(() => {
-    if (isDesigning) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      returnToDesign();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isDesigning]);
+  useBackHandler(!isDesigning, form.returnToDesign);
 
   async function confirmOrder(): Promise<void> {
     const order = await form.placeOrder();
