@@ -50,7 +50,7 @@ export function SkeletonGroup({ children }: { children: ReactNode }): ReactEleme
 
 interface SkeletonRowsProps {
   count?: number;
-  /** 44 for rows that start with a disc, 22 for rows that start with an icon. */
+  /** 44 for rows that start with a disc, 22 for rows that start with an icon, 0 for fields. */
   leadingSize?: number;
 }
 
@@ -59,7 +59,7 @@ export function SkeletonRows({ count = 4, leadingSize = 44 }: SkeletonRowsProps)
     <Panel>
       {Array.from({ length: count }, (_, index) => (
         <PanelRow key={index}>
-          <Skeleton width={leadingSize} height={leadingSize} radius={radii.pill} />
+          {leadingSize > 0 && <Skeleton width={leadingSize} height={leadingSize} radius={radii.pill} />}
           <View style={styles.lines}>
             <Skeleton width={index % 2 ? '45%' : '60%'} height={14} />
             <Skeleton width={index % 2 ? '70%' : '40%'} height={12} />
@@ -70,7 +70,27 @@ export function SkeletonRows({ count = 4, leadingSize = 44 }: SkeletonRowsProps)
   );
 }
 
+interface SkeletonCardProps {
+  height: number;
+  /** Below the card's disc and title. */
+  children?: ReactNode;
+}
+
+export function SkeletonCard({ height, children }: SkeletonCardProps): ReactElement {
+  return (
+    <Panel padded style={[styles.card, { minHeight: height }]}>
+      <View style={styles.cardHeader}>
+        <Skeleton width={40} height={40} radius={radii.pill} />
+        <Skeleton width="45%" height={20} />
+      </View>
+      {children ?? <Skeleton width="70%" height={14} />}
+    </Panel>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { gap: spacing.lg },
+  card: { justifyContent: 'space-between' },
+  cardHeader: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -2,15 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useGetAnalyticsQuery } from '@/api';
-import {
-  EmptyCard,
-  LockedFeature,
-  QueryState,
-  Screen,
-  Section,
-  Skeleton,
-  SkeletonRows,
-} from '@/components';
+import { EmptyCard, LockedFeature, QueryState, Screen, Section, Skeleton, SkeletonCard, SkeletonRows } from '@/components';
 import { VehicleScope, type VehicleScreenProps } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 
@@ -21,7 +13,7 @@ import { TotalsCard } from './TotalsCard';
 function AnalyticsSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={124} />
+      <SkeletonCard height={124} />
       <Skeleton height={280} />
       <SkeletonRows count={2} leadingSize={36} />
     </>

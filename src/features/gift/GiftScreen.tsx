@@ -2,20 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 
 import { getErrorMessage, type Gift, useUpdateGiftMutation } from '@/api';
-import {
-  Button,
-  LinkRow,
-  LockedFeature,
-  Panel,
-  QueryState,
-  Row,
-  Screen,
-  Section,
-  showToast,
-  Skeleton,
-  SkeletonRows,
-  SwitchRow,
-} from '@/components';
+import { Button, LinkRow, LockedFeature, Panel, QueryState, Row, Screen, Section, showToast, SkeletonCard, SkeletonRows, SwitchRow } from '@/components';
 import { ShipmentTimeline } from '@/features/orders';
 import { useTranslation } from '@/locales';
 
@@ -111,7 +98,7 @@ export function GiftScreen(): ReactElement {
           query={query}
           skeleton={
             <>
-              <Skeleton height={176} />
+              <SkeletonCard height={176} />
               <SkeletonRows count={2} leadingSize={22} />
             </>
           }

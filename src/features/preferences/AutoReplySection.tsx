@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import { type AutoReplyPreset, type Entitlements, useUpdatePreferencesMutation } from '@/api';
-import { LinkRow, Panel, PickerSheet, Section } from '@/components';
+import { LinkRow, LockedRow, Panel, PickerSheet, Section } from '@/components';
 import { ReplyTextSheet } from '@/features/quickReplies';
 import { useTranslation } from '@/locales';
 
-import { LockedRow } from './LockedRow';
 import type { SectionProps } from './usePreferences';
 
 const PRESETS: AutoReplyPreset[] = ['will_check_soon', 'unavailable', 'back_shortly'];

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { CategoryIcon, CheckRow, Icon, Panel, Row, Section } from '@/components';
+import { CategoryIcon, CheckRow, Icon, LockedRow, Panel, Row, Section } from '@/components';
 import { useTranslation } from '@/locales';
 import { CATEGORY_NAMES } from '@/theme';
 import { toggleItem } from '@/utils/toggleItem';
 
-import { LockedRow } from './LockedRow';
 import type { SectionProps } from './usePreferences';
 
 const ICON_SIZE = 32;

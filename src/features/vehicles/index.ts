@@ -1,12 +1,5 @@
 // The screens import other features, so routes import them directly and this file stays acyclic.
 export { VehicleForm } from './form/VehicleForm';
-export {
-  createVehicleSchema,
-  EMPTY_VEHICLE_VALUES,
-  getVehicleFieldErrors,
-  toVehicleInput,
-  type VehicleValues,
-} from './form/vehicleValues';
 export { formatShortCode } from './shared/formatShortCode';
 export { getUnreadLabel } from './shared/VehicleCard';
 export { VehicleDisc } from './shared/VehicleDisc';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useGetAccountQuery } from '@/api';
-import { Banner, QueryState, Screen, Skeleton, Text } from '@/components';
+import { Banner, QueryState, Screen, SkeletonCard, Text } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { FeatureSections } from './FeatureSections';
@@ -17,7 +17,7 @@ export function AccountScreen(): ReactElement {
 
   return (
     <Screen title={t('account.title')} onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={<Skeleton height={PROFILE_CARD_HEIGHT} />}>
+      <QueryState query={query} skeleton={<SkeletonCard height={PROFILE_CARD_HEIGHT} />}>
         {(account) => (
           <>
             <ProfileCard account={account} />

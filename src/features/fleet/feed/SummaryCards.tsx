@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FleetSummary } from '@/api';
-import { GradientCard, Icon, type IconName, ScalePressable, Skeleton, Text } from '@/components';
+import { GradientCard, Icon, type IconName, ScalePressable, SkeletonCard, Text } from '@/components';
 import { useTranslation } from '@/locales';
 import { type GradientName, gradients, motion, spacing } from '@/theme';
 
@@ -45,10 +45,10 @@ export function SummarySkeleton(): ReactElement {
   return (
     <View style={styles.cards}>
       <View style={styles.cell}>
-        <Skeleton height={CARD_HEIGHT} />
+        <SkeletonCard height={CARD_HEIGHT} />
       </View>
       <View style={styles.cell}>
-        <Skeleton height={CARD_HEIGHT} />
+        <SkeletonCard height={CARD_HEIGHT} />
       </View>
     </View>
   );

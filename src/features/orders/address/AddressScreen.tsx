@@ -3,18 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { object } from 'yup';
 
 import { type Address, type ShippingOptions, useAccount } from '@/api';
-import {
-  Button,
-  haptics,
-  navigateBack,
-  type QueryResult,
-  QueryState,
-  Screen,
-  showToast,
-  Skeleton,
-  Text,
-  useDiscardGuard,
-} from '@/components';
+import { Button, haptics, navigateBack, type QueryResult, QueryState, Screen, showToast, SkeletonRows, Text, useDiscardGuard } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { AddressFields } from './AddressFields';
@@ -99,7 +88,7 @@ export function AddressScreen({ query, ...props }: AddressScreenProps): ReactEle
     <Screen title={t('orders.address.title')}>
       <QueryState<unknown>
         query={query.data ? optionsQuery : query}
-        skeleton={<Skeleton height={440} />}
+        skeleton={<SkeletonRows count={6} leadingSize={0} />}
       >
         {() => null}
       </QueryState>

@@ -1,8 +1,9 @@
+import { radii } from '@/theme';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useEntitlements } from '@/api';
-import { QueryState, Screen, Skeleton, StatusMessage } from '@/components';
+import { Button, ChipRow, QueryState, Screen, Skeleton, SkeletonRows, StatusMessage } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { OrderForm } from './OrderForm';
@@ -14,14 +15,24 @@ function DesignSkeleton(): ReactElement {
   return (
     <>
       <Skeleton height={PREVIEW_HEIGHT} />
-      <Skeleton height={120} />
-      <Skeleton height={72} />
-      <Skeleton height={150} />
+      <Skeleton width={150} height={14} />
+      <ChipRow>
+        {[0, 1, 2, 3].map((index) => (
+          <Skeleton key={index} width={83} height={92} />
+        ))}
+      </ChipRow>
+      <Skeleton width={130} height={14} />
+      <ChipRow>
+        {[0, 1, 2, 3, 4, 5, 6].map((index) => (
+          <Skeleton key={index} width={44} height={44} radius={radii.pill} />
+        ))}
+      </ChipRow>
+      <SkeletonRows count={2} leadingSize={0} />
     </>
   );
 }
 
-function AllowanceUsed({ renewsAt }: { renewsAt: string }): ReactElement {
+function AllowanceUsed({ vehicleId, renewsAt }: { vehicleId: string; renewsAt: string }): ReactElement {
   const { t, format } = useTranslation();
   return (
     <StatusMessage
@@ -29,7 +40,9 @@ function AllowanceUsed({ renewsAt }: { renewsAt: string }): ReactElement {
       title={t('orders.limit.title')}
       message={t('orders.limit.message', { date: format.date(renewsAt) })}
       action={{ label: t('orders.limit.action'), onPress: () => router.push('/orders') }}
-    />
+    >
+      <Button label={t('vehicles.code.download')} variant="secondary" onPress={() => router.push(`/vehicles/${vehicleId}/pdf`)} />
+    </StatusMessage>
   );
 }
 
@@ -66,7 +79,7 @@ export function StickerOrderScreen(): ReactElement {
           skeleton={<DesignSkeleton />}
         >
           {() =>
-            options?.allowance.renewsAt && <AllowanceUsed renewsAt={options.allowance.renewsAt} />
+            options?.allowance.renewsAt && <AllowanceUsed vehicleId={vehicleId} renewsAt={options.allowance.renewsAt} />
           }
         </QueryState>
       )}

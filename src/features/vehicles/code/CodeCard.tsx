@@ -3,14 +3,30 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Vehicle } from '@/api';
-import { Icon, QrTile, ScalePressable, showToast, Text } from '@/components';
+import { Icon, QrTile, ScalePressable, showToast, Skeleton, SkeletonCard, Text } from '@/components';
 import { useTranslation } from '@/locales';
-import { sizes, spacing } from '@/theme';
+import { radii, sizes, spacing } from '@/theme';
 
 import { formatShortCode } from '../shared/formatShortCode';
 import { VehicleCardFrame } from '../shared/VehicleCard';
 
-export const CODE_CARD_HEIGHT = 336;
+const CARD_HEIGHT = 336;
+const QR_SIZE = 208;
+
+/** The card and the button below it. */
+export function CodeSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonCard height={CARD_HEIGHT}>
+        <View style={styles.skeleton}>
+          <Skeleton width={QR_SIZE} height={QR_SIZE} radius={radii.tile} />
+          <Skeleton width={140} height={20} />
+        </View>
+      </SkeletonCard>
+      <Skeleton height={sizes.button} radius={radii.pill} />
+    </>
+  );
+}
 
 export function CodeCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +51,7 @@ export function CodeCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
       <View style={styles.code}>
         <QrTile
           value={vehicle.qrUrl}
-          size={208}
+          size={QR_SIZE}
           label={t('vehicles.code.image', { nickname: vehicle.nickname })}
         />
         <ScalePressable
@@ -56,6 +72,7 @@ export function CodeCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
 const styles = StyleSheet.create({
   plate: { letterSpacing: 1 },
   code: { alignItems: 'center', gap: spacing.xs, marginBottom: -spacing.sm },
+  skeleton: { alignItems: 'center', gap: spacing.lg },
   copyButton: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

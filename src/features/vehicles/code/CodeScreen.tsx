@@ -7,7 +7,7 @@ import { LinkedStickers } from '@/features/linkSticker';
 import { PushPermissionBanner, TestAlertRow } from '@/features/notifications';
 import { useTranslation } from '@/locales';
 
-import { CODE_CARD_HEIGHT, CodeCard } from './CodeCard';
+import { CodeCard, CodeSkeleton } from './CodeCard';
 import { RegenerateRow } from './RegenerateRow';
 import { useMaximumBrightness } from './useMaximumBrightness';
 import { PausedBanner } from '../shared/PausedBanner';
@@ -73,7 +73,7 @@ export function CodeScreen(): ReactElement {
   const title = t('vehicles.code.title');
   useMaximumBrightness();
   return (
-    <VehicleLoader title={title} skeletonHeight={CODE_CARD_HEIGHT}>
+    <VehicleLoader title={title} skeleton={<CodeSkeleton />}>
       {(vehicle, refetch) => (
         <Screen
           title={title}

@@ -1,3 +1,4 @@
+import { VehicleCardSkeleton } from '../shared/VehicleCardSkeleton';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -6,7 +7,6 @@ import { navigateBack, showToast } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { VehicleForm } from './VehicleForm';
-import { VEHICLE_CARD_HEIGHT } from '../shared/VehicleCard';
 import { VehicleLoader } from '../shared/VehicleLoader';
 
 export function EditVehicleScreen(): ReactElement {
@@ -14,7 +14,7 @@ export function EditVehicleScreen(): ReactElement {
   const [updateVehicle] = useUpdateVehicleMutation();
   const title = t('vehicles.edit');
   return (
-    <VehicleLoader title={title} skeletonHeight={VEHICLE_CARD_HEIGHT}>
+    <VehicleLoader title={title} skeleton={<VehicleCardSkeleton />}>
       {(vehicle) =>
         vehicle.canManage ? (
           <VehicleForm

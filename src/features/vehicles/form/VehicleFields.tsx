@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 
 import { useEntitlements, type Vehicle } from '@/api';
-import { LinkRow, Panel, SwitchField, TextField } from '@/components';
+import { LockedRow, Panel, SwitchField, TextField } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { ColourField } from './ColourField';
@@ -62,12 +61,11 @@ export function VehicleFields({ vehicle }: { vehicle?: Vehicle }): ReactElement 
             returnKeyType="done"
           />
         ) : (
-          <LinkRow
+          <LockedRow tier="ultimate"
             icon="note-alert-outline"
             label={t('vehicles.form.emergencyNote')}
             description={t('vehicles.form.emergencyNoteLocked')}
-            badge={t('common.tier.ultimate')}
-            onPress={() => router.push('/plans?tier=ultimate')}
+            
           />
         )}
       </Panel>

@@ -8,7 +8,7 @@ import { useTranslation } from '@/locales';
 
 import { HomeActions } from './HomeActions';
 import { TipBanner } from './TipBanner';
-import { VehicleCardSkeleton } from './VehicleCardSkeleton';
+import { VehicleCardSkeleton } from '../shared/VehicleCardSkeleton';
 import { VehicleListItem } from './VehicleListItem';
 import { VehicleMenu } from './VehicleMenu';
 import { PausedBanner } from '../shared/PausedBanner';

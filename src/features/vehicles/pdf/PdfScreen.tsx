@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Vehicle } from '@/api';
-import { Button, Screen, showToast, Text } from '@/components';
+import { Button, Screen, showToast, Skeleton, Text } from '@/components';
 import { useTranslation } from '@/locales';
 import { useServices } from '@/services';
 import { fixedColors, radii, shadows } from '@/theme';
@@ -63,7 +63,7 @@ function PdfPreview({ vehicle }: { vehicle: Vehicle }): ReactElement {
 export function PdfScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <VehicleLoader title={t('vehicles.pdf.title')} skeletonHeight={480}>
+    <VehicleLoader title={t('vehicles.pdf.title')} skeleton={<Skeleton height={480} radius={radii.tile} />}>
       {(vehicle) => <PdfPreview vehicle={vehicle} />}
     </VehicleLoader>
   );

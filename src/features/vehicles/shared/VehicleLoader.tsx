@@ -2,21 +2,22 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { getErrorCode, type Vehicle } from '@/api';
-import { QueryState, Screen, Skeleton, SkeletonRows, StatusMessage } from '@/components';
+import { QueryState, Screen, SkeletonRows, StatusMessage } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { useVehicle } from './vehicleQueries';
 
 interface VehicleLoaderProps {
   title: string;
-  skeletonHeight: number;
+  /** Stands in for the screen's card. */
+  skeleton: ReactElement;
   children: (vehicle: Vehicle, refetch: () => unknown) => ReactElement;
 }
 
 /** Renders the screen of the route's vehicle, or the loading, error or not-found screen. */
 export function VehicleLoader({
   title,
-  skeletonHeight,
+  skeleton,
   children,
 }: VehicleLoaderProps): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +41,7 @@ export function VehicleLoader({
           query={query}
           skeleton={
             <>
-              <Skeleton height={skeletonHeight} />
+              {skeleton}
               <SkeletonRows count={3} leadingSize={22} />
             </>
           }

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { LinkRow, type RowProps } from '@/components';
 import { useTranslation } from '@/locales';
+
+import { LinkRow, type RowProps } from './Row';
 
 interface LockedRowProps extends RowProps {
   /** Display only: entitlements decide access. */
@@ -10,6 +11,7 @@ interface LockedRowProps extends RowProps {
   onBeforeNavigate?: () => void;
 }
 
+/** Stands in for a setting that the plan lacks, and opens Plans on `tier`. */
 export function LockedRow({ tier, onBeforeNavigate, ...row }: LockedRowProps): ReactElement {
   const { t } = useTranslation();
   return (
