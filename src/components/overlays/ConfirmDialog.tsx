@@ -52,7 +52,7 @@ export function ConfirmDialog({
           entering={FadeInDown.duration(motion.overlayDuration)}
           style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
         >
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
             <IconDisc icon={icon} size={52} color={destructive ? 'error' : 'icon'} />
             <Text variant="heading" role="heading">
               {title}

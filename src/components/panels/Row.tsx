@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
 
@@ -29,6 +29,9 @@ export interface RowProps extends Omit<PanelRowProps, 'children'> {
   children?: ReactNode;
 }
 
+/** Below this window width over font scale, a row gives its icon's room to the words. */
+const MIN_WIDTH_FOR_ICON = 220;
+
 const LABEL_VARIANTS = { regular: 'body', medium: 'bodyMedium', bold: 'bodyBold' } as const;
 
 export function Row({
@@ -48,10 +51,12 @@ export function Row({
   ...props
 }: RowProps): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = icon && width / fontScale >= MIN_WIDTH_FOR_ICON;
   const color = destructive ? 'error' : undefined;
   return (
     <PanelRow aria-busy={loading} disabled={disabled || loading} {...props}>
-      {leading ?? (icon && <Icon name={icon} color={color} />)}
+      {leading ?? (hasIcon && <Icon name={icon} color={color} />)}
       <View style={styles.body}>
         <View style={styles.labels}>
           <Text variant={LABEL_VARIANTS[emphasis ?? 'regular']} color={color}>

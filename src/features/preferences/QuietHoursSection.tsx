@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Preferences } from '@/api';
 import { Chip, haptics, Panel, PanelRow, Section, SwitchRow } from '@/components';
@@ -10,7 +10,9 @@ import { toggleItem } from '@/utils/toggleItem';
 import { TimeRow } from './TimeRow';
 import type { SectionProps } from './usePreferences';
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+/** ISO weekdays. On a narrow phone the weekend wraps, so that each day keeps its touch target. */
+const DAY_GROUPS = [[1, 2, 3, 4, 5], [6, 7]];
+const DAY_MARGIN = 2;
 const DEFAULT_WINDOW = { quietStart: '22:00', quietEnd: '07:00' };
 const NO_WINDOW = { quietStart: null, quietEnd: null };
 
@@ -55,7 +57,7 @@ export function QuietHoursSection({ preferences, onChange }: SectionProps): Reac
               onChange={(time) => onChange({ quietEnd: time })}
             />
             <PanelRow style={styles.days}>
-              {ISO_WEEKDAYS.map((day) => (
+              {DAY_GROUPS.map((days) => (<View key={days[0]} style={[styles.group, { flexGrow: days.length }]}>{days.map((day) => (
                 <Chip
                   key={day}
                   round
@@ -63,14 +65,12 @@ export function QuietHoursSection({ preferences, onChange }: SectionProps): Reac
                   label={format.weekday(day, 'narrow')}
                   accessibilityLabel={format.weekday(day)}
                   selected={quietDays.includes(day)}
-                  hitSlop={spacing.xs}
+                  hitSlop={DAY_MARGIN}
                   onPress={() => {
                     haptics.select();
                     onChange({ quietDays: toggleItem(quietDays, day) });
                   }}
-                  style={styles.day}
-                />
-              ))}
+                  style={styles.day} /> ))}</View>))}
             </PanelRow>
           </>
         )}
@@ -80,7 +80,7 @@ export function QuietHoursSection({ preferences, onChange }: SectionProps): Reac
 }
 
 const styles = StyleSheet.create({
-  days: { justifyContent: 'space-between', gap: spacing.xs, paddingHorizontal: spacing.md },
-  // On a narrow phone the week stays on one line.
-  day: { flex: 1, minWidth: 0, maxWidth: sizes.touchTarget },
+  days: { flexWrap: 'wrap', columnGap: 0, rowGap: spacing.sm, paddingHorizontal: spacing.sm },
+  group: { flexDirection: 'row' },
+  day: { flexGrow: 1, minWidth: sizes.touchTarget - 2 * DAY_MARGIN, maxWidth: sizes.button, marginHorizontal: DAY_MARGIN },
 });

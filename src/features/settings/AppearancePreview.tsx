@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components';
+import { ScalePressable, Text } from '@/components';
 import { type Colors, gradients, radii, spacing, useTheme } from '@/theme';
 
 interface AppearancePreviewProps {
   label: string;
   palette: Colors;
   isActive: boolean;
+  onPress: () => void;
 }
 
 /** A miniature of the home screen in `palette`. */
 export function AppearancePreview({
   label,
   palette,
-  isActive,
-}: AppearancePreviewProps): ReactElement {
+  isActive, onPress }: AppearancePreviewProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={styles.preview}>
+    <ScalePressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.preview}>
       <View style={[styles.outline, isActive && { borderColor: colors.primary }]}>
         <View
           style={[
@@ -38,8 +38,7 @@ export function AppearancePreview({
       </View>
       <Text variant="label" color={isActive ? 'primary' : 'textSecondary'}>
         {label}
-      </Text>
-    </View>
+      </Text></ScalePressable>
   );
 }
 

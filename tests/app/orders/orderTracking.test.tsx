@@ -31,6 +31,15 @@ test('the empty list leads to the order form', async () => {
   expect(await screen.findByRole('radio', { name: 'Classic' })).toBeChecked();
 });
 
+test('an account without vehicles is led to add one before ordering', async () => {
+  await renderApp({ account: await server.createAccount({ tier: 'premium' }), path: '/orders' });
+
+  await press('Order sticker');
+  await press('Add vehicle');
+
+  expect(await screen.findByLabelText('Nickname')).toBeOnTheScreen();
+});
+
 test('an order can be cancelled after a confirmation', async () => {
   await renderApp(await createOrder());
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { press, renderApp, server } from '../../support';
 
@@ -11,6 +11,15 @@ test('the dark appearance applies at once and survives a restart', async () => {
   await press('Dark', 'radio');
   expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({ color: '#FFFFFF' });
   await app.restart('/account/appearance');
+
+  expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+test('a tap on a preview chooses its appearance', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/account/appearance' });
+
+  const [previewLabel] = await screen.findAllByText('Dark', { includeHiddenElements: true });
+  fireEvent.press(previewLabel);
 
   expect(await screen.findByRole('radio', { name: 'Dark' })).toBeChecked();
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Account } from '@/api';
 import { GradientCard, Icon, IconDisc, ScalePressable, Text } from '@/components';
 import { useTranslation } from '@/locales';
-import { fixedColors, gradients, spacing } from '@/theme';
+import { fixedColors, gradients, motion, spacing } from '@/theme';
 
 export const PROFILE_CARD_HEIGHT = 96;
 
@@ -13,7 +13,7 @@ export function ProfileCard({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
   return (
     <ScalePressable
-      role="button"
+      pressScale={motion.cardPressScale}
       aria-label={`${t('account.profile.edit')}: ${account.name}, ${account.email}`}
       onPress={() => router.push('/account/profile')}
     >
