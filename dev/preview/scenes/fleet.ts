@@ -132,7 +132,7 @@ export default {
   people: createScene('owner', '/fleet', openPeople),
   peopleEmpty: createNewFleetScene(openPeople),
   memberActions: createScene('owner', '/fleet', openPeople, pressText('mei@example.com')),
-  invite: createNewFleetScene(openPeople, press('fleet.invite.title')),
+  invite: createNewFleetScene(openPeople, press('recipients.invite')),
   settingsOwner: createScene('owner', '/fleet/settings'),
   settingsManager: createScene('manager', '/fleet/settings'),
   rename: createScene('owner', '/fleet/settings', press('fleet.settings.rename')),

@@ -33,7 +33,7 @@ function VehicleAnalytics({ vehicle, frame }: VehicleScreenProps): ReactElement 
               title={t('analytics.empty.title')}
               message={t('analytics.empty.message')}
               action={{
-                label: t('analytics.empty.action'),
+                label: t('vehicles.menu.showCode'),
                 onPress: () => router.push(`/vehicles/${vehicle.id}`),
               }}
             />

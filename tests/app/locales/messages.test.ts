@@ -25,3 +25,7 @@ describe.each(['es', 'de', 'fr'])('%s', (language) => {
 test('no message is empty', () => {
   expect(JSON.stringify(messages).match(/"\w+":"\s*"/g)).toBeNull();
 });
+
+test('French punctuation cannot wrap away from its word', () => {
+  expect(JSON.stringify(messages.fr).match(/\S+ [?!:;»]|« \S+/g)).toBeNull();
+});

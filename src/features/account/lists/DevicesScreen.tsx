@@ -62,7 +62,7 @@ export function DevicesScreen(): ReactElement {
             : t('account.devices.confirmOthers')
         }
         message={t('account.devices.confirmMessage')}
-        confirmLabel={t('account.signOut.action')}
+        confirmLabel={t('account.devices.confirmAction')}
         loading={revocation.isLoading || bulkRevocation.isLoading}
         onConfirm={signOutTarget}
         onCancel={() => setTarget(undefined)}

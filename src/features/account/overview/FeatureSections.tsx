@@ -27,7 +27,7 @@ export function FeatureSections(): ReactElement {
           <RouteRow
             route="/orders"
             icon="sticker-outline"
-            label={t('account.links.orders')}
+            label={t('orders.list.title')}
             badge={getLockBadge('stickerOrders', 'premium')}
           />
           <GiftRow />

@@ -52,7 +52,7 @@ export function FleetConsole({ fleet }: FleetProps): ReactElement {
         },
         {
           icon: 'account-plus-outline',
-          label: t('fleet.invite.title'),
+          label: t('recipients.invite'),
           onPress: () => setIsInviting(true),
         },
       ]}

@@ -46,7 +46,7 @@ function DrivenFleet({ membership }: { membership: Membership }): ReactElement {
         {vehicles.length > 0 && (
           <LinkRow
             icon="bell-outline"
-            label={t('fleet.showAlerts')}
+            label={t('vehicles.menu.showAlerts')}
             onPress={() => router.push('/alerts')}
           />
         )}

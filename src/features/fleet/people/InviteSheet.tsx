@@ -36,7 +36,7 @@ export function InviteSheet({ fleet, onDriverInvited, onClose }: InviteSheetProp
     <FormikProvider value={formik}>
       <Sheet
         visible
-        title={t(onDriverInvited ? 'fleet.assign.invite' : 'fleet.invite.title')}
+        title={t(onDriverInvited ? 'fleet.assign.invite' : 'recipients.invite')}
         isDirty={formik.values.email !== ''}
         onClose={onClose}
       >

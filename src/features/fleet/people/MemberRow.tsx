@@ -32,7 +32,7 @@ export function MemberRow({
     emphasis: 'medium',
     label: name,
     description: isDriver
-      ? t('fleet.people.vehicleCount', { count: member.vehicleCount })
+      ? t('recipients.vehicleCount', { count: member.vehicleCount })
       : t('fleet.role.manager'),
     leading: <PersonDisc person={member} isManager={!isDriver} />,
     accessory: !isActive && <PendingBadge person={member} />,
@@ -77,7 +77,7 @@ export function MemberRow({
           hasVehicles &&
             isActive && {
               icon: 'bell-outline',
-              label: t('fleet.showAlerts'),
+              label: t('vehicles.menu.showAlerts'),
               onPress: () => onShowAlerts({ driver: member }),
             },
           !isActive && {

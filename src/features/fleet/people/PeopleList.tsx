@@ -87,7 +87,7 @@ export function PeopleList({
             colour="blue"
             title={t('fleet.people.empty.title')}
             message={t('fleet.people.empty.message')}
-            action={{ label: t('fleet.invite.title'), onPress: onInvite }}
+            action={{ label: t('recipients.invite'), onPress: onInvite }}
           />
         )
       }

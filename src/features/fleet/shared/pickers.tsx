@@ -29,7 +29,7 @@ export function DriverPicker({
         label: getPersonName(driver),
         description: [
           driver.status !== 'active' && t(`invites.status.${driver.status}`),
-          t('fleet.people.vehicleCount', { count: driver.vehicleCount }),
+          t('recipients.vehicleCount', { count: driver.vehicleCount }),
         ]
           .filter(Boolean)
           .join(' · '),

@@ -45,7 +45,7 @@ export function SelectionBar({
           disabled={isDisabled}
           style={styles.button}
           onPress={() =>
-            assignment.start({ vehicleIds, label: t('fleet.people.vehicleCount', { count }) })
+            assignment.start({ vehicleIds, label: t('recipients.vehicleCount', { count }) })
           }
         />
       </View>

@@ -78,17 +78,17 @@ export function VehicleList({
             },
             {
               icon: 'bell-outline',
-              label: t('fleet.showAlerts'),
+              label: t('vehicles.menu.showAlerts'),
               onPress: () => onShowAlerts({ vehicle }),
             },
             {
               icon: 'qrcode',
-              label: t('fleet.vehicles.showCode'),
+              label: t('vehicles.menu.showCode'),
               onPress: () => router.push(`/vehicles/${vehicle.id}`),
             },
             {
               icon: 'pencil-outline',
-              label: t('common.edit'),
+              label: t('vehicles.edit'),
               onPress: () => router.push(`/vehicles/${vehicle.id}/edit`),
             },
           ]}

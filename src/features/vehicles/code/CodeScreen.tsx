@@ -27,7 +27,7 @@ function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
           {isOwner && active && (
             <LinkRow
               icon="sticker-outline"
-              label={t('vehicles.code.orderSticker')}
+              label={t('orders.design.title')}
               badge={entitlements?.stickerOrders === false ? t('common.tier.premium') : undefined}
               onPress={() => router.push(`/vehicles/${id}/order`)}
             />
@@ -46,13 +46,13 @@ function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
           <>
             <LinkRow
               icon="chart-bar"
-              label={t('vehicles.code.analytics')}
+              label={t('analytics.title')}
               badge={entitlements?.analytics === false ? t('common.tier.ultimate') : undefined}
               onPress={() => router.push(`/analytics?vehicleId=${id}`)}
             />
             <LinkRow
               icon="palette-outline"
-              label={t('vehicles.code.pageTheme')}
+              label={t('pageTheme.title')}
               badge={entitlements?.pageThemes === false ? t('common.tier.ultimate') : undefined}
               onPress={() => router.push(`/page-theme?vehicleId=${id}`)}
             />

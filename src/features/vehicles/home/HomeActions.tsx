@@ -14,20 +14,20 @@ export function HomeActions(): ReactElement {
     <>
       <IconButton
         icon="bell-outline"
-        label={count > 0 ? t('vehicles.home.unreadAlerts', { count }) : t('vehicles.home.alerts')}
+        label={count > 0 ? t('vehicles.home.unreadAlerts', { count }) : t('alerts.inbox.title')}
         badgeCount={count}
         onPress={() => router.push('/alerts')}
       />
       {account?.fleetId && (
         <IconButton
           icon="truck-outline"
-          label={t('vehicles.home.fleet')}
+          label={t('fleet.title')}
           onPress={() => router.push('/fleet')}
         />
       )}
       <IconButton
         icon="account-outline"
-        label={t('vehicles.home.account')}
+        label={t('account.title')}
         onPress={() => router.push('/account')}
       />
     </>
