@@ -1,4 +1,5 @@
 import type { Browser, Page } from 'playwright-core';
+import type { TextProps } from 'react-native';
 
 import type { Scene } from './scene';
 import { createSceneContext, type SceneEnvironment } from './sceneContext';
@@ -16,12 +17,14 @@ export interface CaptureOptions extends SceneEnvironment {
 
 interface Fiber {
   return: Fiber | null;
-  memoizedProps?: { maxFontSizeMultiplier?: number } | null;
+  memoizedProps?: TextProps | null;
 }
 
 // react-native-web has no font scale, so the rendered text is enlarged. Icons keep their size.
 async function scaleFonts(page: Page, fontScale: number): Promise<void> {
-  await page.locator('[dir=auto], [dir=auto] *, input, textarea').evaluateAll((elements, scale) => {
+  // The server's pages are sized in rem, like any site under a browser's text setting.
+  await page.addStyleTag({ content: `html:not(:has(#root)) { font-size: ${fontScale * 100}% }` });
+  await page.locator('#root :is([dir=auto], [dir=auto] *, input, textarea)').evaluateAll((elements, scale) => {
     const measurements = elements.map((element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontFamily, fontSize, lineHeight };
@@ -33,12 +36,18 @@ async function scaleFonts(page: Page, fontScale: number): Promise<void> {
         key.startsWith('__reactFiber'),
       )?.[1];
       while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
-      const factor = Math.min(scale, fiber?.memoizedProps?.maxFontSizeMultiplier ?? scale);
+      const props = fiber?.memoizedProps;
+      if (props?.allowFontScaling === false) continue;
+      const factor = Math.min(scale, props?.maxFontSizeMultiplier ?? scale);
 
       element.dataset.scaled = 'true';
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
       if (lineHeight !== 'normal')
         element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+      if (props?.adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
+        const fittingFactor = (factor * (element.clientWidth - 1)) / element.scrollWidth;
+        element.style.fontSize = `${parseFloat(fontSize) * fittingFactor}px`;
+      }
     }
   }, fontScale);
 }
@@ -64,6 +73,8 @@ export async function captureScene(
   try {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+
+    await page.addInitScript(`if (window === top) localStorage.fontScale = ${options.fontScale}`);
 
     const context = createSceneContext(page, options);
     await scene(context);

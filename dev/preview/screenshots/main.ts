@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { globSync, mkdirSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, resolve } from 'node:path';
@@ -13,6 +14,7 @@ import { DevClient } from '../../tools/devClient';
 import { startTemporaryServer } from '../../tools/devServer';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const CONCURRENT_SCENE_COUNT = availableParallelism();
 
 const { values: options, positionals: nameFilters } = parseArgs({
   allowPositionals: true,
@@ -25,7 +27,7 @@ const { values: options, positionals: nameFilters } = parseArgs({
   },
 });
 
-/** Returns the scenes whose `<file>-<scene>` name contains one of `nameFilters`, or all. */
+/** Returns the scenes whose `<file>-<scene>` name matches one of the patterns in `nameFilters`, or all. */
 function loadScenes(): [name: string, scene: Scene][] {
   const loadModule = createRequire(__filename);
   return globSync('dev/preview/scenes/*.ts')
@@ -38,13 +40,13 @@ function loadScenes(): [name: string, scene: Scene][] {
       ]);
     })
     .filter(
-      ([name]) => nameFilters.length === 0 || nameFilters.some((text) => name.includes(text)),
+      ([name]) => nameFilters.length === 0 || nameFilters.some((pattern) => name.match(pattern)),
     );
 }
 
 async function captureScenes(): Promise<void> {
   const scenes = loadScenes();
-  if (scenes.length === 0) throw new Error(`No scene name contains one of [${nameFilters}]`);
+  if (scenes.length === 0) throw new Error(`No scene name matches one of [${nameFilters}]`);
 
   const colorSchemes = options.scheme as ColorScheme[];
   const viewport = { width: Number(options.width), height: Number(options.height) };
@@ -66,18 +68,22 @@ async function captureScenes(): Promise<void> {
   };
 
   const screenshots: Screenshot[][] = colorSchemes.map(() => []);
-  for (const [sceneName, scene] of scenes) {
-    try {
-      const images = await captureScene(browser, scene, captureOptions);
-      images.forEach((image, index) => {
-        writeFileSync(`${directory}/${sceneName}-${colorSchemes[index]}.png`, image);
-        screenshots[index].push({ name: sceneName, image });
-      });
-    } catch (error) {
-      process.exitCode = 1;
-      console.error(`Scene ${sceneName} failed:`, error);
+  const pendingScenes = scenes.entries();
+  async function capturePendingScenes(): Promise<void> {
+    for (const [sceneIndex, [sceneName, scene]] of pendingScenes) {
+      try {
+        const images = await captureScene(browser, scene, captureOptions);
+        images.forEach((image, index) => {
+          writeFileSync(`${directory}/${sceneName}-${colorSchemes[index]}.png`, image);
+          screenshots[index][sceneIndex] = { name: sceneName, image };
+        });
+      } catch (error) {
+        process.exitCode = 1;
+        console.error(`Scene ${sceneName} failed:`, error);
+      }
     }
   }
+  await Promise.all(Array.from({ length: CONCURRENT_SCENE_COUNT }, capturePendingScenes));
   await devServer.stop();
 
   const sheetPaths = await writeContactSheets(browser, screenshots.flat(), {
