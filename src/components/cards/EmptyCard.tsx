@@ -38,7 +38,7 @@ export function EmptyCard({
       <View style={styles.top}>
         <View style={styles.heading}>
           {badge}
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" style={styles.title}>
             {title}
           </Text>
         </View>
@@ -75,5 +75,6 @@ export function LockedFeature({ tier, ...props }: LockedFeatureProps): ReactElem
 const styles = StyleSheet.create({
   top: { gap: spacing.xl, padding: 20, paddingBottom: spacing.xxl },
   heading: { alignItems: 'flex-start', gap: spacing.sm },
+  title: { alignSelf: 'stretch' },
   bottom: { gap: spacing.md, padding: 20, paddingTop: spacing.lg },
 });

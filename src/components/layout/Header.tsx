@@ -70,7 +70,7 @@ export function Header({ title, subtitle, back = true, actions }: HeaderProps): 
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.touchTarget + 2 * spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import type { Order } from '@/api';
@@ -127,6 +129,19 @@ test('going back to the design keeps the address', async () => {
   await press('Continue');
 
   expect(await screen.findByLabelText('Street and number')).toHaveDisplayValue('3 Quay Street');
+});
+
+test('the address step releases Android Back to a screen that opens above it', async () => {
+  await openOrderForm();
+  const subscription = { remove: jest.fn() };
+  const addListener = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue(subscription);
+  await press('Continue');
+  await screen.findByLabelText('Street and number');
+  addListener.mockRestore();
+
+  act(() => router.push('/account/language'));
+
+  await waitFor(() => expect(subscription.remove).toHaveBeenCalledTimes(1));
 });
 
 test('a double tap makes one order', async () => {

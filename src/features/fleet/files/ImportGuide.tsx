@@ -59,6 +59,15 @@ export function ImportGuide({ fleet }: FleetProps): ReactElement {
         <ExampleTable />
         <Text variant="secondary">{t('fleet.import.introduction')}</Text>
       </GradientCard>
+      <Panel>
+        <Row
+          icon="table-arrow-down"
+          label={t('fleet.import.template')}
+          description={t('fleet.import.templateHint')}
+          loading={isSharing}
+          onPress={shareVehicles}
+        />
+      </Panel>
       <Section title={t('fleet.import.columns')} footer={t('fleet.import.limits')}>
         <Panel>
           {COLUMNS.map((column) => (
@@ -72,15 +81,6 @@ export function ImportGuide({ fleet }: FleetProps): ReactElement {
           ))}
         </Panel>
       </Section>
-      <Panel>
-        <Row
-          icon="table-arrow-down"
-          label={t('fleet.import.template')}
-          description={t('fleet.import.templateHint')}
-          loading={isSharing}
-          onPress={shareVehicles}
-        />
-      </Panel>
     </>
   );
 }

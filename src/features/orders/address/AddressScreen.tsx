@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { object } from 'yup';
 
 import { type Address, type ShippingOptions, useAccount } from '@/api';
-import { Button, haptics, navigateBack, type QueryResult, QueryState, Screen, showToast, SkeletonRows, Text, useDiscardGuard } from '@/components';
+import { Button, haptics, navigateBack, type QueryResult, QueryState, Screen, Section, showToast, SkeletonRows, useDiscardGuard } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { AddressFields } from './AddressFields';
@@ -64,8 +64,7 @@ function AddressForm({ options, address, note, onSave }: AddressFormProps): Reac
           </>
         }
       >
-        <Text color="textSecondary">{note}</Text>
-        <AddressFields options={options} />
+        <Section footer={note}><AddressFields options={options} /></Section>
       </Screen>
       {guard.dialog}
     </FormikProvider>
