@@ -22,7 +22,7 @@ interface VehiclePickerSheetProps {
   ownedOnly?: boolean;
 }
 
-export function describeVehicleOption({ nickname, plate, colour }: Pick<Vehicle, 'nickname' | 'plate' | 'colour'>): RowProps {
+export function describeVehicleOption({ nickname, plate, colour }: Pick<Vehicle, 'nickname' | 'plate' | 'colour'>): Pick<RowProps, 'label' | 'description' | 'leading'> {
   return { label: nickname, description: plate ?? undefined, leading: <VehicleDisc colour={colour} /> };
 }
 
