@@ -10,7 +10,7 @@ export { Illustration } from './cards/Illustration';
 export { Badge, type BadgeTone } from './feedback/Badge';
 export { Banner } from './feedback/Banner';
 export { haptics } from './feedback/haptics';
-export {  type QueryResult, QueryState } from './feedback/QueryState';
+export { type QueryResult, QueryState } from './feedback/QueryState';
 export { Skeleton, SkeletonCard, SkeletonGroup, SkeletonRows } from './feedback/Skeleton';
 export { StatusMessage } from './feedback/StatusMessage';
 export { showResultToast, showToast } from './feedback/toast';
@@ -30,7 +30,11 @@ export { useRefreshControl } from './layout/useRefreshControl';
 export { ActionSheet } from './overlays/ActionSheet';
 export { ConfirmDialog } from './overlays/ConfirmDialog';
 export { OverlayProvider } from './overlays/OverlayProvider';
-export { MAX_UNSEARCHED_COUNT, type PagedPickerProps, PagedPickerSheet } from './overlays/PagedPickerSheet';
+export {
+  MAX_UNSEARCHED_COUNT,
+  type PagedPickerProps,
+  PagedPickerSheet,
+} from './overlays/PagedPickerSheet';
 export { PickerSheet } from './overlays/PickerSheet';
 export { Sheet } from './overlays/Sheet';
 export { TextSheet } from './overlays/TextSheet';

@@ -24,32 +24,34 @@ interface Fiber {
 async function scaleFonts(page: Page, fontScale: number): Promise<void> {
   // The server's pages are sized in rem, like any site under a browser's text setting.
   await page.addStyleTag({ content: `html:not(:has(#root)) { font-size: ${fontScale * 100}% }` });
-  await page.locator('#root :is([dir=auto], [dir=auto] *, input, textarea)').evaluateAll((elements, scale) => {
-    const measurements = elements.map((element) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontFamily, fontSize, lineHeight };
-    });
-    for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
-      if (/material/i.test(fontFamily) || element.dataset.scaled) continue;
-      // maxFontSizeMultiplier does not reach the DOM, so it is read from the React tree.
-      let fiber: Fiber | null = Object.entries(element).find(([key]) =>
-        key.startsWith('__reactFiber'),
-      )?.[1];
-      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
-      const props = fiber?.memoizedProps;
-      if (props?.allowFontScaling === false) continue;
-      const factor = Math.min(scale, props?.maxFontSizeMultiplier ?? scale);
+  await page
+    .locator('#root :is([dir=auto], [dir=auto] *, input, textarea)')
+    .evaluateAll((elements, scale) => {
+      const measurements = elements.map((element) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontFamily, fontSize, lineHeight };
+      });
+      for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
+        if (/material/i.test(fontFamily) || element.dataset.scaled) continue;
+        // maxFontSizeMultiplier does not reach the DOM, so it is read from the React tree.
+        let fiber: Fiber | null = Object.entries(element).find(([key]) =>
+          key.startsWith('__reactFiber'),
+        )?.[1];
+        while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+        const props = fiber?.memoizedProps;
+        if (props?.allowFontScaling === false) continue;
+        const factor = Math.min(scale, props?.maxFontSizeMultiplier ?? scale);
 
-      element.dataset.scaled = 'true';
-      element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
-      if (lineHeight !== 'normal')
-        element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
-      if (props?.adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
-        const fittingFactor = (factor * (element.clientWidth - 1)) / element.scrollWidth;
-        element.style.fontSize = `${parseFloat(fontSize) * fittingFactor}px`;
+        element.dataset.scaled = 'true';
+        element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
+        if (lineHeight !== 'normal')
+          element.style.lineHeight = `${parseFloat(lineHeight) * factor}px`;
+        if (props?.adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
+          const fittingFactor = (factor * (element.clientWidth - 1)) / element.scrollWidth;
+          element.style.fontSize = `${parseFloat(fontSize) * fittingFactor}px`;
+        }
       }
-    }
-  }, fontScale);
+    }, fontScale);
 }
 
 /** Runs `scene` once and returns one PNG for each of `options.colorSchemes`. */

@@ -59,7 +59,9 @@ export function SkeletonRows({ count = 4, leadingSize = 44 }: SkeletonRowsProps)
     <Panel>
       {Array.from({ length: count }, (_, index) => (
         <PanelRow key={index}>
-          {leadingSize > 0 && <Skeleton width={leadingSize} height={leadingSize} radius={radii.pill} />}
+          {leadingSize > 0 && (
+            <Skeleton width={leadingSize} height={leadingSize} radius={radii.pill} />
+          )}
           <View style={styles.lines}>
             <Skeleton width={index % 2 ? '45%' : '60%'} height={14} />
             <Skeleton width={index % 2 ? '70%' : '40%'} height={12} />

@@ -1,10 +1,10 @@
-import { getErrorMessage } from '@/api';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
+import { getErrorMessage } from '@/api';
 import { useIsOnline } from '@/store';
 import { motion, radii, shadows, sizes, spacing, useTheme } from '@/theme';
 

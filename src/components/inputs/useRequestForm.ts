@@ -43,12 +43,17 @@ export function useRequestForm<Values extends FormikValues>({
         await sendRequest(values);
       } catch (error) {
         haptics.error();
-        const field = getInvalidFields(error).find((name) => name in fieldSchemas) ?? getErrorField?.(error);
+        const field =
+          getInvalidFields(error).find((name) => name in fieldSchemas) ?? getErrorField?.(error);
         if (!field) return setRequestError(error);
         const isMalformedEmail = field === 'email' && getErrorCode(error) === 'validation_failed';
         setFieldError(field, isMalformedEmail ? t('welcome.emailInvalid') : getErrorMessage(error));
       }
     },
   });
-  return { form, error: requestError, errorMessage: requestError ? getErrorMessage(requestError) : undefined };
+  return {
+    form,
+    error: requestError,
+    errorMessage: requestError ? getErrorMessage(requestError) : undefined,
+  };
 }

@@ -1,4 +1,3 @@
-import { Footnote } from '../panels/Section';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { spacing, useTheme } from '@/theme';
 import { ScreenFrame, type ScreenFrameProps, useContentPadding } from './ScreenFrame';
 import { useRefreshControl } from './useRefreshControl';
 import { type QueryResult, QueryState } from '../feedback/QueryState';
+import { Footnote } from '../panels/Section';
 
 interface ListProps<Item> extends Pick<
   FlatListProps<Item>,
@@ -75,8 +75,8 @@ export function QueryList<Item>({
         </View>
       }
       ListFooterComponent={
-<View style={styles.block}>
-<View>{note && list.data?.length ? <Footnote text={note} /> : null}</View>
+        <View style={styles.block}>
+          <View>{note && list.data?.length ? <Footnote text={note} /> : null}</View>
           {isLoadingMore && (
             <ActivityIndicator aria-label={t('common.loading')} color={colors.icon} />
           )}

@@ -24,7 +24,9 @@ export interface PagedList<Item> {
   keyExtractor: (item: Item) => string;
 }
 
-export function usePagedList<Item extends { id: string }>(query: PagedQuery<Item>): PagedList<Item> {
+export function usePagedList<Item extends { id: string }>(
+  query: PagedQuery<Item>,
+): PagedList<Item> {
   // While a new filter loads, the previous rows stay on screen, but not a previous empty state.
   const keepsPreviousRows = !query.error && query.data?.pages[0].items.length !== 0;
   const pages = keepsPreviousRows ? query.data : query.currentData;

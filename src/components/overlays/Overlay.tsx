@@ -1,4 +1,3 @@
-import { useBackHandler } from '../layout/useBackHandler';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { motion, useTheme } from '@/theme';
 
 import { useOverlayStack } from './OverlayProvider';
+import { useBackHandler } from '../layout/useBackHandler';
 
 interface OverlayProps {
   onClose: () => void;

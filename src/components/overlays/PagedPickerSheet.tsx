@@ -56,7 +56,11 @@ export function PagedPickerSheet<Item extends { id: string }>({
     ...describeItem(item),
   }));
   if (nullLabel && list.query.data && !search) {
-    options.unshift({ value: null, label: nullLabel, leading: <IconDisc icon={nullIcon} size={40} /> });
+    options.unshift({
+      value: null,
+      label: nullLabel,
+      leading: <IconDisc icon={nullIcon} size={40} />,
+    });
   }
 
   function handleSearch(text: string): void {
@@ -70,7 +74,11 @@ export function PagedPickerSheet<Item extends { id: string }>({
       visible
       options={options}
       onChange={(itemId) => onChange(list.data.find(({ id }) => id === itemId) ?? null)}
-      search={isSearchable || search !== undefined ? { label: searchLabel, onSearch: handleSearch } : undefined}
+      search={
+        isSearchable || search !== undefined
+          ? { label: searchLabel, onSearch: handleSearch }
+          : undefined
+      }
       onEndReached={list.onEndReached}
       empty={
         <QueryState query={list.query}>

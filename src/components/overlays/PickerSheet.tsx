@@ -99,7 +99,12 @@ function LongList<Value>({
 }
 
 /** Picks one option and closes. */
-export function PickerSheet<Value>({ visible, value: selectedValue, onChange, ...props }: PickerSheetProps<Value>): ReactNode {
+export function PickerSheet<Value>({
+  visible,
+  value: selectedValue,
+  onChange,
+  ...props
+}: PickerSheetProps<Value>): ReactNode {
   const { options, search, empty, footer, title, description, onClose } = props;
 
   function renderOption({ value, ...row }: PickerOption<Value>): ReactElement {

@@ -21,7 +21,14 @@ interface TextSheetProps extends Omit<ComponentProps<typeof TextField>, 'name'> 
 }
 
 /** Edits one required text. It is open while it is mounted. */
-export function TextSheet({ title, initialText, requiredMessage, onSave, onClose, ...field }: TextSheetProps): ReactElement {
+export function TextSheet({
+  title,
+  initialText,
+  requiredMessage,
+  onSave,
+  onClose,
+  ...field
+}: TextSheetProps): ReactElement {
   const { t } = useTranslation();
   const { form } = useRequestForm<{ text: string }>({
     initialValues: { text: initialText },

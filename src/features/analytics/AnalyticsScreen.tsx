@@ -2,7 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useGetAnalyticsQuery } from '@/api';
-import { EmptyCard, LockedFeature, QueryState, Screen, Section, Skeleton, SkeletonCard, SkeletonRows } from '@/components';
+import {
+  EmptyCard,
+  LockedFeature,
+  QueryState,
+  Screen,
+  Section,
+  Skeleton,
+  SkeletonCard,
+  SkeletonRows,
+} from '@/components';
 import { VehicleScope, type VehicleScreenProps } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 

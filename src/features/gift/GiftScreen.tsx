@@ -2,7 +2,20 @@ import { router } from 'expo-router';
 import { type ReactElement } from 'react';
 
 import { getErrorMessage, type Gift, useUpdateGiftMutation } from '@/api';
-import { Button, LinkRow, LockedFeature, Panel, QueryState, Row, Screen, Section, showToast, SkeletonCard, SkeletonRows, SwitchRow } from '@/components';
+import {
+  Button,
+  LinkRow,
+  LockedFeature,
+  Panel,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  showToast,
+  SkeletonCard,
+  SkeletonRows,
+  SwitchRow,
+} from '@/components';
 import { ShipmentTimeline } from '@/features/orders';
 import { useTranslation } from '@/locales';
 

@@ -1,4 +1,3 @@
-import { typography } from '@/theme';
 import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { string } from 'yup';
 import { api, useAcceptInviteMutation } from '@/api';
 import { Button, Panel, Section, showToast, TextField, useRequestForm } from '@/components';
 import { useTranslation } from '@/locales';
+import { typography } from '@/theme';
 
 api.enhanceEndpoints({
   endpoints: {
@@ -55,7 +55,7 @@ export function InviteCodeForm({ initialCode }: { initialCode: string }): ReactE
             autoComplete="one-time-code"
             autoCorrect={false}
             returnKeyType="go"
-style={typography.code}
+            style={typography.code}
           />
         </Panel>
         <Button

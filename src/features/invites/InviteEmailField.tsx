@@ -10,7 +10,11 @@ export function createInviteEmailSchema(t: Translate): Schema {
 }
 
 /** The invited person's address: the `email` field of a form. */
-export function InviteEmailField({ returnKeyType }: { returnKeyType: 'done' | 'send' }): ReactElement {
+export function InviteEmailField({
+  returnKeyType,
+}: {
+  returnKeyType: 'done' | 'send';
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Panel>

@@ -11,7 +11,10 @@ import { TimeRow } from './TimeRow';
 import type { SectionProps } from './usePreferences';
 
 /** ISO weekdays. On a narrow phone the weekend wraps, so that each day keeps its touch target. */
-const DAY_GROUPS = [[1, 2, 3, 4, 5], [6, 7]];
+const DAY_GROUPS = [
+  [1, 2, 3, 4, 5],
+  [6, 7],
+];
 const DAY_MARGIN = 2;
 const DEFAULT_WINDOW = { quietStart: '22:00', quietEnd: '07:00' };
 const NO_WINDOW = { quietStart: null, quietEnd: null };
@@ -57,20 +60,26 @@ export function QuietHoursSection({ preferences, onChange }: SectionProps): Reac
               onChange={(time) => onChange({ quietEnd: time })}
             />
             <PanelRow style={styles.days}>
-              {DAY_GROUPS.map((days) => (<View key={days[0]} style={[styles.group, { flexGrow: days.length }]}>{days.map((day) => (
-                <Chip
-                  key={day}
-                  round
-                  role="checkbox"
-                  label={format.weekday(day, 'narrow')}
-                  accessibilityLabel={format.weekday(day)}
-                  selected={quietDays.includes(day)}
-                  hitSlop={DAY_MARGIN}
-                  onPress={() => {
-                    haptics.select();
-                    onChange({ quietDays: toggleItem(quietDays, day) });
-                  }}
-                  style={styles.day} /> ))}</View>))}
+              {DAY_GROUPS.map((days) => (
+                <View key={days[0]} style={[styles.group, { flexGrow: days.length }]}>
+                  {days.map((day) => (
+                    <Chip
+                      key={day}
+                      round
+                      role="checkbox"
+                      label={format.weekday(day, 'narrow')}
+                      accessibilityLabel={format.weekday(day)}
+                      selected={quietDays.includes(day)}
+                      hitSlop={DAY_MARGIN}
+                      onPress={() => {
+                        haptics.select();
+                        onChange({ quietDays: toggleItem(quietDays, day) });
+                      }}
+                      style={styles.day}
+                    />
+                  ))}
+                </View>
+              ))}
             </PanelRow>
           </>
         )}
@@ -82,5 +91,10 @@ export function QuietHoursSection({ preferences, onChange }: SectionProps): Reac
 const styles = StyleSheet.create({
   days: { flexWrap: 'wrap', columnGap: 0, rowGap: spacing.sm, paddingHorizontal: spacing.sm },
   group: { flexDirection: 'row' },
-  day: { flexGrow: 1, minWidth: sizes.touchTarget - 2 * DAY_MARGIN, maxWidth: sizes.button, marginHorizontal: DAY_MARGIN },
+  day: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget - 2 * DAY_MARGIN,
+    maxWidth: sizes.button,
+    marginHorizontal: DAY_MARGIN,
+  },
 });

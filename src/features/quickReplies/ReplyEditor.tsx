@@ -1,7 +1,22 @@
 import { type ReactElement, useState } from 'react';
 
-import { type QuickReply, useCreateQuickReplyMutation, useDeleteQuickReplyMutation, useUpdateQuickReplyMutation } from '@/api';
-import { ActionSheet, Button, ConfirmDialog, EmptyCard, QueryState, Screen, ScreenFrame, showResultToast, SkeletonRows } from '@/components';
+import {
+  type QuickReply,
+  useCreateQuickReplyMutation,
+  useDeleteQuickReplyMutation,
+  useUpdateQuickReplyMutation,
+} from '@/api';
+import {
+  ActionSheet,
+  Button,
+  ConfirmDialog,
+  EmptyCard,
+  QueryState,
+  Screen,
+  ScreenFrame,
+  showResultToast,
+  SkeletonRows,
+} from '@/components';
 import { useTranslation } from '@/locales';
 
 import { ILLUSTRATION } from './illustration';

@@ -1,8 +1,8 @@
-import { InviteEmailField } from '@/features/invites';
 import { type ReactElement, useState } from 'react';
 
 import { useInviteRecipientMutation } from '@/api';
 import { showToast } from '@/components';
+import { InviteEmailField } from '@/features/invites';
 import { useVehicleList } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 

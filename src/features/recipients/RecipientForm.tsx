@@ -1,10 +1,10 @@
-import { createInviteEmailSchema } from '@/features/invites';
 import { FormikProvider } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 import { array } from 'yup';
 
 import { getErrorCode, type RecipientCreate } from '@/api';
 import { Banner, Button, navigateBack, useDiscardGuard, useRequestForm } from '@/components';
+import { createInviteEmailSchema } from '@/features/invites';
 import { VehicleChecklistScreen } from '@/features/plans';
 import { useTranslation } from '@/locales';
 
@@ -38,7 +38,9 @@ export function RecipientForm({
       navigateBack();
     },
     getErrorField: (error) =>
-      ['already_invited', 'invite_to_self'].includes(getErrorCode(error) ?? '') ? 'email' : undefined,
+      ['already_invited', 'invite_to_self'].includes(getErrorCode(error) ?? '')
+        ? 'email'
+        : undefined,
   });
   const guard = useDiscardGuard(formik.dirty);
   const vehicleError = formik.submitCount > 0 ? formik.errors.vehicleIds?.toString() : undefined;

@@ -1,8 +1,20 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { type Recipient, useRemoveRecipientMutation, useResendRecipientInviteMutation } from '@/api';
-import { ActionSheet, Badge, ConfirmDialog, Icon, IconDisc, Row, showResultToast } from '@/components';
+import {
+  type Recipient,
+  useRemoveRecipientMutation,
+  useResendRecipientInviteMutation,
+} from '@/api';
+import {
+  ActionSheet,
+  Badge,
+  ConfirmDialog,
+  Icon,
+  IconDisc,
+  Row,
+  showResultToast,
+} from '@/components';
 import { InviteStatusBadge } from '@/features/invites';
 import { useTranslation } from '@/locales';
 

@@ -89,7 +89,11 @@ function RecipientList({
       )}
       <Section
         title={t('recipients.count', { used: items.length, limit })}
-        footer={isLocked ? undefined : t(items.length < limit ? 'recipients.permissions' : 'recipients.full')}
+        footer={
+          isLocked
+            ? undefined
+            : t(items.length < limit ? 'recipients.permissions' : 'recipients.full')
+        }
       >
         <Panel>
           {items.map((recipient) => (

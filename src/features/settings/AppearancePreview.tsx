@@ -15,7 +15,9 @@ interface AppearancePreviewProps {
 export function AppearancePreview({
   label,
   palette,
-  isActive, onPress }: AppearancePreviewProps): ReactElement {
+  isActive,
+  onPress,
+}: AppearancePreviewProps): ReactElement {
   const { colors } = useTheme();
   return (
     <ScalePressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.preview}>
@@ -38,7 +40,8 @@ export function AppearancePreview({
       </View>
       <Text variant="label" color={isActive ? 'primary' : 'textSecondary'}>
         {label}
-      </Text></ScalePressable>
+      </Text>
+    </ScalePressable>
   );
 }
 

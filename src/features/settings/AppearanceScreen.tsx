@@ -25,12 +25,14 @@ export function AppearanceScreen(): ReactElement {
         <AppearancePreview
           label={t('settings.appearance.light')}
           palette={lightColors}
-          isActive={!isDark} onPress={() => dispatch(setAppearance('light'))}
+          isActive={!isDark}
+          onPress={() => dispatch(setAppearance('light'))}
         />
         <AppearancePreview
           label={t('settings.appearance.dark')}
           palette={darkColors}
-          isActive={isDark} onPress={() => dispatch(setAppearance('dark'))}
+          isActive={isDark}
+          onPress={() => dispatch(setAppearance('dark'))}
         />
       </Panel>
       <Panel role="radiogroup">

@@ -5,7 +5,17 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useRequestPasswordResetMutation, useResetPasswordMutation } from '@/api';
-import { Banner, Button, Panel, Screen, Section, showToast, StatusMessage, TextField, useRequestForm } from '@/components';
+import {
+  Banner,
+  Button,
+  Panel,
+  Screen,
+  Section,
+  showToast,
+  StatusMessage,
+  TextField,
+  useRequestForm,
+} from '@/components';
 import { createEmailSchema, createNewPasswordSchema, EMAIL_INPUT_PROPS } from '@/features/welcome';
 import { useTranslation } from '@/locales';
 import { startSession, useAppDispatch } from '@/store';

@@ -1,8 +1,16 @@
 import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Banner, Button, navigateBack, type RequestFormOptions, Screen, showToast, useDiscardGuard, useRequestForm } from '@/components';
-
+import {
+  Banner,
+  Button,
+  navigateBack,
+  type RequestFormOptions,
+  Screen,
+  showToast,
+  useDiscardGuard,
+  useRequestForm,
+} from '@/components';
 
 interface SettingsFormScreenProps<Values> extends RequestFormOptions<Values> {
   title: string;

@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { type Block, useDeleteBlockMutation } from '@/api';
-import { Button, CategoryIcon, EmptyCard, ListScreen, PanelSlice, Row, showResultToast, usePagedList } from '@/components';
+import {
+  Button,
+  CategoryIcon,
+  EmptyCard,
+  ListScreen,
+  PanelSlice,
+  Row,
+  showResultToast,
+  usePagedList,
+} from '@/components';
 import { useTranslation } from '@/locales';
 
 import { useListBlockPagesInfiniteQuery } from './listQueries';

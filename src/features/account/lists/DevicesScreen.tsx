@@ -1,7 +1,22 @@
 import { type ReactElement, useState } from 'react';
 
-import { type SignedInDevice, useRevokeOtherSessionsMutation, useRevokeSessionMutation } from '@/api';
-import { Badge, Button, ConfirmDialog, IconButton, IconDisc, ListScreen, PanelSlice, Row, showResultToast, usePagedList } from '@/components';
+import {
+  type SignedInDevice,
+  useRevokeOtherSessionsMutation,
+  useRevokeSessionMutation,
+} from '@/api';
+import {
+  Badge,
+  Button,
+  ConfirmDialog,
+  IconButton,
+  IconDisc,
+  ListScreen,
+  PanelSlice,
+  Row,
+  showResultToast,
+  usePagedList,
+} from '@/components';
 import { type Translate, useTranslation } from '@/locales';
 
 import { useListSessionPagesInfiniteQuery } from './listQueries';

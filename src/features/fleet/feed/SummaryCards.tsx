@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FleetSummary } from '@/api';
-import { GradientCard, Icon, type IconName, ScalePressable, SkeletonCard, Text } from '@/components';
+import {
+  GradientCard,
+  Icon,
+  type IconName,
+  ScalePressable,
+  SkeletonCard,
+  Text,
+} from '@/components';
 import { useTranslation } from '@/locales';
 import { type GradientName, gradients, motion, spacing } from '@/theme';
 

@@ -1,6 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { type FleetMember, useRemoveFleetMemberMutation, useResendFleetInviteMutation } from '@/api';
+import {
+  type FleetMember,
+  useRemoveFleetMemberMutation,
+  useResendFleetInviteMutation,
+} from '@/api';
 import { ActionSheet, ConfirmDialog, Icon, Row, showResultToast } from '@/components';
 import { useTranslation } from '@/locales';
 

@@ -12,7 +12,7 @@ const MAX_NAME_LENGTH = 60;
 export function NameSheet({ fleet, onClose }: FleetProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [updateFleet] = useUpdateFleetMutation();
-  
+
   async function saveName(name: string): Promise<void> {
     await updateFleet({ fleetId: fleet.id, fleetUpdate: { name } }).unwrap();
     showToast(t('fleet.settings.nameSaved'));

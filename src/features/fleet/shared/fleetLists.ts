@@ -1,5 +1,17 @@
-
-import { api, createCursorQueryOptions, type Cursor, type FleetAlert, type FleetAlertPage, type FleetMember, type FleetMemberPage, type FleetVehicle, type FleetVehiclePage, type ListFleetAlertsApiArg, type ListFleetMembersApiArg, type ListFleetVehiclesApiArg } from '@/api';
+import {
+  api,
+  createCursorQueryOptions,
+  type Cursor,
+  type FleetAlert,
+  type FleetAlertPage,
+  type FleetMember,
+  type FleetMemberPage,
+  type FleetVehicle,
+  type FleetVehiclePage,
+  type ListFleetAlertsApiArg,
+  type ListFleetMembersApiArg,
+  type ListFleetVehiclesApiArg,
+} from '@/api';
 import { type PagedList, usePagedList } from '@/components';
 
 // Every filter and search has its own cache entry, so unused ones are dropped.

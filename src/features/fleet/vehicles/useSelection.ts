@@ -1,5 +1,6 @@
-import { useBackHandler } from '@/components';
 import { useCallback, useState } from 'react';
+
+import { useBackHandler } from '@/components';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 

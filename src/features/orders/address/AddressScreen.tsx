@@ -3,7 +3,18 @@ import { type ReactElement, useState } from 'react';
 import { object } from 'yup';
 
 import { type Address, type ShippingOptions, useAccount } from '@/api';
-import { Button, haptics, navigateBack, type QueryResult, QueryState, Screen, Section, showToast, SkeletonRows, useDiscardGuard } from '@/components';
+import {
+  Button,
+  haptics,
+  navigateBack,
+  type QueryResult,
+  QueryState,
+  Screen,
+  Section,
+  showToast,
+  SkeletonRows,
+  useDiscardGuard,
+} from '@/components';
 import { useTranslation } from '@/locales';
 
 import { AddressFields } from './AddressFields';
@@ -64,7 +75,9 @@ function AddressForm({ options, address, note, onSave }: AddressFormProps): Reac
           </>
         }
       >
-        <Section footer={note}><AddressFields options={options} /></Section>
+        <Section footer={note}>
+          <AddressFields options={options} />
+        </Section>
       </Screen>
       {guard.dialog}
     </FormikProvider>

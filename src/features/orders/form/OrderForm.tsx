@@ -4,7 +4,16 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { Language, OrderOptions, ShippingOptions } from '@/api';
-import { Button, haptics, Panel, Row, Screen, Sheet, useBackHandler, useDiscardGuard } from '@/components';
+import {
+  Button,
+  haptics,
+  Panel,
+  Row,
+  Screen,
+  Sheet,
+  useBackHandler,
+  useDiscardGuard,
+} from '@/components';
 import { useVehicle } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 

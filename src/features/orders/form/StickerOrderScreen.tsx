@@ -1,10 +1,18 @@
-import { radii } from '@/theme';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { useEntitlements } from '@/api';
-import { Button, ChipRow, QueryState, Screen, Skeleton, SkeletonRows, StatusMessage } from '@/components';
+import {
+  Button,
+  ChipRow,
+  QueryState,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+  StatusMessage,
+} from '@/components';
 import { useTranslation } from '@/locales';
+import { radii } from '@/theme';
 
 import { OrderForm } from './OrderForm';
 import { orderApi } from '../api';
@@ -32,7 +40,13 @@ function DesignSkeleton(): ReactElement {
   );
 }
 
-function AllowanceUsed({ vehicleId, renewsAt }: { vehicleId: string; renewsAt: string }): ReactElement {
+function AllowanceUsed({
+  vehicleId,
+  renewsAt,
+}: {
+  vehicleId: string;
+  renewsAt: string;
+}): ReactElement {
   const { t, format } = useTranslation();
   return (
     <StatusMessage
@@ -41,7 +55,11 @@ function AllowanceUsed({ vehicleId, renewsAt }: { vehicleId: string; renewsAt: s
       message={t('orders.limit.message', { date: format.date(renewsAt) })}
       action={{ label: t('orders.limit.action'), onPress: () => router.push('/orders') }}
     >
-      <Button label={t('vehicles.code.download')} variant="secondary" onPress={() => router.push(`/vehicles/${vehicleId}/pdf`)} />
+      <Button
+        label={t('vehicles.code.download')}
+        variant="secondary"
+        onPress={() => router.push(`/vehicles/${vehicleId}/pdf`)}
+      />
     </StatusMessage>
   );
 }
@@ -79,7 +97,9 @@ export function StickerOrderScreen(): ReactElement {
           skeleton={<DesignSkeleton />}
         >
           {() =>
-            options?.allowance.renewsAt && <AllowanceUsed vehicleId={vehicleId} renewsAt={options.allowance.renewsAt} />
+            options?.allowance.renewsAt && (
+              <AllowanceUsed vehicleId={vehicleId} renewsAt={options.allowance.renewsAt} />
+            )
           }
         </QueryState>
       )}

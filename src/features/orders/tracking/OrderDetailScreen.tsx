@@ -2,7 +2,19 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import type { Order } from '@/api';
-import { Banner, ConfirmDialog, LinkRow, Panel, QueryState, Row, Screen, Section, showResultToast, Skeleton, SkeletonRows } from '@/components';
+import {
+  Banner,
+  ConfirmDialog,
+  LinkRow,
+  Panel,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  showResultToast,
+  Skeleton,
+  SkeletonRows,
+} from '@/components';
 import { useTranslation } from '@/locales';
 
 import { ShipmentTimeline } from './ShipmentTimeline';

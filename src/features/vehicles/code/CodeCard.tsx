@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Vehicle } from '@/api';
-import { Icon, QrTile, ScalePressable, showToast, Skeleton, SkeletonCard, Text } from '@/components';
+import {
+  Icon,
+  QrTile,
+  ScalePressable,
+  showToast,
+  Skeleton,
+  SkeletonCard,
+  Text,
+} from '@/components';
 import { useTranslation } from '@/locales';
 import { radii, sizes, spacing } from '@/theme';
 

@@ -1,4 +1,3 @@
-import { VehicleCardSkeleton } from '../shared/VehicleCardSkeleton';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -7,6 +6,7 @@ import { navigateBack, showToast } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { VehicleForm } from './VehicleForm';
+import { VehicleCardSkeleton } from '../shared/VehicleCardSkeleton';
 import { VehicleLoader } from '../shared/VehicleLoader';
 
 export function EditVehicleScreen(): ReactElement {

@@ -61,11 +61,11 @@ export function VehicleFields({ vehicle }: { vehicle?: Vehicle }): ReactElement 
             returnKeyType="done"
           />
         ) : (
-          <LockedRow tier="ultimate"
+          <LockedRow
+            tier="ultimate"
             icon="note-alert-outline"
             label={t('vehicles.form.emergencyNote')}
             description={t('vehicles.form.emergencyNoteLocked')}
-            
           />
         )}
       </Panel>

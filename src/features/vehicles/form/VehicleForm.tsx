@@ -14,7 +14,12 @@ import { useTranslation } from '@/locales';
 
 import { DeleteVehicleRow } from './DeleteVehicleRow';
 import { VehicleFields } from './VehicleFields';
-import { createVehicleSchemas, EMPTY_VEHICLE_VALUES, toVehicleInput, toVehicleValues } from './vehicleValues';
+import {
+  createVehicleSchemas,
+  EMPTY_VEHICLE_VALUES,
+  toVehicleInput,
+  toVehicleValues,
+} from './vehicleValues';
 
 interface VehicleLimitBannerProps {
   limit: number;

@@ -22,14 +22,16 @@ export const EMPTY_VEHICLE_VALUES: VehicleValues = {
   emergencyNote: '',
 };
 
-export function createVehicleSchemas(t: Translate): Record<keyof typeof VEHICLE_TEXT_LIMITS, Schema> {
- return {
+export function createVehicleSchemas(
+  t: Translate,
+): Record<keyof typeof VEHICLE_TEXT_LIMITS, Schema> {
+  return {
     nickname: createTextSchema(t, VEHICLE_TEXT_LIMITS.nickname).required(
       t('vehicles.form.nicknameRequired'),
     ),
     plate: createTextSchema(t, VEHICLE_TEXT_LIMITS.plate),
     emergencyNote: createTextSchema(t, VEHICLE_TEXT_LIMITS.emergencyNote),
-};
+  };
 }
 
 export function toVehicleValues({
@@ -53,4 +55,3 @@ export function toVehicleInput(values: VehicleValues): Required<VehicleCreate> {
     emergencyNote: values.emergencyNote.trim() || null,
   };
 }
-

@@ -8,10 +8,10 @@ import { useTranslation } from '@/locales';
 
 import { HomeActions } from './HomeActions';
 import { TipBanner } from './TipBanner';
-import { VehicleCardSkeleton } from '../shared/VehicleCardSkeleton';
 import { VehicleListItem } from './VehicleListItem';
 import { VehicleMenu } from './VehicleMenu';
 import { PausedBanner } from '../shared/PausedBanner';
+import { VehicleCardSkeleton } from '../shared/VehicleCardSkeleton';
 import { useVehicleList } from '../shared/vehicleQueries';
 
 function openAddVehicle(): void {

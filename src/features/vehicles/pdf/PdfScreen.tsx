@@ -63,7 +63,10 @@ function PdfPreview({ vehicle }: { vehicle: Vehicle }): ReactElement {
 export function PdfScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <VehicleLoader title={t('vehicles.pdf.title')} skeleton={<Skeleton height={480} radius={radii.tile} />}>
+    <VehicleLoader
+      title={t('vehicles.pdf.title')}
+      skeleton={<Skeleton height={480} radius={radii.tile} />}
+    >
       {(vehicle) => <PdfPreview vehicle={vehicle} />}
     </VehicleLoader>
   );

@@ -15,11 +15,7 @@ interface VehicleLoaderProps {
 }
 
 /** Renders the screen of the route's vehicle, or the loading, error or not-found screen. */
-export function VehicleLoader({
-  title,
-  skeleton,
-  children,
-}: VehicleLoaderProps): ReactElement {
+export function VehicleLoader({ title, skeleton, children }: VehicleLoaderProps): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useVehicle(id);

@@ -22,11 +22,27 @@ interface VehiclePickerSheetProps {
   ownedOnly?: boolean;
 }
 
-export function describeVehicleOption({ nickname, plate, colour }: Pick<Vehicle, 'nickname' | 'plate' | 'colour'>): Pick<RowProps, 'label' | 'description' | 'leading'> {
-  return { label: nickname, description: plate ?? undefined, leading: <VehicleDisc colour={colour} /> };
+export function describeVehicleOption({
+  nickname,
+  plate,
+  colour,
+}: Pick<Vehicle, 'nickname' | 'plate' | 'colour'>): Pick<
+  RowProps,
+  'label' | 'description' | 'leading'
+> {
+  return {
+    label: nickname,
+    description: plate ?? undefined,
+    leading: <VehicleDisc colour={colour} />,
+  };
 }
 
-function OpenPicker({ value, allLabel, ownedOnly, ...sheet }: Omit<VehiclePickerSheetProps, 'visible'>): ReactElement {
+function OpenPicker({
+  value,
+  allLabel,
+  ownedOnly,
+  ...sheet
+}: Omit<VehiclePickerSheetProps, 'visible'>): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const { query, vehicles, isSearchable, loadMore } = useVehicleList(search);

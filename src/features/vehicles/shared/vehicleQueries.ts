@@ -40,8 +40,6 @@ interface VehicleList {
   loadMore: () => void;
 }
 
-
-
 /** The vehicles that the user owns, covers or drives, filtered by `search` unless it is empty. */
 export function useVehicleList(search = ''): VehicleList {
   const listQuery = vehicleApi.useListVehiclePagesInfiniteQuery();
