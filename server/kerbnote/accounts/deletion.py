@@ -1,6 +1,6 @@
 """Deleting an account. The retention job removes what is left 30 days later."""
 
-from sqlalchemy import ScalarSelect, cast, delete, exists, func, or_, select, update
+from sqlalchemy import ScalarSelect, cast, delete, exists, func, select, update
 from sqlalchemy.dialects.postgresql import JSONB, JSONPATH
 
 from kerbnote.access.changes import list_shared_grants
@@ -66,7 +66,7 @@ async def delete_account(uow: UnitOfWork, *, user: User) -> None:
         update(Preferences).where(Preferences.user_id == user.id).values(auto_reply_text=None),
         delete(QuickReply).where(QuickReply.user_id == user.id),
         delete(Fleet).where(Fleet.owner_id == user.id),
-        delete(QueuedMail).where(QueuedMail.recipient == user.email),
+        delete(QueuedMail).where(QueuedMail.account_id == user.id),
         # A nickname may be a plate.
         update(Vehicle).where(Vehicle.owner_id == user.id).values(nickname=""),
         update(Block).where(Block.owner_id == user.id).values(vehicle_nickname=""),
@@ -84,16 +84,12 @@ async def _end_memberships(uow: UnitOfWork, user: User) -> None:
     """Remove everyone whom the user invited, and every invite or membership of the user."""
     viewer_ids = {viewer_id for viewer_id, _ in await list_shared_grants(uow, user)}
     await send_notice(uow, viewer_ids, "account.owner_deleted", "/")
+    is_related = (Membership.owner_id == user.id) | (Membership.user_id == user.id)
+    # Anyone can sign up with an address, so an unconfirmed one gives no claim to its invites.
+    if user.email_confirmed_at:
+        is_related |= (Membership.email == user.email) & Membership.user_id.is_(None)
     removed_memberships = await uow.session.execute(
-        delete(Membership)
-        .where(
-            or_(
-                Membership.owner_id == user.id,
-                Membership.user_id == user.id,
-                Membership.email == user.email,
-            )
-        )
-        .returning(Membership.owner_id, Membership.user_id)
+        delete(Membership).where(is_related).returning(Membership.owner_id, Membership.user_id)
     )
     related_ids = {user_id for row in removed_memberships for user_id in row if user_id}
     uow.publish_account_change(related_ids)

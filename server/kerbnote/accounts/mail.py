@@ -8,6 +8,7 @@ def mail_user(uow: UnitOfWork, user: User, key: str, /, **params: object) -> Non
     """Queue `<key>.subject` and `<key>.text`, formatted with `params` in the user's language."""
     enqueue_mail(
         uow,
+        account_id=user.id,
         recipient=user.email,
         subject=translate(user.language, f"{key}.subject", **params),
         text=translate(user.language, f"{key}.text", **params),

@@ -12,6 +12,8 @@ class QueuedMail(Base):
     __tablename__ = "mail_outbox"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    # The account whose personal data the message holds. Deleting the account deletes the message.
+    account_id: Mapped[UUID | None]
     recipient: Mapped[str]
     subject: Mapped[str]
     text: Mapped[str]

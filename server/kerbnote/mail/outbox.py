@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.mail.mailer import MailAttachment
 from kerbnote.mail.models import QueuedMail
@@ -6,6 +8,7 @@ from kerbnote.mail.models import QueuedMail
 def enqueue_mail(
     uow: UnitOfWork,
     *,
+    account_id: UUID | None,
     recipient: str,
     subject: str,
     text: str,
@@ -13,7 +16,12 @@ def enqueue_mail(
 ) -> None:
     """Queue a message in this transaction. It is sent after the commit."""
     mail = QueuedMail(
-        recipient=recipient, subject=subject, text=text, created_at=uow.now, send_at=uow.now
+        account_id=account_id,
+        recipient=recipient,
+        subject=subject,
+        text=text,
+        created_at=uow.now,
+        send_at=uow.now,
     )
     if attachment:
         mail.attachment_filename = attachment.filename

@@ -42,6 +42,7 @@ async def mail_invite_codes(
         key = f"memberships.invite.{role}"
         enqueue_mail(
             uow,
+            account_id=inviter.id,
             recipient=membership.email,
             subject=translate(language, f"{key}.subject", name=sender_name),
             text=translate(

@@ -35,13 +35,16 @@ def render_order_pdf(settings: Settings, order: StickerOrder) -> bytes:
 
 async def notify_fulfilment(uow: UnitOfWork, order: StickerOrder, notice: FulfilmentNotice) -> None:
     subject = f"Sticker order {order.number}: {notice.value}"
-    text, attachment = f"{subject}.", None
+    text, attachment, account_id = f"{subject}.", None, None
+    # A cancellation holds no personal data, so it is sent even after the account's deletion.
     if notice is not FulfilmentNotice.CANCELLED:
+        account_id = order.user_id
         text += f"\n\n{_describe_order(uow.settings, order)}"
         pdf = await asyncio.to_thread(render_order_pdf, uow.settings, order)
         attachment = MailAttachment(get_pdf_filename(order), "application/pdf", pdf)
     enqueue_mail(
         uow,
+        account_id=account_id,
         recipient=uow.settings.fulfilment_email.email,
         subject=subject,
         text=text,

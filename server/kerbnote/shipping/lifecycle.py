@@ -69,6 +69,7 @@ async def notify_customer(uow: UnitOfWork, shipment: Shipment) -> None:
         paragraphs.append(translate(user.language, "shipping.address", address=address))
     enqueue_mail(
         uow,
+        account_id=user.id,
         recipient=user.email,
         subject=translate(user.language, f"{prefix}.subject", number=shipment.number),
         text="\n\n".join([*paragraphs, "Kerbnote"]),

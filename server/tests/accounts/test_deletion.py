@@ -5,7 +5,8 @@ from kerbnote.blocks.models import Block
 from kerbnote.memberships.models import Membership
 from tests.support.database import count_rows
 from tests.support.harness import PASSWORD
-from tests.support.stickers import place_order
+from tests.support.invites import RECIPIENT_EMAIL, invite_recipient, read_invite_code
+from tests.support.stickers import FULFILMENT_EMAIL, place_order
 
 
 async def test_deletion_ends_every_session(harness, owner):
@@ -117,3 +118,41 @@ async def test_impact_counts_what_a_fleet_owner_would_lose(harness):
         "hasSharedAccess": False,
         "unshippedOrderCount": 1,
     }
+
+
+@pytest.mark.parametrize(("is_confirmed", "expected_count"), [(False, 1), (True, 0)])
+async def test_pending_invite_is_erased_only_for_a_confirmed_address(
+    harness, owner, vehicle, is_confirmed, expected_count
+):
+    await harness.set_tier(owner, "ultimate")
+    await invite_recipient(owner, [vehicle])
+    account = await harness.create_account(email=RECIPIENT_EMAIL)
+    if is_confirmed:
+        await harness.confirm_email(account)
+
+    await account.request_json("DELETE", "/account")
+
+    assert await count_rows(harness, Membership) == expected_count
+
+
+async def test_membership_that_another_account_accepted_is_kept(harness, owner, vehicle):
+    await harness.set_tier(owner, "ultimate")
+    await invite_recipient(owner, [vehicle])
+    recipient = await harness.create_account()
+    await recipient.post_json("/invites/accept", code=await read_invite_code(harness))
+    account = await harness.create_account(email=RECIPIENT_EMAIL)
+    await harness.confirm_email(account)
+
+    await account.request_json("DELETE", "/account")
+
+    assert (await recipient.get(f"/vehicles/{vehicle['id']}")).status_code == 200
+
+
+async def test_queued_mail_of_another_account_to_the_same_address_is_kept(harness, owner, vehicle):
+    await harness.set_tier(owner, "premium")
+    account = await harness.create_account(email=FULFILMENT_EMAIL)
+    await place_order(owner, vehicle)
+
+    await account.request_json("DELETE", "/account")
+
+    assert len(await harness.list_mail(FULFILMENT_EMAIL)) == 1

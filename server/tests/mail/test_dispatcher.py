@@ -6,7 +6,14 @@ ATTACHMENT = MailAttachment("order.pdf", "application/pdf", b"%PDF")
 
 async def queue_message(harness):
     async with harness.runtime.open_unit_of_work() as uow:
-        enqueue_mail(uow, recipient="a@example.com", subject="S", text="T", attachment=ATTACHMENT)
+        enqueue_mail(
+            uow,
+            account_id=None,
+            recipient="a@example.com",
+            subject="S",
+            text="T",
+            attachment=ATTACHMENT,
+        )
 
 
 async def test_queued_mail_is_sent_once_with_its_attachment(harness):
