@@ -115,20 +115,20 @@ async def accept_invite(uow: UnitOfWork, *, user: User, code: str) -> Membership
 async def find_membership_ids(
     uow: UnitOfWork, *, owner: User, role: MembershipRole, emails: Collection[str]
 ) -> dict[str, UUID]:
-    """Map each of `emails` to a membership that was mailed to it or accepted by its account."""
+    """Map each of `emails` to the membership mailed to it, else to one that its account accepted.
+
+    An account's address counts only once confirmed, since a member can change it to any other.
+    """
     addresses = any_(literal(list(emails), ARRAY(Text)))
-    rows = await uow.session.execute(
-        select(Membership.id, Membership.email, User.email)
-        .outerjoin(User, User.id == Membership.user_id)
+    result = await uow.session.execute(
+        select(Membership.id, Membership.email, User.email.label("account_email"))
+        .outerjoin(User, (User.id == Membership.user_id) & User.email_confirmed_at.is_not(None))
         .where(Membership.owner_id == owner.id, Membership.role == role, IS_CURRENT)
         .where((Membership.email == addresses) | (User.email == addresses))
     )
-    requested_emails = set(emails)
-    return {
-        email: membership_id
-        for membership_id, invited_email, account_email in rows
-        for email in requested_emails & {invited_email, account_email}
-    }
+    rows = result.all()
+    ids = {row.account_email: row.id for row in rows} | {row.email: row.id for row in rows}
+    return {email: ids[email] for email in emails if email in ids}
 
 
 def is_invite_expired(membership: Membership, now: datetime) -> bool:

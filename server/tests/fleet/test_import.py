@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.fleet import import_file, list_all_pages, list_items
+from tests.support.harness import PASSWORD
 
 HEADER = "nickname,plate,colour,driver e-mail\n"
 FILE = HEADER + "Van 1,AB12 CDE,Blue,Dana@Example.com\nФургон 🚐,,,\n"
@@ -216,3 +217,18 @@ async def test_import_is_limited_to_20_an_hour(owner):
     responses = [await import_file(owner, "nickname\nVan\n") for _ in range(21)]
 
     assert [response.status_code for response in responses[-2:]] == [200, 429]
+
+
+@pytest.mark.parametrize(("is_confirmed", "expected_count"), [(False, 0), (True, 1)])
+async def test_drivers_new_address_gives_access_only_once_confirmed(
+    harness, owner, is_confirmed, expected_count
+):
+    driver = await harness.add_member(owner, "driver")
+    change = {"email": "dana@example.com", "currentPassword": PASSWORD}
+    await driver.request_json("PUT", "/account/email", json=change)
+    if is_confirmed:
+        await harness.confirm_email(driver)
+
+    await import_file(owner, FILE)
+
+    assert len((await driver.get_json("/vehicles"))["items"]) == expected_count
