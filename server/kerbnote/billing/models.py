@@ -29,9 +29,8 @@ class Subscription(Base):
     status: Mapped[SubscriptionStatus]
     # A plan change on Google Play issued a new subscription, so this one never applies again.
     is_replaced: Mapped[bool] = mapped_column(default=False)
-    # The latest payment, and when the server first saw it. A plan change is a payment too.
+    # The latest payment. A plan change is a payment too.
     transaction_id: Mapped[str | None]
-    period_started_at: Mapped[datetime]
     expires_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     checked_at: Mapped[datetime]

@@ -30,6 +30,9 @@ from kerbnote.core.runtime import Runtime
 JOB_INTERVAL = timedelta(seconds=30)
 # The number of concurrent store requests. Small, so that alerts keep most of the database pool.
 BATCH_SIZE = 4
+# A store knows a subscription for weeks after its end. Until this long after it, the likelier cause
+# of an unknown receipt is a wrong setting or a faulty response, which must downgrade nobody.
+UNKNOWN_RECEIPT_GRACE_PERIOD = timedelta(days=7)
 
 logger = structlog.get_logger()
 
@@ -80,12 +83,12 @@ async def _recheck_subscription(runtime: Runtime, claimed: Subscription) -> None
 async def _fetch_state(
     runtime: Runtime, store: Store, claimed: Subscription
 ) -> StoreSubscription | None:
-    """Return None if the store has forgotten a subscription whose paid period is over."""
+    """Return None if the receipt is unknown after `UNKNOWN_RECEIPT_GRACE_PERIOD`."""
     try:
         return await store.fetch_subscription(claimed.receipt, user_id=claimed.user_id)
     except InvalidReceiptError:
-        # Within the paid period the likelier cause is a wrong setting, which must downgrade nobody.
-        if claimed.expires_at and claimed.expires_at > runtime.services.clock.now():
+        now = runtime.services.clock.now()
+        if claimed.expires_at and now < claimed.expires_at + UNKNOWN_RECEIPT_GRACE_PERIOD:
             raise
         return None
 

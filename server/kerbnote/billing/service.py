@@ -72,7 +72,6 @@ async def record_subscription(
             billing_provider=provider,
             store_subscription_id=state.subscription_id,
             created_at=uow.now,
-            period_started_at=uow.now,
         )
         uow.session.add(subscription)
     subscription.user_id = candidates[0].id if candidates else None
@@ -129,9 +128,7 @@ async def _lock_accounts(uow: UnitOfWork, user_ids: list[UUID | None]) -> list[U
 
 
 def _copy_state(subscription: Subscription, state: StoreSubscription, now: datetime) -> None:
-    if subscription.transaction_id != state.transaction_id:
-        subscription.transaction_id = state.transaction_id
-        subscription.period_started_at = now
+    subscription.transaction_id = state.transaction_id
     subscription.tier = TIERS_BY_PRODUCT_ID[state.product_id]
     subscription.renewal_tier = TIERS_BY_PRODUCT_ID.get(state.renewal_product_id or "")
     subscription.status = state.status

@@ -102,13 +102,14 @@ async def test_removed_store_credentials_downgrade_nobody(harness, apple_subscri
     assert await get_tier(apple_subscriber) == "premium"
 
 
-@pytest.mark.parametrize(("day_count", "expected_tier"), [(2, "premium"), (3, "free")])
-async def test_forgotten_receipt_lasts_until_the_paid_period_ends(
+@pytest.mark.parametrize(("day_count", "expected_tier"), [(9, "premium"), (10, "free")])
+async def test_unknown_receipt_lasts_until_7_days_after_the_paid_period(
     harness, google_subscriber, google_play, day_count, expected_tier
 ):
-    google_play.error_status_code = 410
+    google_play.error_status_code = 404
 
-    await harness.advance_clock(days=day_count)
+    harness.skip_time(days=day_count)
+    await recheck_subscriptions(harness.runtime)
 
     assert await get_tier(google_subscriber) == expected_tier
 
