@@ -20,6 +20,11 @@ async def find_current_subscription(uow: UnitOfWork, *, user_id: UUID) -> Subscr
     return max(subscriptions, key=lambda item: TIER_RANKS[item.tier], default=None)
 
 
+async def find_payment_id(uow: UnitOfWork, *, user_id: UUID) -> str | None:
+    subscription = await find_current_subscription(uow, user_id=user_id)
+    return subscription.transaction_id if subscription else None
+
+
 async def describe_billing_status(uow: UnitOfWork, *, user: User) -> schemas.BillingStatus:
     subscription = await find_current_subscription(uow, user_id=user.id)
     if subscription is None:

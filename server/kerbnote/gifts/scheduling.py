@@ -2,13 +2,14 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, exists, select
 
 from kerbnote.accounts.models import User
 from kerbnote.billing.models import Subscription
 from kerbnote.billing.stores.base import SubscriptionStatus
 from kerbnote.core.runtime import Runtime, UnitOfWork
 from kerbnote.gifts.models import GiftPreferences, GiftShipment
+from kerbnote.shipping.schemas import ShipmentStatus
 from kerbnote.tiers.entitlements import Feature, list_tiers_with
 
 JOB_INTERVAL = timedelta(hours=1)
@@ -18,10 +19,20 @@ BATCH_SIZE = 500
 MIN_BILLING_MONTH = timedelta(days=27)
 
 # A grace period keeps the tier, but its month is not paid yet.
-_PAID_UNTIL = (
-    select(func.max(Subscription.expires_at))
+_paid_subscription = (
+    select(Subscription)
     .where(Subscription.user_id == User.id, Subscription.status == SubscriptionStatus.ACTIVE)
-    .scalar_subquery()
+    .order_by(Subscription.expires_at.desc().nulls_last())
+    .limit(1)
+    .correlate(User)
+)
+_PAID_UNTIL = _paid_subscription.with_only_columns(Subscription.expires_at).scalar_subquery()
+_PAYMENT_ID = _paid_subscription.with_only_columns(Subscription.transaction_id).scalar_subquery()
+# A subscription can be restored to a new account within the month that it has paid for.
+_IS_PAYMENT_USED = exists().where(
+    GiftShipment.payment_id == _PAYMENT_ID,
+    GiftShipment.user_id != User.id,
+    GiftShipment.status != ShipmentStatus.CANCELLED,
 )
 
 
@@ -35,7 +46,7 @@ async def schedule_gifts(runtime: Runtime) -> None:
 async def create_due_gifts(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> int:
     """Create up to `BATCH_SIZE` due gifts for the accounts that match `conditions`."""
     result = await uow.session.execute(
-        select(GiftPreferences, _PAID_UNTIL)
+        select(GiftPreferences, _PAID_UNTIL, _PAYMENT_ID)
         .join(User)
         .where(
             GiftPreferences.address.is_not(None),
@@ -44,18 +55,20 @@ async def create_due_gifts(uow: UnitOfWork, *conditions: ColumnElement[bool]) ->
             uow.now < _PAID_UNTIL,
             GiftPreferences.last_period_end.is_(None)
             | (GiftPreferences.last_period_end + MIN_BILLING_MONTH <= _PAID_UNTIL),
+            ~_IS_PAYMENT_USED,
             *conditions,
         )
         .with_for_update(of=GiftPreferences, skip_locked=True)
         .limit(BATCH_SIZE)
     )
     rows = result.all()
-    for preferences, period_end in rows:
+    for preferences, period_end, payment_id in rows:
         preferences.last_period_end = period_end
         uow.session.add(
             GiftShipment(
                 user_id=preferences.user_id,
                 address=preferences.address,
+                payment_id=payment_id,
                 period_end=period_end,
                 created_at=uow.now,
             )

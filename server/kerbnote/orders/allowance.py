@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import func, select
 
+from kerbnote.billing.queries import find_payment_id
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.orders.models import StickerOrder
 from kerbnote.orders.schemas import Allowance
@@ -17,8 +18,8 @@ ALLOWANCE_WINDOW = timedelta(days=365)
 async def calculate_allowance(uow: UnitOfWork, *, vehicle: Vehicle) -> Allowance:
     """Return what remains for the active `vehicle`, under its own limit and its account's.
 
-    The account's limit also counts orders for deleted vehicles, so that deleting a vehicle and
-    adding it again does not reset the allowance.
+    The account's limit also counts orders for deleted vehicles and other accounts' orders under the
+    current payment, so that replacing the vehicle or the account does not reset the allowance.
     """
     active_count = await uow.session.execute(
         select(func.count()).where(Vehicle.owner_id == vehicle.owner_id, Vehicle.active)
@@ -26,10 +27,13 @@ async def calculate_allowance(uow: UnitOfWork, *, vehicle: Vehicle) -> Allowance
     account_limit = min(
         STICKERS_PER_VEHICLE * max(active_count.scalar_one(), 1), uow.settings.sticker_order_cap
     )
+    is_counted = StickerOrder.user_id == vehicle.owner_id
+    if payment_id := await find_payment_id(uow, user_id=vehicle.owner_id):
+        is_counted |= StickerOrder.payment_id == payment_id
     result = await uow.session.execute(
         select(StickerOrder.vehicle_id, StickerOrder.created_at)
         .where(
-            StickerOrder.user_id == vehicle.owner_id,
+            is_counted,
             StickerOrder.status != ShipmentStatus.CANCELLED,
             StickerOrder.created_at > uow.now - ALLOWANCE_WINDOW,
         )

@@ -31,8 +31,6 @@ class StickerOrder(Shipment):
     background: Mapped[StickerBackground]
     language: Mapped[Language]
     label: Mapped[str]
-    # The subscription's latest transaction when the order was placed.
-    payment_id: Mapped[str | None]
 
     vehicle: Mapped[Vehicle] = relationship(lazy="selectin")
     code: Mapped[Code] = relationship(lazy="selectin")

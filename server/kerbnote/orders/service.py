@@ -4,7 +4,7 @@ from sqlalchemy import select, tuple_
 
 from kerbnote.access.service import get_vehicle_grant
 from kerbnote.accounts.models import User
-from kerbnote.billing.queries import find_current_subscription
+from kerbnote.billing.queries import find_payment_id
 from kerbnote.codes.models import IS_CURRENT_OWN_CODE, Code
 from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
 from kerbnote.core.pagination import decode_cursor, split_page
@@ -74,14 +74,13 @@ async def create_order(uow: UnitOfWork, *, user: User, fields: OrderCreate) -> S
             f"remaining_count=0 for vehicle id={vehicle.id} until {allowance.renews_at}",
             allowance.model_dump(mode="json", by_alias=True),
         )
-    subscription = await find_current_subscription(uow, user_id=user.id)
     order = StickerOrder(
         user_id=user.id,
         idempotency_key=fields.idempotency_key,
         vehicle=vehicle,
         code=await get_own_code(uow, vehicle=vehicle),
         address=await accept_address(uow, user_id=user.id, address=fields.address),
-        payment_id=subscription and subscription.transaction_id,
+        payment_id=await find_payment_id(uow, user_id=user.id),
         created_at=uow.now,
         **fields.design.model_dump(),
     )

@@ -35,6 +35,8 @@ class Shipment(Base):
     # What the customer and the operator call it.
     number: Mapped[int] = mapped_column(Identity(start=10001), unique=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    # The subscription's latest transaction when the shipment was created.
+    payment_id: Mapped[str | None] = mapped_column(index=True)
     # Null once the account is deleted.
     address: Mapped[Address | None] = mapped_column(AddressType)
     status: Mapped[ShipmentStatus] = mapped_column(default=ShipmentStatus.PAID)
