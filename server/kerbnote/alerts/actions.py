@@ -9,6 +9,7 @@ from kerbnote.alerts.reminders import stop_reminders
 from kerbnote.alerts.schemas import ReplyRequest
 from kerbnote.core.errors import NotFoundError
 from kerbnote.core.events import EventType
+from kerbnote.core.public_text import check_public_text
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.quick_replies.models import QuickReply
 from kerbnote.tiers.entitlements import Feature, require_feature
@@ -30,6 +31,8 @@ async def reply_to_alert(uow: UnitOfWork, access: AlertAccess, reply: ReplyReque
         if quick_reply is None or quick_reply.user_id != user.id:
             raise NotFoundError("quick_reply", reply.quick_reply_id)
         text = quick_reply.text
+        # When it was saved, a recipient's or driver's reply was checked for their own name only.
+        check_public_text(text, field="quickReplyId", account_name=access.grant.owner.name)
     if (alert.reply_preset, alert.reply_text) == (reply.preset, text):
         return
     _mark_seen(uow, access)

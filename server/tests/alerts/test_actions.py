@@ -110,3 +110,15 @@ async def test_quick_reply_of_another_account_is_not_found(harness, owner, alert
 
 async def test_reply_needs_a_preset_or_a_quick_reply(owner, alert_path):
     assert (await owner.post(f"{alert_path}/reply", json={"text": "Hello"})).status_code == 422
+
+
+async def test_recipients_quick_reply_with_the_owners_name_is_refused(
+    harness, owner, vehicle, alert_path
+):
+    await harness.set_tier(owner, "ultimate")
+    recipient = await harness.add_member(owner, "recipient", [vehicle], tier="ultimate")
+    reply = await recipient.post_json("/quick-replies", text="Alex Morgan is on the way")
+
+    response = await recipient.post(f"{alert_path}/reply", json={"quickReplyId": reply["id"]})
+
+    assert (response.status_code, response.json()["code"]) == (422, "public_text_has_name")
