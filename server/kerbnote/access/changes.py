@@ -1,10 +1,11 @@
-"""Tells an owner's recipients, drivers and managers when the owner's plan changes their access."""
+"""Tells an owner's recipients, drivers and managers when their access changes."""
 
 from uuid import UUID
 
 from sqlalchemy import select
 
 from kerbnote.access.queries import vehicle_access
+from kerbnote.access.roles import AccessRole
 from kerbnote.accounts.models import User
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.memberships.models import Membership
@@ -24,6 +25,18 @@ async def list_shared_grants(uow: UnitOfWork, owner: User) -> SharedGrants:
         .where(access.owner_id == owner.id, access.user_id != owner.id, Vehicle.active)
     )
     return {(user_id, vehicle_id) for user_id, vehicle_id in rows}
+
+
+async def announce_vehicle_deletion(uow: UnitOfWork, vehicle: Vehicle) -> None:
+    """Notify the vehicle's driver and recipients. Call it while their assignments exist."""
+    access = vehicle_access.c
+    roles = [role for role in AccessRole if not role.can_manage]
+    user_ids = await uow.session.scalars(
+        select(access.user_id).where(access.vehicle_id == vehicle.id, access.role.in_(roles))
+    )
+    await send_notice(
+        uow, set(user_ids), "memberships.vehicle_deleted", "/", nickname=vehicle.nickname
+    )
 
 
 async def announce_access_change(

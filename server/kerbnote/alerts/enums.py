@@ -19,6 +19,9 @@ class AlertStatus(StrEnum):
     EXPIRED = "expired"
 
 
+OPEN_STATUSES = (AlertStatus.NEW, AlertStatus.ACKNOWLEDGED)
+
+
 class ReplyPreset(StrEnum):
     ON_MY_WAY = "on_my_way"
     FIVE_MINUTES = "five_minutes"

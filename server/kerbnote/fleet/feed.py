@@ -22,7 +22,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from kerbnote.access.queries import NO_START
 from kerbnote.accounts.models import User
-from kerbnote.alerts.enums import AlertCategory, AlertStatus
+from kerbnote.alerts.enums import OPEN_STATUSES, AlertCategory, AlertStatus
 from kerbnote.alerts.inbox import NEWEST_FIRST
 from kerbnote.alerts.models import Alert
 from kerbnote.alerts.presentation import present_alert
@@ -40,7 +40,6 @@ from kerbnote.fleet.vehicles import IS_DRIVER_ASSIGNMENT, IS_VEHICLE_DRIVER
 from kerbnote.memberships.models import Membership, VehicleAssignment
 from kerbnote.vehicles.models import Vehicle
 
-OPEN_STATUSES = (AlertStatus.NEW, AlertStatus.ACKNOWLEDGED)
 MAX_OPEN_ALERT_COUNT = 1000
 OPEN_EMERGENCY_CURSOR_PREFIX = "e"
 CURSOR_PATTERN = f"^{OPEN_EMERGENCY_CURSOR_PREFIX}?{POSITION_PATTERN}$"

@@ -2,11 +2,12 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, delete, func, select, update
 
+from kerbnote.access.changes import announce_vehicle_deletion
 from kerbnote.access.service import VehicleGrant, list_viewer_ids
 from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
-from kerbnote.alerts.enums import AlertStatus
-from kerbnote.alerts.models import IS_NEW, Alert
+from kerbnote.alerts.enums import OPEN_STATUSES, AlertStatus
+from kerbnote.alerts.models import Alert
 from kerbnote.codes.models import Code
 from kerbnote.codes.service import count_linked_stickers, create_codes, revoke_vehicle_codes
 from kerbnote.core.errors import NotFoundError
@@ -75,6 +76,7 @@ async def delete_vehicle(uow: UnitOfWork, *, vehicle: Vehicle) -> None:
     """Revoke the vehicle's codes and close its open alerts, which stay in the owner's inbox."""
     owner = await lock_vehicle_owner(uow, vehicle)
     await _publish_vehicle_change(uow, vehicle)
+    await announce_vehicle_deletion(uow, vehicle)
     await retire_vehicles(uow, Vehicle.id == vehicle.id)
     await vehicle_changes.cancel_vehicle_orders(uow, vehicle_id=vehicle.id)
     await apply_vehicle_limit(uow, owner)
@@ -92,7 +94,7 @@ async def retire_vehicles(uow: UnitOfWork, condition: ColumnElement[bool]) -> No
         .values(revoked_at=uow.now),
         delete(VehicleAssignment).where(VehicleAssignment.vehicle_id.in_(ids)),
         update(Alert)
-        .where(Alert.vehicle_id.in_(ids), IS_NEW)
+        .where(Alert.vehicle_id.in_(ids), Alert.status.in_(OPEN_STATUSES))
         .values(status=AlertStatus.RESOLVED, resolved_at=uow.now, next_reminder_at=None),
     ):
         await uow.session.execute(statement)

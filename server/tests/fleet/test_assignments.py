@@ -181,3 +181,13 @@ async def test_former_driver_gets_no_live_event_on_an_open_websocket(
             pass
 
     assert event["vehicleId"] == own_car["id"]
+
+
+async def test_deleting_a_vehicle_notifies_only_its_driver(harness, owner, vehicle, manager):
+    driver = await harness.add_member(owner, "driver", [vehicle])
+
+    await owner.request_json("DELETE", f"/vehicles/{vehicle['id']}")
+
+    assert [(push.user_id, push.body) for push in await harness.list_pushes()] == [
+        (driver.id, "Van 1 was deleted, so its alerts have stopped.")
+    ]

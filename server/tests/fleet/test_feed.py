@@ -97,3 +97,11 @@ async def test_feed_omits_a_blocked_scanners_alerts(harness, owner, vehicle):
 
 async def test_feed_refuses_a_malformed_cursor(owner):
     assert (await owner.get("/fleet/alerts", params={"cursor": "e1"})).status_code == 422
+
+
+async def test_deleted_vehicles_acknowledged_emergency_is_no_longer_open(harness, owner, vehicle):
+    await owner.post_json(f"/alerts/{await harness.send_alert(vehicle, 'emergency')}/acknowledge")
+
+    await owner.request_json("DELETE", f"/vehicles/{vehicle['id']}")
+
+    assert (await owner.get_json("/fleet/summary"))["openEmergencyCount"] == 0
