@@ -74,7 +74,10 @@ async def publish_membership_change(
 async def _end_membership(uow: UnitOfWork, membership: Membership) -> User:
     """Return the owner. Access is read from these rows at each request, event and push."""
     owner = await lock_user(uow, membership.owner_id)
-    await uow.session.refresh(membership)
+    # A concurrent request may have ended it.
+    await get_membership(
+        uow, owner_id=owner.id, membership_id=membership.id, roles=[membership.role]
+    )
     membership.status = MembershipStatus.REMOVED
     membership.invite_code_hash = membership.invite_expires_at = None
     await uow.session.execute(

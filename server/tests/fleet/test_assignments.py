@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+import asyncio
+
 import pytest
 
 from tests.support.fleet import accept_invite, assign_driver, list_alert_push_ids, list_items
@@ -191,3 +193,11 @@ async def test_deleting_a_vehicle_notifies_only_its_driver(harness, owner, vehic
     assert [(push.user_id, push.body) for push in await harness.list_pushes()] == [
         (driver.id, "Van 1 was deleted, so its alerts have stopped.")
     ]
+
+
+async def test_concurrent_removals_notify_the_driver_once(harness, owner, driver):
+    path = f"/fleet/members/{driver.membership_id}"
+
+    await asyncio.gather(*(owner.delete(path) for _ in range(4)))
+
+    assert len(await harness.list_pushes(driver)) == 1
