@@ -1,6 +1,7 @@
 """The boundary between the mail outbox and the mail server."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Protocol
 from uuid import UUID
 
@@ -16,6 +17,8 @@ class MailAttachment:
 class MailMessage:
     # Stable across retries, so that the receiving server can discard a duplicate.
     id: UUID
+    # The `Date` header. After an outage, messages are sent out of order.
+    created_at: datetime
     recipient: str
     subject: str
     text: str

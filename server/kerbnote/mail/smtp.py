@@ -2,7 +2,6 @@
 
 from email.headerregistry import Address
 from email.message import EmailMessage
-from email.utils import formatdate
 from enum import StrEnum
 
 import aiosmtplib
@@ -81,7 +80,7 @@ def _build_mime_message(message: MailMessage, sender: NameEmail) -> EmailMessage
     mime_message["From"] = sender_address
     mime_message["To"] = message.recipient
     mime_message["Subject"] = _escape_header_text(message.subject)
-    mime_message["Date"] = formatdate(usegmt=True)
+    mime_message["Date"] = message.created_at
     mime_message["Message-ID"] = f"<{message.id}@{sender_address.domain}>"
     mime_message["Auto-Submitted"] = "auto-generated"
     mime_message.set_content(message.text)

@@ -17,7 +17,11 @@ from kerbnote.mail.mailer import MailAttachment, MailMessage, MailRejectedError
 from kerbnote.mail.smtp import SmtpMailer, SmtpSettings
 
 MESSAGE = MailMessage(
-    id=UUID(int=1), recipient="alex@example.com", subject="Grüße 🚗", text="Déjà vu\n.\nEnd\n"
+    id=UUID(int=1),
+    created_at=datetime(2027, 1, 11, 12, 0, tzinfo=UTC),
+    recipient="alex@example.com",
+    subject="Grüße 🚗",
+    text="Déjà vu\n.\nEnd\n",
 )
 
 
@@ -118,6 +122,7 @@ async def test_send_delivers_headers_and_text(mailer, handler):
     assert received["From"] == "Kerbnote <mail@example.com>"
     assert received["To"] == "alex@example.com"
     assert received["Subject"] == "Grüße 🚗"
+    assert received["Date"] == "Mon, 11 Jan 2027 12:00:00 +0000"
     assert received["Message-ID"] == "<00000000-0000-0000-0000-000000000001@example.com>"
     assert received.get_content().splitlines() == ["Déjà vu", ".", "End"]
 
