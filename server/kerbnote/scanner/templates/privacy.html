@@ -2,7 +2,7 @@
 {% set sections = {
   "scanning": ["anonymous", "alert", "cookie", "address", "block"],
   "visible": ["public", "private", "shared"],
-  "stored": ["account", "vehicles", "devices", "invites", "purchases", "shipping"],
+  "stored": ["account", "vehicles", "devices", "invites", "purchases", "shipping", "attempts"],
   "services": ["push", "mail", "stores", "printing"],
   "retention": ["alerts", "scans", "sessions", "mail", "logs"],
   "choices": ["export", "deletion", "backups"],
