@@ -9,7 +9,7 @@ from sqlalchemy import select
 
 from dev.billing import grant_tier
 from dev.services import DevServices
-from dev.time_travel import move_clock
+from dev.clock_stepping import move_clock
 from kerbnote.accounts.models import User
 from kerbnote.core.dependencies import RequestUnitOfWork
 from kerbnote.core.errors import NotFoundError

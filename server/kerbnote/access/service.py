@@ -1,3 +1,4 @@
+from collections.abc import Set
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -9,7 +10,7 @@ from kerbnote.access.roles import AccessRole
 from kerbnote.accounts.models import User
 from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
 from kerbnote.core.runtime import UnitOfWork
-from kerbnote.vehicles.models import Vehicle
+from kerbnote.vehicles.models import Vehicle, match_owned_vehicles
 
 
 @dataclass(frozen=True)
@@ -56,6 +57,14 @@ async def get_management_grant(uow: UnitOfWork, *, user: User, vehicle_id: UUID)
     grant = await get_vehicle_grant(uow, user=user, vehicle_id=vehicle_id)
     grant.require_management()
     return grant
+
+
+async def require_owned_vehicles(uow: UnitOfWork, *, owner_id: UUID, vehicle_ids: Set[UUID]) -> None:
+    owned_ids = await uow.session.scalars(
+        select(Vehicle.id).where(match_owned_vehicles(owner_id), Vehicle.id.in_(vehicle_ids))
+    )
+    if unknown_ids := vehicle_ids - set(owned_ids):
+        raise NotFoundError("vehicle", min(unknown_ids))
 
 
 async def list_viewer_ids(uow: UnitOfWork, *, vehicle_id: UUID, at: datetime) -> set[UUID]:

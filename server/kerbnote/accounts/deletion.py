@@ -22,8 +22,8 @@ from kerbnote.push.models import PushDelivery
 from kerbnote.push.notices import send_notice
 from kerbnote.quick_replies.models import QuickReply
 from kerbnote.shipping.models import UNSHIPPED_STATUSES
-from kerbnote.vehicles.models import Vehicle
-from kerbnote.vehicles.service import retire_vehicles
+from kerbnote.vehicles.models import Vehicle, match_owned_vehicles
+from kerbnote.vehicles.service import mark_vehicles_deleted
 
 
 async def measure_deletion_impact(uow: UnitOfWork, *, user: User) -> DeletionImpact:
@@ -38,7 +38,7 @@ async def measure_deletion_impact(uow: UnitOfWork, *, user: User) -> DeletionImp
     result = await uow.session.execute(
         select(
             select(func.count())
-            .where(Vehicle.owner_id == user.id, Vehicle.deleted_at.is_(None))
+            .where(match_owned_vehicles(user.id))
             .label("vehicle_count"),
             count_members(MembershipRole.RECIPIENT).label("recipient_count"),
             exists().where(Fleet.owner_id == user.id).label("owns_fleet"),
@@ -59,7 +59,7 @@ async def delete_account(uow: UnitOfWork, *, user: User) -> None:
     await _end_memberships(uow, user)
     await erase_billing_data(uow, user)
     await erase_fulfilment_data(uow, user)
-    await retire_vehicles(uow, Vehicle.owner_id == user.id)
+    await mark_vehicles_deleted(uow, Vehicle.owner_id == user.id)
     await revoke_sessions(uow, user=user)
     for statement in (
         delete(VerificationCode).where(VerificationCode.user_id == user.id),

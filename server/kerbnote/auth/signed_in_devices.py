@@ -2,14 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 
 from kerbnote.accounts.models import User
 from kerbnote.auth.models import UserSession
 from kerbnote.auth.schemas import SignedInDevice, SignedInDevicePage
 from kerbnote.auth.sessions import Principal, revoke_sessions
 from kerbnote.core.errors import NotFoundError
-from kerbnote.core.pagination import decode_cursor, split_page
+from kerbnote.core.pagination import select_newest_page, split_page
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.devices.models import Device
 
@@ -26,12 +26,7 @@ async def list_signed_in_devices(
         UserSession.created_at,
         UserSession.last_used_at,
     ).where(UserSession.user_id == principal.user.id)
-    if cursor:
-        sort_key = tuple_(UserSession.created_at, UserSession.id)
-        statement = statement.where(sort_key < decode_cursor(cursor))
-    rows = await uow.session.execute(
-        statement.order_by(UserSession.created_at.desc(), UserSession.id.desc()).limit(limit + 1)
-    )
+    rows = await uow.session.execute(select_newest_page(statement, UserSession, cursor, limit))
     items, next_cursor = split_page([SignedInDevice.model_validate(row) for row in rows], limit)
     return SignedInDevicePage(items=items, next_cursor=next_cursor)
 

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
@@ -17,6 +17,7 @@ from kerbnote.billing.stores.base import (
     StoreUnavailableError,
     SubscriptionStatus,
 )
+from kerbnote.core.advisory_lock import acquire_advisory_lock
 from kerbnote.core.errors import ApiError, ErrorCode
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.core.throttle import Throttle, consume_attempt
@@ -90,9 +91,8 @@ async def record_subscription(
 async def lock_subscription(
     uow: UnitOfWork, provider: str, store_subscription_id: str
 ) -> Subscription | None:
-    """Take an advisory lock, since the row may not exist yet. Lock accounts after it."""
-    lock_key = func.hashtextextended(f"subscription:{provider}:{store_subscription_id}", 0)
-    await uow.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    """Lock and load the subscription. Lock accounts after it."""
+    await acquire_advisory_lock(uow, provider, store_subscription_id)
     return await uow.session.scalar(
         select(Subscription)
         .where(Subscription.billing_provider == provider)

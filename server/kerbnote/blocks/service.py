@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select, tuple_
+from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kerbnote.access.service import VehicleGrant
@@ -9,7 +9,7 @@ from kerbnote.alerts.models import Alert
 from kerbnote.blocks import schemas
 from kerbnote.blocks.models import Block
 from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
-from kerbnote.core.pagination import decode_cursor, split_page
+from kerbnote.core.pagination import select_newest_page, split_page
 from kerbnote.core.runtime import UnitOfWork
 
 
@@ -46,11 +46,7 @@ async def list_blocks(
     uow: UnitOfWork, *, user: User, cursor: str | None, limit: int
 ) -> schemas.BlockPage:
     statement = select(Block).where(Block.owner_id == user.id)
-    if cursor:
-        statement = statement.where(tuple_(Block.created_at, Block.id) < decode_cursor(cursor))
-    blocks = await uow.session.scalars(
-        statement.order_by(Block.created_at.desc(), Block.id.desc()).limit(limit + 1)
-    )
+    blocks = await uow.session.scalars(select_newest_page(statement, Block, cursor, limit))
     items, next_cursor = split_page([schemas.Block.model_validate(row) for row in blocks], limit)
     return schemas.BlockPage(items=items, next_cursor=next_cursor)
 

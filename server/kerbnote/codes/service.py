@@ -1,11 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.dialects.postgresql import insert
 
-from kerbnote.codes.models import Code
+from kerbnote.codes.models import IS_CURRENT_OWN_CODE, Code
 from kerbnote.codes.tokens import generate_qr_token, generate_short_code
+from kerbnote.core.errors import NotFoundError
 from kerbnote.core.runtime import UnitOfWork
 
 
@@ -36,18 +37,23 @@ async def create_codes(
     return codes
 
 
-async def revoke_vehicle_codes(uow: UnitOfWork, *, vehicle_id: UUID) -> None:
+async def get_own_code(uow: UnitOfWork, *, vehicle_id: UUID) -> Code:
+    code = await uow.session.scalar(
+        select(Code).where(Code.vehicle_id == vehicle_id, IS_CURRENT_OWN_CODE)
+    )
+    if code is None:  # A concurrent request deleted the vehicle.
+        raise NotFoundError("vehicle", vehicle_id)
+    return code
+
+
+async def list_linked_stickers(uow: UnitOfWork, *, vehicle_id: UUID) -> list[Code]:
+    statement = select(Code).where(
+        Code.vehicle_id == vehicle_id, Code.batch.is_not(None), Code.revoked_at.is_(None)
+    )
+    return list(await uow.session.scalars(statement.order_by(Code.linked_at, Code.short_code)))
+
+
+async def revoke_codes(uow: UnitOfWork, condition: ColumnElement[bool]) -> None:
     await uow.session.execute(
-        update(Code)
-        .where(Code.vehicle_id == vehicle_id, Code.revoked_at.is_(None))
-        .values(revoked_at=uow.now)
+        update(Code).where(condition, Code.revoked_at.is_(None)).values(revoked_at=uow.now)
     )
-
-
-async def count_linked_stickers(uow: UnitOfWork, *, vehicle_id: UUID) -> int:
-    result = await uow.session.execute(
-        select(func.count()).where(
-            Code.vehicle_id == vehicle_id, Code.batch.is_not(None), Code.revoked_at.is_(None)
-        )
-    )
-    return result.scalar_one()

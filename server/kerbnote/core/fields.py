@@ -12,11 +12,22 @@ _INVISIBLE_CHARACTERS = dict.fromkeys(
 )
 
 
-def clean_text(value: Any) -> Any:
+def normalize_text(text: str) -> str:
     """Compose accents, drop invisible characters, and collapse whitespace to single spaces."""
+    return " ".join(unicodedata.normalize("NFC", text).translate(_INVISIBLE_CHARACTERS).split())
+
+
+def fold_text(text: str) -> str:
+    """Remove case and accents, for a comparison."""
+    decomposed_text = unicodedata.normalize("NFKD", text).casefold()
+    return "".join(char for char in decomposed_text if not unicodedata.combining(char))
+
+
+def clean_text(value: Any) -> Any:
+    """Normalize a string, and refuse one with a control character."""
     if not isinstance(value, str):
         return value
-    text = " ".join(unicodedata.normalize("NFC", value).translate(_INVISIBLE_CHARACTERS).split())
+    text = normalize_text(value)
     if any(unicodedata.category(character) in ("Cc", "Cs") for character in text):
         raise PydanticCustomError("control_character", "Text contains a control character")
     return text

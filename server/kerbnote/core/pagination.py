@@ -2,10 +2,11 @@
 
 from collections.abc import Callable, Sequence
 from datetime import UTC, datetime, timedelta
-from typing import Annotated, Generic, NamedTuple, Protocol, TypeVar
+from typing import Annotated, Any, Generic, NamedTuple, Protocol, TypeVar
 from uuid import UUID
 
 from fastapi import Query
+from sqlalchemy import Select, tuple_
 
 from kerbnote.core.schemas import Schema
 
@@ -26,6 +27,7 @@ class Sortable(Protocol):
 
 
 ItemT = TypeVar("ItemT")
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 SortableT = TypeVar("SortableT", bound=Sortable)
 
 
@@ -48,6 +50,13 @@ def encode_cursor(item: Sortable) -> str:
 def decode_cursor(cursor: str) -> Cursor:
     microseconds, item_id = cursor.split("_")
     return Cursor(_EPOCH + int(microseconds) * _MICROSECOND, UUID(item_id))
+
+
+def select_newest_page(statement: SelectT, model: Any, cursor: str | None, limit: int) -> SelectT:
+    """Restrict `statement` to the rows of `model` that `split_page` needs, newest first."""
+    if cursor:
+        statement = statement.where(tuple_(model.created_at, model.id) < decode_cursor(cursor))
+    return statement.order_by(model.created_at.desc(), model.id.desc()).limit(limit + 1)
 
 
 def split_page(

@@ -1,9 +1,9 @@
 """Keeps personal details out of text that anyone who scans a code can read."""
 
 import re
-import unicodedata
 
 from kerbnote.core.errors import ApiError, ErrorCode
+from kerbnote.core.fields import fold_text
 
 MIN_PHONE_DIGIT_COUNT = 7
 
@@ -24,21 +24,16 @@ def check_public_text(text: str | None, *, field: str, account_name: str) -> Non
     """Raise `ApiError` if `text` holds an e-mail address, a phone number or `account_name`."""
     if not text:
         return
-    folded_text = _fold_text(text)
+    folded_text = fold_text(text)
     if _EMAIL_PATTERN.search(folded_text):
         code, content = ErrorCode.PUBLIC_TEXT_HAS_EMAIL, "an e-mail address"
     elif _has_phone_number(folded_text):
         code, content = ErrorCode.PUBLIC_TEXT_HAS_PHONE, "a phone number"
-    elif _has_name(folded_text, _fold_text(account_name)):
+    elif _has_name(folded_text, fold_text(account_name)):
         code, content = ErrorCode.PUBLIC_TEXT_HAS_NAME, "the account's full name"
     else:
         return
     raise ApiError(code, f"field={field} is public and contains {content}", {"field": field})
-
-
-def _fold_text(text: str) -> str:
-    decomposed_text = unicodedata.normalize("NFKD", text).casefold()
-    return "".join(char for char in decomposed_text if not unicodedata.combining(char))
 
 
 def _has_phone_number(text: str) -> bool:

@@ -1,7 +1,8 @@
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kerbnote.auth.sessions import Principal
+from kerbnote.core.advisory_lock import acquire_advisory_lock
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.devices.models import Device
 from kerbnote.devices.schemas import DeviceRegistration
@@ -13,8 +14,7 @@ async def register_device(
     uow: UnitOfWork, *, principal: Principal, registration: DeviceRegistration
 ) -> None:
     """Give the device and its push token to this account, whoever had them before."""
-    token_lock = func.pg_advisory_xact_lock(func.hashtextextended(registration.push_token, 0))
-    await uow.session.execute(select(token_lock))
+    await acquire_advisory_lock(uow, "push_token", registration.push_token)
     await uow.session.execute(delete(Device).where(Device.push_token == registration.push_token))
     values = registration.model_dump(exclude={"device_id"}) | {
         "user_id": principal.user.id,

@@ -10,11 +10,11 @@ from kerbnote.core.database import match_any_id
 from kerbnote.core.errors import NotFoundError
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.fleet.scope import FleetScope
-from kerbnote.fleet.vehicles import IS_DRIVER_ASSIGNMENT, IS_VEHICLE_DRIVER, match_fleet_vehicles
+from kerbnote.fleet.vehicles import IS_DRIVER_ASSIGNMENT, IS_VEHICLE_DRIVER
 from kerbnote.memberships.models import Membership, MembershipRole, VehicleAssignment
 from kerbnote.memberships.service import get_membership, publish_membership_change
 from kerbnote.push.notices import send_notice
-from kerbnote.vehicles.models import Vehicle
+from kerbnote.vehicles.models import Vehicle, match_owned_vehicles
 
 
 async def assign_driver(
@@ -36,7 +36,7 @@ async def apply_assignments(
     result = await uow.session.execute(
         select(Vehicle.id, Vehicle.nickname, VehicleAssignment.membership_id)
         .outerjoin(VehicleAssignment, IS_VEHICLE_DRIVER)
-        .where(match_fleet_vehicles(scope.owner.id), match_any_id(Vehicle.id, driver_ids))
+        .where(match_owned_vehicles(scope.owner.id), match_any_id(Vehicle.id, driver_ids))
     )
     rows = result.all()
     if unknown_ids := driver_ids.keys() - {row.id for row in rows}:

@@ -25,10 +25,10 @@ from kerbnote.fleet.code_sheet import CodeCard, render_code_sheet
 from kerbnote.fleet.feed import DRIVER_NAME
 from kerbnote.fleet.schemas import MAX_SELECTION_SIZE
 from kerbnote.fleet.scope import FleetScope
-from kerbnote.fleet.vehicles import IS_VEHICLE_DRIVER, OLDEST_FIRST, match_fleet_vehicles
+from kerbnote.fleet.vehicles import IS_VEHICLE_DRIVER, OLDEST_FIRST
 from kerbnote.memberships.models import Membership, VehicleAssignment
 from kerbnote.preferences.models import Preferences
-from kerbnote.vehicles.models import Vehicle
+from kerbnote.vehicles.models import Vehicle, match_owned_vehicles
 
 ExportRow = Row[*tuple[Any, ...]]
 
@@ -50,7 +50,7 @@ async def export_vehicles(uow: UnitOfWork, scope: FleetScope) -> AsyncIterator[s
         select(*OLDEST_FIRST, Vehicle.nickname, Vehicle.plate, Vehicle.colour, Membership.email)
         .outerjoin_from(Vehicle, VehicleAssignment, IS_VEHICLE_DRIVER)
         .outerjoin(Membership, Membership.id == VehicleAssignment.membership_id)
-        .where(match_fleet_vehicles(scope.owner.id))
+        .where(match_owned_vehicles(scope.owner.id))
         .order_by(*OLDEST_FIRST)
     )
 
@@ -119,7 +119,7 @@ async def export_codes(
     statement = (
         select(Vehicle.id, Vehicle.nickname, Vehicle.plate, Code.qr_token, Code.short_code)
         .join(Code, (Code.vehicle_id == Vehicle.id) & IS_CURRENT_OWN_CODE)
-        .where(match_fleet_vehicles(scope.owner.id))
+        .where(match_owned_vehicles(scope.owner.id))
         .order_by(*OLDEST_FIRST)
         .limit(MAX_SELECTION_SIZE + 1)
     )

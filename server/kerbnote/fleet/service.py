@@ -6,8 +6,9 @@ from kerbnote.fleet import schemas
 from kerbnote.fleet.feed import select_open_alert_count
 from kerbnote.fleet.members import match_fleet_members
 from kerbnote.fleet.scope import FleetScope
-from kerbnote.fleet.vehicles import HAS_DRIVER, match_fleet_vehicles
+from kerbnote.fleet.vehicles import HAS_DRIVER
 from kerbnote.memberships.service import publish_membership_change
+from kerbnote.vehicles.models import match_owned_vehicles
 
 
 def describe_fleet(scope: FleetScope) -> schemas.Fleet:
@@ -42,7 +43,7 @@ async def update_fleet(uow: UnitOfWork, scope: FleetScope, update: schemas.Fleet
 
 async def summarize_fleet(uow: UnitOfWork, scope: FleetScope) -> schemas.FleetSummary:
     owner_id = scope.owner.id
-    vehicle_count = select(func.count()).where(match_fleet_vehicles(owner_id))
+    vehicle_count = select(func.count()).where(match_owned_vehicles(owner_id))
     counts = {
         "open_alert_count": select_open_alert_count(owner_id, list(AlertCategory)),
         "open_emergency_count": select_open_alert_count(owner_id, [AlertCategory.EMERGENCY]),

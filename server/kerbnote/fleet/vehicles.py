@@ -16,17 +16,13 @@ from kerbnote.fleet import schemas
 from kerbnote.fleet.members import describe_person, match_member_search
 from kerbnote.fleet.scope import FleetScope
 from kerbnote.memberships.models import Membership, MembershipRole, VehicleAssignment
-from kerbnote.vehicles.models import Vehicle
+from kerbnote.vehicles.models import Vehicle, match_owned_vehicles
 from kerbnote.vehicles.queries import match_vehicle_search
 
 OLDEST_FIRST = (Vehicle.created_at, Vehicle.id)
 IS_DRIVER_ASSIGNMENT = VehicleAssignment.role == inline_enum(MembershipRole.DRIVER)
 IS_VEHICLE_DRIVER = (VehicleAssignment.vehicle_id == Vehicle.id) & IS_DRIVER_ASSIGNMENT
 HAS_DRIVER = exists().where(IS_VEHICLE_DRIVER).correlate(Vehicle)
-
-
-def match_fleet_vehicles(owner_id: UUID) -> ColumnElement[bool]:
-    return (Vehicle.owner_id == owner_id) & Vehicle.deleted_at.is_(None)
 
 
 async def list_vehicles(
@@ -39,7 +35,7 @@ async def list_vehicles(
     cursor: str | None,
     limit: int,
 ) -> schemas.FleetVehiclePage:
-    conditions = [match_fleet_vehicles(scope.owner.id)]
+    conditions = [match_owned_vehicles(scope.owner.id)]
     if search:
         conditions.append(_match_search(scope, search))
     if driver_id:

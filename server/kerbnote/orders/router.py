@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from kerbnote.auth.dependencies import CurrentUser
+from kerbnote.codes.service import get_own_code
 from kerbnote.core.dependencies import RequestUnitOfWork
 from kerbnote.core.i18n import Language
 from kerbnote.core.pagination import DEFAULT_PAGE_SIZE, CursorParameter, PageSize
@@ -24,7 +25,7 @@ async def get_order_options(
     service.require_orderable(user, vehicle)
     return presentation.present_options(
         uow.settings,
-        code=await service.get_own_code(uow, vehicle=vehicle),
+        code=await get_own_code(uow, vehicle_id=vehicle.id),
         language=language,
         allowance=await calculate_allowance(uow, vehicle=vehicle),
     )

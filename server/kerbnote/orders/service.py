@@ -1,13 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 
 from kerbnote.access.service import get_vehicle_grant
 from kerbnote.accounts.models import User
 from kerbnote.billing.queries import find_payment_id
-from kerbnote.codes.models import IS_CURRENT_OWN_CODE, Code
+from kerbnote.codes.service import get_own_code
 from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
-from kerbnote.core.pagination import decode_cursor, split_page
+from kerbnote.core.pagination import select_newest_page, split_page
 from kerbnote.core.public_text import check_public_text
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.core.throttle import Throttle, consume_attempt
@@ -45,11 +45,6 @@ def require_orderable(owner: User, vehicle: Vehicle) -> None:
         raise ApiError(ErrorCode.VEHICLE_PAUSED, f"vehicle id={vehicle.id} is paused")
 
 
-async def get_own_code(uow: UnitOfWork, *, vehicle: Vehicle) -> Code:
-    statement = select(Code).where(Code.vehicle_id == vehicle.id, IS_CURRENT_OWN_CODE)
-    return (await uow.session.scalars(statement)).one()
-
-
 def check_label(user: User, label: str) -> None:
     check_label_printable(label)
     check_public_text(label, field="label", account_name=user.name)
@@ -78,7 +73,7 @@ async def create_order(uow: UnitOfWork, *, user: User, fields: OrderCreate) -> S
         user_id=user.id,
         idempotency_key=fields.idempotency_key,
         vehicle=vehicle,
-        code=await get_own_code(uow, vehicle=vehicle),
+        code=await get_own_code(uow, vehicle_id=vehicle.id),
         address=await accept_address(uow, user_id=user.id, address=fields.address),
         payment_id=await find_payment_id(uow, user_id=user.id),
         created_at=uow.now,
@@ -94,16 +89,9 @@ async def create_order(uow: UnitOfWork, *, user: User, fields: OrderCreate) -> S
 async def list_orders(
     uow: UnitOfWork, *, user: User, cursor: str | None, limit: int
 ) -> tuple[list[StickerOrder], str | None]:
-    statement = (
-        select(StickerOrder)
-        .where(StickerOrder.user_id == user.id)
-        .order_by(StickerOrder.created_at.desc(), StickerOrder.id.desc())
-        .limit(limit + 1)
-    )
-    if cursor:
-        sort_key = tuple_(StickerOrder.created_at, StickerOrder.id)
-        statement = statement.where(sort_key < tuple(decode_cursor(cursor)))
-    return split_page((await uow.session.scalars(statement)).all(), limit)
+    statement = select(StickerOrder).where(StickerOrder.user_id == user.id)
+    orders = await uow.session.scalars(select_newest_page(statement, StickerOrder, cursor, limit))
+    return split_page(orders.all(), limit)
 
 
 async def get_order(

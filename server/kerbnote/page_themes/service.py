@@ -1,9 +1,7 @@
 from functools import partial
 
-from sqlalchemy import select
-
 from kerbnote.access.service import VehicleGrant
-from kerbnote.codes.models import IS_CURRENT_OWN_CODE, Code
+from kerbnote.codes.service import get_own_code
 from kerbnote.core.i18n import Language
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.page_themes.schemas import PageTheme
@@ -17,10 +15,8 @@ async def render_page_themes(
     uow: UnitOfWork, *, grant: VehicleGrant, language: Language
 ) -> list[PageTheme]:
     require_feature(grant.owner.tier, Feature.PAGE_THEMES)
-    qr_token = await uow.session.scalar(
-        select(Code.qr_token).where(Code.vehicle_id == grant.vehicle.id, IS_CURRENT_OWN_CODE)
-    )
-    row = (await uow.session.execute(SELECT_TARGET_ROW, {"qr_token": qr_token})).one()
+    code = await get_own_code(uow, vehicle_id=grant.vehicle.id)
+    row = (await uow.session.execute(SELECT_TARGET_ROW, {"qr_token": code.qr_token})).one()
     render_preview = partial(render_form_preview, build_target(row), language)
     return [
         PageTheme(

@@ -3,9 +3,9 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
+from kerbnote.access.service import require_owned_vehicles
 from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
-from kerbnote.core.errors import NotFoundError
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.memberships.invites import invite_member, is_invite_expired
 from kerbnote.memberships.models import Membership, MembershipRole, VehicleAssignment
@@ -13,7 +13,6 @@ from kerbnote.memberships.queries import list_shared_vehicles
 from kerbnote.memberships.service import IS_CURRENT, get_membership, publish_membership_change
 from kerbnote.recipients.schemas import Recipient
 from kerbnote.tiers.entitlements import Feature, require_feature
-from kerbnote.vehicles.models import Vehicle
 
 
 async def list_recipients(uow: UnitOfWork, *, owner: User) -> list[Recipient]:
@@ -74,15 +73,7 @@ async def update_recipient(
 async def _replace_vehicles(
     uow: UnitOfWork, membership: Membership, vehicle_ids: set[UUID]
 ) -> None:
-    owned_ids = await uow.session.scalars(
-        select(Vehicle.id).where(
-            Vehicle.id.in_(vehicle_ids),
-            Vehicle.owner_id == membership.owner_id,
-            Vehicle.deleted_at.is_(None),
-        )
-    )
-    if unknown_ids := vehicle_ids - set(owned_ids):
-        raise NotFoundError("vehicle", unknown_ids.pop())
+    await require_owned_vehicles(uow, owner_id=membership.owner_id, vehicle_ids=vehicle_ids)
     await uow.session.execute(
         delete(VehicleAssignment).where(
             VehicleAssignment.membership_id == membership.id,

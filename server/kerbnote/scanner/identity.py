@@ -7,20 +7,21 @@ from types import SimpleNamespace
 from typing import Any
 from uuid import UUID
 
-from itsdangerous import BadSignature, Signer
+from itsdangerous import BadSignature
 from sqlalchemy import ColumnElement, LargeBinary, SQLColumnExpression, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from starlette.requests import Request
 from starlette.responses import Response
 
 from kerbnote.core.client_address import get_client_address
-from kerbnote.core.hashing import compute_digest, compute_secret_digest
+from kerbnote.core.hashing import compute_digest, compute_secret_digest, create_signer
 from kerbnote.core.runtime import Runtime, UnitOfWork
 from kerbnote.core.settings import Settings
 from kerbnote.scanner.models import DailySalt
 
 COOKIE_NAME = "scanner"
 COOKIE_LIFETIME = timedelta(days=365)
+SIGNING_PURPOSE = "scanner_cookie"
 
 
 @dataclass(frozen=True, slots=True)
@@ -83,7 +84,7 @@ def match_scanner(
 def create_cookie(settings: Settings) -> tuple[str, str]:
     """Return a new cookie ID and its signed cookie value."""
     cookie_id = secrets.token_urlsafe(16)
-    return cookie_id, _create_signer(settings).sign(cookie_id).decode()
+    return cookie_id, create_signer(settings, SIGNING_PURPOSE).sign(cookie_id).decode()
 
 
 def set_cookie(response: Response, settings: Settings, cookie_value: str) -> None:
@@ -101,7 +102,7 @@ def set_cookie(response: Response, settings: Settings, cookie_value: str) -> Non
 async def read_visitor(runtime: Runtime, request: Request) -> Visitor:
     try:
         cookie = request.cookies.get(COOKIE_NAME, "")
-        cookie_id = _create_signer(runtime.settings).unsign(cookie).decode()
+        cookie_id = create_signer(runtime.settings, SIGNING_PURPOSE).unsign(cookie).decode()
     except BadSignature:
         cookie_id = None
     return Visitor(cookie_id, get_client_address(request), await _get_salts(runtime))
@@ -118,10 +119,6 @@ def identify_scanner(
     return ScannerIdentity(
         scanner_hashes[0], scanner_hashes[-1], address_hashes[0], address_hashes[-1], key
     )
-
-
-def _create_signer(settings: Settings) -> Signer:
-    return Signer(settings.secret_key.get_secret_value(), salt="scanner_cookie")
 
 
 async def _get_salts(runtime: Runtime) -> tuple[bytes, ...]:

@@ -2,21 +2,20 @@
 
 from uuid import UUID
 
-from itsdangerous import BadSignature, Signer
+from itsdangerous import BadSignature
 
+from kerbnote.core.hashing import create_signer
 from kerbnote.core.settings import Settings
+
+SIGNING_PURPOSE = "status_token"
 
 
 def create_status_token(settings: Settings, alert_id: UUID) -> str:
-    return _create_signer(settings).sign(alert_id.hex).decode()
+    return create_signer(settings, SIGNING_PURPOSE).sign(alert_id.hex).decode()
 
 
 def read_status_token(settings: Settings, token: str) -> UUID | None:
     try:
-        return UUID(_create_signer(settings).unsign(token).decode())
+        return UUID(create_signer(settings, SIGNING_PURPOSE).unsign(token).decode())
     except BadSignature:
         return None
-
-
-def _create_signer(settings: Settings) -> Signer:
-    return Signer(settings.secret_key.get_secret_value(), salt="status_token")

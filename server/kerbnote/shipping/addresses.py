@@ -1,4 +1,3 @@
-import unicodedata
 from functools import cache
 from uuid import UUID
 
@@ -8,6 +7,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kerbnote.core.errors import ApiError, ErrorCode
+from kerbnote.core.fields import fold_text
 from kerbnote.core.i18n import Language, get_locale
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.shipping.countries import FieldUse, load_postal_rules
@@ -82,8 +82,8 @@ def list_countries(language: Language) -> list[Country]:
         )
         for code, rules in load_postal_rules().items()
     ]
-    # Decomposing sorts "Österreich" under O.
-    return sorted(countries, key=lambda item: unicodedata.normalize("NFD", item.name).casefold())
+    # Folding sorts "Österreich" under O.
+    return sorted(countries, key=lambda item: fold_text(item.name))
 
 
 def _create_address_error(field: str, reason: str, **details: str) -> ApiError:

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from kerbnote.access.service import get_management_grant
 from kerbnote.auth.dependencies import CurrentUser
+from kerbnote.codes.service import list_linked_stickers
 from kerbnote.core.dependencies import RequestUnitOfWork
 from kerbnote.stickers import service
 from kerbnote.stickers.schemas import (
@@ -44,5 +45,5 @@ async def revoke_sticker(sticker_id: UUID, user: CurrentUser, uow: RequestUnitOf
 @router.get("/vehicles/{vehicle_id}/stickers")
 async def list_stickers(vehicle_id: UUID, user: CurrentUser, uow: RequestUnitOfWork) -> StickerPage:
     grant = await get_management_grant(uow, user=user, vehicle_id=vehicle_id)
-    codes = await service.list_stickers(uow, vehicle=grant.vehicle)
+    codes = await list_linked_stickers(uow, vehicle_id=grant.vehicle.id)
     return StickerPage(items=[Sticker.model_validate(code) for code in codes])

@@ -13,7 +13,6 @@ from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.core.throttle import Throttle, consume_attempt
 from kerbnote.stickers.schemas import StickerLink
-from kerbnote.vehicles.models import Vehicle
 from kerbnote.vehicles.service import create_vehicle, lock_vehicle_owner
 
 SHORT_CODE_THROTTLE = Throttle("sticker_short_code", max_attempts=100)
@@ -55,13 +54,6 @@ async def link_sticker(uow: UnitOfWork, *, user: User, link: StickerLink) -> Cod
     await _require_claimable(uow, user=user, code=code)
     code.vehicle_id, code.linked_at = vehicle.id, uow.now
     return code
-
-
-async def list_stickers(uow: UnitOfWork, *, vehicle: Vehicle) -> list[Code]:
-    statement = select(Code).where(
-        Code.vehicle_id == vehicle.id, Code.batch.is_not(None), Code.revoked_at.is_(None)
-    )
-    return list(await uow.session.scalars(statement.order_by(Code.linked_at, Code.short_code)))
 
 
 async def revoke_sticker(uow: UnitOfWork, *, user: User, sticker_id: UUID) -> None:

@@ -6,12 +6,13 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from kerbnote.access.changes import announce_access_change, list_shared_grants
+from kerbnote.access.service import require_owned_vehicles
 from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
-from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
+from kerbnote.core.errors import ApiError, ErrorCode
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.tiers.entitlements import VEHICLE_LIMITS
-from kerbnote.vehicles.models import Vehicle
+from kerbnote.vehicles.models import Vehicle, match_owned_vehicles
 
 
 def check_vehicle_limit(owner: User, *, vehicle_count: int) -> None:
@@ -33,7 +34,7 @@ async def apply_vehicle_limit(
 
     The caller holds the owner's lock. Returns the number of vehicles that this call paused.
     """
-    is_owned = (Vehicle.owner_id == owner.id) & Vehicle.deleted_at.is_(None)
+    is_owned = match_owned_vehicles(owner.id)
     kept_ids = (
         select(Vehicle.id)
         .where(is_owned)
@@ -57,11 +58,7 @@ async def apply_vehicle_limit(
 
 async def choose_active_vehicles(uow: UnitOfWork, *, user: User, vehicle_ids: set[UUID]) -> None:
     owner = await lock_user(uow, user.id)
-    owned_ids = await uow.session.scalars(
-        select(Vehicle.id).where(Vehicle.owner_id == owner.id, Vehicle.deleted_at.is_(None))
-    )
-    if unknown_ids := vehicle_ids - set(owned_ids):
-        raise NotFoundError("vehicle", unknown_ids.pop())
+    await require_owned_vehicles(uow, owner_id=owner.id, vehicle_ids=vehicle_ids)
     check_vehicle_limit(owner, vehicle_count=len(vehicle_ids))
 
     previous_grants = await list_shared_grants(uow, owner)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ColumnElement, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kerbnote.core.database import Base
@@ -45,3 +45,8 @@ class Vehicle(Base):
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
+
+
+def match_owned_vehicles(owner_id: UUID) -> ColumnElement[bool]:
+    """Match the owner's active and paused vehicles."""
+    return (Vehicle.owner_id == owner_id) & Vehicle.deleted_at.is_(None)

@@ -9,7 +9,7 @@ from kerbnote.accounts.models import User
 from kerbnote.alerts.enums import OPEN_STATUSES, AlertStatus
 from kerbnote.alerts.models import Alert
 from kerbnote.codes.models import Code
-from kerbnote.codes.service import count_linked_stickers, create_codes, revoke_vehicle_codes
+from kerbnote.codes.service import create_codes, list_linked_stickers, revoke_codes
 from kerbnote.core.errors import NotFoundError
 from kerbnote.core.public_text import check_public_text
 from kerbnote.core.runtime import UnitOfWork
@@ -17,7 +17,7 @@ from kerbnote.memberships.models import VehicleAssignment
 from kerbnote.orders import vehicle_changes
 from kerbnote.tiers.entitlements import Feature, require_feature
 from kerbnote.vehicles.activation import apply_vehicle_limit, check_vehicle_limit
-from kerbnote.vehicles.models import DEFAULT_THEME_ID, Vehicle
+from kerbnote.vehicles.models import DEFAULT_THEME_ID, Vehicle, match_owned_vehicles
 from kerbnote.vehicles.schemas import RegenerationImpact, VehicleCreate, VehicleUpdate
 
 _CLEARABLE_FIELDS = {"plate", "colour", "emergency_note"}
@@ -26,9 +26,7 @@ _CLEARABLE_FIELDS = {"plate", "colour", "emergency_note"}
 async def create_vehicle(uow: UnitOfWork, *, owner: User, fields: VehicleCreate) -> Vehicle:
     """Create a vehicle with its own code, within the tier's limit."""
     owner = await lock_user(uow, owner.id)
-    result = await uow.session.execute(
-        select(func.count()).where(Vehicle.owner_id == owner.id, Vehicle.deleted_at.is_(None))
-    )
+    result = await uow.session.execute(select(func.count()).where(match_owned_vehicles(owner.id)))
     check_vehicle_limit(owner, vehicle_count=result.scalar_one() + 1)
     values = fields.model_dump()
     _check_values(owner, values)
@@ -55,10 +53,10 @@ async def update_vehicle(uow: UnitOfWork, *, grant: VehicleGrant, fields: Vehicl
 
 
 async def measure_regeneration_impact(uow: UnitOfWork, *, vehicle: Vehicle) -> RegenerationImpact:
-    linked_count = await count_linked_stickers(uow, vehicle_id=vehicle.id)
+    linked_stickers = await list_linked_stickers(uow, vehicle_id=vehicle.id)
     shipped_count = await vehicle_changes.count_shipped_stickers(uow, vehicle_id=vehicle.id)
     return RegenerationImpact(
-        sticker_count=linked_count + shipped_count,
+        sticker_count=len(linked_stickers) + shipped_count,
         order_count=await vehicle_changes.count_unshipped_orders(uow, vehicle_id=vehicle.id),
     )
 
@@ -66,7 +64,7 @@ async def measure_regeneration_impact(uow: UnitOfWork, *, vehicle: Vehicle) -> R
 async def regenerate_code(uow: UnitOfWork, *, vehicle: Vehicle) -> None:
     """Revoke the vehicle's own code and its stickers, and give it a new code."""
     await lock_vehicle_owner(uow, vehicle)
-    await revoke_vehicle_codes(uow, vehicle_id=vehicle.id)
+    await revoke_codes(uow, Code.vehicle_id == vehicle.id)
     [code] = await create_codes(uow, vehicle_ids=[vehicle.id])
     await vehicle_changes.move_orders_to_code(uow, code=code)
     await _publish_vehicle_change(uow, vehicle)
@@ -77,21 +75,19 @@ async def delete_vehicle(uow: UnitOfWork, *, vehicle: Vehicle) -> None:
     owner = await lock_vehicle_owner(uow, vehicle)
     await _publish_vehicle_change(uow, vehicle)
     await announce_vehicle_deletion(uow, vehicle)
-    await retire_vehicles(uow, Vehicle.id == vehicle.id)
+    await mark_vehicles_deleted(uow, Vehicle.id == vehicle.id)
     await vehicle_changes.cancel_vehicle_orders(uow, vehicle_id=vehicle.id)
     await apply_vehicle_limit(uow, owner)
 
 
-async def retire_vehicles(uow: UnitOfWork, condition: ColumnElement[bool]) -> None:
-    """Mark the vehicles that match `condition` as deleted. Lock their owner first."""
+async def mark_vehicles_deleted(uow: UnitOfWork, condition: ColumnElement[bool]) -> None:
+    """Apply to the vehicles that match `condition`. The caller holds their owner's lock."""
     ids = select(Vehicle.id).where(condition)
+    await revoke_codes(uow, Code.vehicle_id.in_(ids))
     for statement in (
         update(Vehicle)
         .where(condition, Vehicle.deleted_at.is_(None))
         .values(deleted_at=uow.now, active=False, plate=None, emergency_note=None),
-        update(Code)
-        .where(Code.vehicle_id.in_(ids), Code.revoked_at.is_(None))
-        .values(revoked_at=uow.now),
         delete(VehicleAssignment).where(VehicleAssignment.vehicle_id.in_(ids)),
         update(Alert)
         .where(Alert.vehicle_id.in_(ids), Alert.status.in_(OPEN_STATUSES))

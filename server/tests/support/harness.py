@@ -8,7 +8,7 @@ from httpx import ASGITransport, AsyncClient
 from sqlalchemy import delete, update
 
 from dev.billing import grant_tier
-from dev.time_travel import move_clock
+from dev.clock_stepping import move_clock
 from kerbnote.accounts.models import User
 from kerbnote.core.i18n import Language, translate
 from kerbnote.mail.models import QueuedMail

@@ -73,10 +73,10 @@ def match_rows(
         if plate in by_plate:
             candidates, cause = by_plate[plate], RowProblemCause.AMBIGUOUS_PLATE
         else:
-            namesakes = by_nickname[normalize_nickname(row.nickname)]
-            without_plate = [item for item in namesakes if not normalize_plate(item.plate)]
+            same_nickname = by_nickname[normalize_nickname(row.nickname)]
+            without_plate = [item for item in same_nickname if not normalize_plate(item.plate)]
             # Two different plates are two vehicles, even under one nickname.
-            candidates = without_plate if plate else without_plate or namesakes
+            candidates = without_plate if plate else without_plate or same_nickname
             candidates = [item for item in candidates if item.id not in matched_ids]
             cause, value = RowProblemCause.AMBIGUOUS_NICKNAME, row.nickname
         if len(candidates) > 1:

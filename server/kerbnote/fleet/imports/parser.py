@@ -8,6 +8,7 @@ from itertools import islice
 
 from kerbnote.core.csv_export import unescape_cell
 from kerbnote.core.errors import ApiError, ErrorCode
+from kerbnote.core.fields import normalize_text
 from kerbnote.fleet.imports.vocabulary import HEADING_TABLES, Column, normalize_heading
 
 MAX_FILE_BYTES = 2 * 1024 * 1024
@@ -17,7 +18,6 @@ MAX_COLUMN_COUNT = 256
 
 # The tab comes first so that a one-column file keeps the commas and semicolons in its values.
 _DELIMITERS = "\t,;|"
-_INVISIBLE_CHARACTERS = dict.fromkeys(map(ord, "\u200b\u200e\u200f\u2060\ufeff"))
 # A table copied from a chat ends with a Markdown code fence.
 _CODE_FENCE_RECORD = ["```"]
 _EMPTY_PLACEHOLDERS = frozenset({"-", "–", "—", "n/a", "#n/a"})
@@ -153,4 +153,4 @@ def _select_cells(values: list[str], header: _Header) -> dict[Column, str]:
 
 
 def _clean_cell(cell: str) -> str:
-    return " ".join(unescape_cell(cell).translate(_INVISIBLE_CHARACTERS).split())
+    return normalize_text(unescape_cell(cell))

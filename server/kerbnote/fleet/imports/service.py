@@ -17,11 +17,11 @@ from kerbnote.fleet.imports.plan import PlannedRow, plan_rows
 from kerbnote.fleet.imports.schemas import ImportReport, PreviewRow, RowAction
 from kerbnote.fleet.imports.validation import validate_rows
 from kerbnote.fleet.scope import FleetScope
-from kerbnote.fleet.vehicles import IS_VEHICLE_DRIVER, match_fleet_vehicles
+from kerbnote.fleet.vehicles import IS_VEHICLE_DRIVER
 from kerbnote.memberships.invites import find_membership_ids, invite_members
 from kerbnote.memberships.models import MembershipRole, VehicleAssignment
 from kerbnote.tiers.entitlements import Feature, require_feature
-from kerbnote.vehicles.models import Vehicle
+from kerbnote.vehicles.models import Vehicle, match_owned_vehicles
 
 MAX_PREVIEW_ROW_COUNT = 200
 PREVIEW_THROTTLE = Throttle("fleet_import_previews", max_attempts=200)
@@ -85,7 +85,7 @@ async def _load_vehicles(uow: UnitOfWork, scope: FleetScope) -> list[StoredVehic
     rows = await uow.session.execute(
         select(*columns, VehicleAssignment.membership_id)
         .outerjoin(VehicleAssignment, IS_VEHICLE_DRIVER)
-        .where(match_fleet_vehicles(scope.owner.id))
+        .where(match_owned_vehicles(scope.owner.id))
     )
     return [StoredVehicle(*row) for row in rows]
 

@@ -1,9 +1,9 @@
 """The words that people use for the import's columns and colours, in the supported languages."""
 
 import re
-import unicodedata
 from enum import StrEnum
 
+from kerbnote.core.fields import fold_text
 from kerbnote.vehicles.models import VehicleColour
 
 
@@ -16,8 +16,7 @@ class Column(StrEnum):
 
 def split_words(text: str) -> list[str]:
     """Return the words of `text` without case, accents and punctuation."""
-    decomposed = unicodedata.normalize("NFKD", text.casefold())
-    return re.findall(r"[^\W_]+", re.sub(r"[\u0300-\u036f]", "", decomposed))
+    return re.findall(r"[^\W_]+", fold_text(text))
 
 
 def normalize_heading(heading: str) -> str:
