@@ -1,4 +1,4 @@
-"""The access log and request IDs."""
+"""The access log, and the headers that every response has."""
 
 import secrets
 from time import perf_counter
@@ -26,20 +26,22 @@ class RequestLogMiddleware:
         status = 500
         started_at = perf_counter()
 
-        async def send_with_request_id(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
                 message["headers"] = [
                     *message.get("headers", ()),
                     (b"x-request-id", request_id.encode()),
+                    # Otherwise iOS keeps API responses on disk, after sign-out too.
+                    (b"cache-control", b"no-store"),
                 ]
             elif message["type"] == "websocket.accept":
                 status = 101
             await send(message)
 
         try:
-            await self.app(scope, receive, send_with_request_id)
+            await self.app(scope, receive, send_with_headers)
         finally:
             logger.info(
                 "request",

@@ -14,7 +14,6 @@ from kerbnote.scanner.themes import ColorScheme
 from kerbnote.vehicles.models import DEFAULT_THEME_ID
 
 PRIVACY_HEADERS = {
-    "Cache-Control": "no-store",
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",
     "X-Robots-Tag": "noindex, nofollow",

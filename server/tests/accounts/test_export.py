@@ -56,3 +56,7 @@ async def test_export_counts_the_alerts_past_its_limit(harness, owner, vehicle, 
     data = await owner.post_json("/account/export")
 
     assert (len(data["alerts"]), data["omittedAlertCount"]) == (2, 1)
+
+
+async def test_response_forbids_caching(owner):
+    assert (await owner.post("/account/export")).headers["cache-control"] == "no-store"
