@@ -3,6 +3,7 @@ import pytest
 from kerbnote.alerts.models import Alert
 from kerbnote.blocks.models import Block
 from kerbnote.memberships.models import Membership
+from tests.support.codes import confirm_email
 from tests.support.database import count_rows
 from tests.support.harness import PASSWORD
 from tests.support.invites import RECIPIENT_EMAIL, invite_recipient, read_invite_code
@@ -124,11 +125,11 @@ async def test_impact_counts_what_a_fleet_owner_would_lose(harness):
 async def test_pending_invite_is_erased_only_for_a_confirmed_address(
     harness, owner, vehicle, is_confirmed, expected_count
 ):
-    await harness.set_tier(owner, "ultimate")
-    await invite_recipient(owner, [vehicle])
     account = await harness.create_account(email=RECIPIENT_EMAIL)
     if is_confirmed:
-        await harness.confirm_email(account)
+        await confirm_email(harness, account)
+    await harness.set_tier(owner, "ultimate")
+    await invite_recipient(owner, [vehicle])
 
     await account.request_json("DELETE", "/account")
 
@@ -141,7 +142,7 @@ async def test_membership_that_another_account_accepted_is_kept(harness, owner, 
     recipient = await harness.create_account()
     await recipient.post_json("/invites/accept", code=await read_invite_code(harness))
     account = await harness.create_account(email=RECIPIENT_EMAIL)
-    await harness.confirm_email(account)
+    await confirm_email(harness, account)
 
     await account.request_json("DELETE", "/account")
 

@@ -1,6 +1,5 @@
-from uuid import uuid4
-
 import asyncio
+from uuid import uuid4
 
 import pytest
 

@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.support.codes import confirm_email
 from tests.support.fleet import import_file, list_all_pages, list_items
 from tests.support.harness import PASSWORD
 
@@ -227,7 +228,7 @@ async def test_drivers_new_address_gives_access_only_once_confirmed(
     change = {"email": "dana@example.com", "currentPassword": PASSWORD}
     await driver.request_json("PUT", "/account/email", json=change)
     if is_confirmed:
-        await harness.confirm_email(driver)
+        await confirm_email(harness, driver)
 
     await import_file(owner, FILE)
 

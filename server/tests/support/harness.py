@@ -5,11 +5,10 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 from httpx import ASGITransport, AsyncClient
-from sqlalchemy import delete, update
+from sqlalchemy import delete
 
 from dev.billing import grant_tier
 from dev.clock_stepping import move_clock
-from kerbnote.accounts.models import User
 from kerbnote.core.i18n import Language, translate
 from kerbnote.mail.models import QueuedMail
 from kerbnote.memberships.models import (
@@ -118,10 +117,6 @@ class Harness:
         """Return a second session of `account`."""
         body = {"email": account.email, "password": PASSWORD}
         return Account(self.app, await self.anonymous.post_json("/auth/signin", **body))
-
-    async def confirm_email(self, account):
-        confirmation = update(User).values(email_confirmed_at=self.clock.now())
-        await self.execute(confirmation.filter_by(id=account.id))
 
     async def set_tier(self, account, tier):
         async with self.runtime.open_unit_of_work() as uow:
