@@ -8,8 +8,8 @@ from pydantic import AwareDatetime
 from sqlalchemy import select
 
 from dev.billing import grant_tier
-from dev.services import DevServices
 from dev.clock_stepping import move_clock
+from dev.services import DevServices
 from kerbnote.accounts.models import User
 from kerbnote.core.dependencies import RequestUnitOfWork
 from kerbnote.core.errors import NotFoundError

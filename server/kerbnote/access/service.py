@@ -59,7 +59,9 @@ async def get_management_grant(uow: UnitOfWork, *, user: User, vehicle_id: UUID)
     return grant
 
 
-async def require_owned_vehicles(uow: UnitOfWork, *, owner_id: UUID, vehicle_ids: Set[UUID]) -> None:
+async def require_owned_vehicles(
+    uow: UnitOfWork, *, owner_id: UUID, vehicle_ids: Set[UUID]
+) -> None:
     owned_ids = await uow.session.scalars(
         select(Vehicle.id).where(match_owned_vehicles(owner_id), Vehicle.id.in_(vehicle_ids))
     )

@@ -37,9 +37,7 @@ async def measure_deletion_impact(uow: UnitOfWork, *, user: User) -> DeletionImp
 
     result = await uow.session.execute(
         select(
-            select(func.count())
-            .where(match_owned_vehicles(user.id))
-            .label("vehicle_count"),
+            select(func.count()).where(match_owned_vehicles(user.id)).label("vehicle_count"),
             count_members(MembershipRole.RECIPIENT).label("recipient_count"),
             exists().where(Fleet.owner_id == user.id).label("owns_fleet"),
             count_members(MembershipRole.DRIVER, MembershipRole.MANAGER).label(

@@ -85,4 +85,6 @@ def _build_message(mail: QueuedMail) -> MailMessage:
         attachment = MailAttachment(
             mail.attachment_filename, mail.attachment_content_type, mail.attachment_content
         )
-    return MailMessage(mail.id, mail.created_at, mail.recipient, mail.subject, mail.text, attachment)
+    return MailMessage(
+        mail.id, mail.created_at, mail.recipient, mail.subject, mail.text, attachment
+    )
