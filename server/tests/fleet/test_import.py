@@ -225,7 +225,8 @@ async def test_drivers_new_address_gives_access_only_once_confirmed(
     harness, owner, is_confirmed, expected_count
 ):
     driver = await harness.add_member(owner, "driver")
-    change = {"email": "dana@example.com", "currentPassword": PASSWORD}
+    driver.email = "dana@example.com"
+    change = {"email": driver.email, "currentPassword": PASSWORD}
     await driver.request_json("PUT", "/account/email", json=change)
     if is_confirmed:
         await confirm_email(harness, driver)
