@@ -56,7 +56,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/alerts/test`,
           method: "POST",
-          body: queryArg.trialAlertRequest,
+          body: queryArg.testAlertRequest,
         }),
         invalidatesTags: ["alerts"],
       }),
@@ -920,7 +920,7 @@ export type GetUnreadCountApiArg = void;
 export type SendTestAlertApiResponse =
   /** status 201 Successful Response */ AlertDetail;
 export type SendTestAlertApiArg = {
-  trialAlertRequest: TrialAlertRequest;
+  testAlertRequest: TestAlertRequest;
 };
 export type GetAlertApiResponse =
   /** status 200 Successful Response */ AlertDetail;
@@ -1496,7 +1496,7 @@ export type AlertDetail = {
   isBlocked: boolean;
   serverTime: string;
 };
-export type TrialAlertRequest = {
+export type TestAlertRequest = {
   vehicleId: string;
   emergency?: boolean;
 };

@@ -3,14 +3,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from kerbnote.alerts import actions, inbox, trial
+from kerbnote.alerts import actions, inbox, self_test
 from kerbnote.alerts.detail import AlertAccess, describe_alert, get_alert_access
 from kerbnote.alerts.enums import AlertStatus
 from kerbnote.alerts.schemas import (
     AlertDetail,
     AlertPage,
     ReplyRequest,
-    TrialAlertRequest,
+    TestAlertRequest,
     UnreadCount,
 )
 from kerbnote.auth.dependencies import CurrentUser
@@ -49,10 +49,10 @@ async def get_unread_count(user: CurrentUser, uow: RequestUnitOfWork) -> UnreadC
 
 @router.post("/test", status_code=201)
 async def send_test_alert(
-    body: TrialAlertRequest, user: CurrentUser, uow: RequestUnitOfWork
+    body: TestAlertRequest, user: CurrentUser, uow: RequestUnitOfWork
 ) -> AlertDetail:
     """Raise an alert that reaches everyone a real one would, marked as a test."""
-    alert_id = await trial.send_test_alert(uow, user=user, request=body)
+    alert_id = await self_test.send_test_alert(uow, user=user, request=body)
     return await describe_alert(uow, await get_alert_access(uow, user=user, alert_id=alert_id))
 
 

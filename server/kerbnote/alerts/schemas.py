@@ -82,6 +82,6 @@ class ReplyRequest(Schema):
         return self
 
 
-class TrialAlertRequest(Schema):
+class TestAlertRequest(Schema):
     vehicle_id: UUID
     emergency: bool = False

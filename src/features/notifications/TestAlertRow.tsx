@@ -23,7 +23,7 @@ export function TestAlertRow({ vehicleId }: { vehicleId?: string }): ReactElemen
   async function sendTest(emergency: boolean): Promise<void> {
     if (!chosenVehicleId) return;
     const { data: alert, error } = await sendTestAlert({
-      trialAlertRequest: { vehicleId: chosenVehicleId, emergency },
+      testAlertRequest: { vehicleId: chosenVehicleId, emergency },
     });
     if (alert) router.push(`/alerts/${alert.id}`);
     else showToast(getErrorMessage(error), 'error');
