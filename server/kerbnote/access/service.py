@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kerbnote.access.queries import ROLE_RANK, vehicle_access
 from kerbnote.access.roles import AccessRole
@@ -11,6 +11,18 @@ from kerbnote.accounts.models import User
 from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.vehicles.models import Vehicle, match_owned_vehicles
+
+_access = vehicle_access.c
+_SELECT_GRANTS = (
+    select(Vehicle, User, _access.role, _access.since)
+    .join(User, User.id == Vehicle.owner_id)
+    .join(vehicle_access, _access.vehicle_id == Vehicle.id)
+    .where(_access.user_id == bindparam("user_id"), Vehicle.id == bindparam("vehicle_id"))
+    .order_by(ROLE_RANK)
+)
+_SELECT_VIEWER_IDS = select(_access.user_id).where(
+    _access.vehicle_id == bindparam("vehicle_id"), _access.since <= bindparam("at")
+)
 
 
 @dataclass(frozen=True)
@@ -33,13 +45,8 @@ async def find_vehicle_grant(
     uow: UnitOfWork, *, user: User, vehicle_id: UUID
 ) -> VehicleGrant | None:
     """Return the user's strongest relationship to the vehicle, which may be a deleted one."""
-    access = vehicle_access.c
     result = await uow.session.execute(
-        select(Vehicle, User, access.role, access.since)
-        .join(User, User.id == Vehicle.owner_id)
-        .join(vehicle_access, access.vehicle_id == Vehicle.id)
-        .where(access.user_id == user.id, Vehicle.id == vehicle_id)
-        .order_by(ROLE_RANK)
+        _SELECT_GRANTS, {"user_id": user.id, "vehicle_id": vehicle_id}
     )
     row = result.first()
     return VehicleGrant(row.Vehicle, row.User, AccessRole(row.role), row.since) if row else None
@@ -71,6 +78,4 @@ async def require_owned_vehicles(
 
 async def list_viewer_ids(uow: UnitOfWork, *, vehicle_id: UUID, at: datetime) -> set[UUID]:
     """Return the users who may see an alert that was created for the vehicle `at` that time."""
-    access = vehicle_access.c
-    statement = select(access.user_id).where(access.vehicle_id == vehicle_id, access.since <= at)
-    return set(await uow.session.scalars(statement))
+    return set(await uow.session.scalars(_SELECT_VIEWER_IDS, {"vehicle_id": vehicle_id, "at": at}))

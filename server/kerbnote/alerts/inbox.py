@@ -1,8 +1,19 @@
 """Lists alerts, newest first."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, select, true, tuple_, union_all
+from sqlalchemy import (
+    CompoundSelect,
+    Integer,
+    Select,
+    Uuid,
+    bindparam,
+    select,
+    true,
+    tuple_,
+    union_all,
+)
 
 from kerbnote.access.queries import select_shared_vehicles
 from kerbnote.access.service import find_vehicle_grant
@@ -19,6 +30,8 @@ from kerbnote.core.runtime import UnitOfWork
 from kerbnote.vehicles.models import Vehicle
 
 NEWEST_FIRST = (Alert.created_at.desc(), Alert.id.desc())
+_USER_ID = bindparam("user_id", type_=Uuid)
+_SELECT_UNREAD_COUNT = select(select_user_unread_count(_USER_ID))
 
 
 async def list_alerts(
@@ -31,43 +44,63 @@ async def list_alerts(
     limit: int,
 ) -> schemas.AlertPage:
     """List the alerts of one vehicle, or of all that the user owns, covers or drives."""
-    candidates = select(Alert.id).where(~Alert.is_hidden).order_by(*NEWEST_FIRST).limit(limit + 1)
-    if status:
-        candidates = candidates.where(Alert.status == inline_enum(status))
+    parameters: dict[str, object] = {"user_id": user.id, "row_limit": limit + 1}
     if cursor:
-        candidates = candidates.where(tuple_(Alert.created_at, Alert.id) < decode_cursor(cursor))
-
-    alert_ids: Select[UUID] | CompoundSelect[UUID]
+        parameters["cursor_created_at"], parameters["cursor_id"] = decode_cursor(cursor)
     if vehicle_id:
         grant = await find_vehicle_grant(uow, user=user, vehicle_id=vehicle_id)
         if grant is None:
             raise NotFoundError("vehicle", vehicle_id)
-        alert_ids = candidates.where(
-            Alert.vehicle_id == vehicle_id, Alert.created_at >= grant.since
-        )
-    else:
-        # Each branch reads at most one page from an index.
-        shared = select_shared_vehicles(user.id)
-        shared_page = candidates.where(
-            Alert.vehicle_id == shared.c.vehicle_id, Alert.created_at >= shared.c.since
-        ).lateral()
-        alert_ids = union_all(
-            candidates.where(Alert.owner_id == user.id),
-            select(shared_page.c.id).select_from(shared).join(shared_page, true()),
-        )
+        parameters |= {"vehicle_id": vehicle_id, "since": grant.since}
 
-    page_ids = alert_ids.subquery()
-    rows = await uow.session.execute(
-        select(Alert, Vehicle.nickname)
-        .join(page_ids, page_ids.c.id == Alert.id)
-        .join(Vehicle, Vehicle.id == Alert.vehicle_id)
-        .order_by(*NEWEST_FIRST)
-        .limit(limit + 1)
-    )
+    statement = _build_page_query(status, has_vehicle=bool(vehicle_id), has_cursor=bool(cursor))
+    rows = await uow.session.execute(statement, parameters)
     alerts = [present_alert(alert, nickname, user.language, uow.now) for alert, nickname in rows]
     items, next_cursor = split_page(alerts, limit)
     return schemas.AlertPage(items=items, next_cursor=next_cursor)
 
 
 async def count_unread_alerts(uow: UnitOfWork, *, user: User) -> int:
-    return (await uow.session.execute(select(select_user_unread_count(user.id)))).scalar_one()
+    return (await uow.session.execute(_SELECT_UNREAD_COUNT, {"user_id": user.id})).scalar_one()
+
+
+# Cached, because building the statement takes longer than running it.
+@cache
+def _build_page_query(
+    status: AlertStatus | None, *, has_vehicle: bool, has_cursor: bool
+) -> Select[Alert, str]:
+    row_limit = bindparam("row_limit", type_=Integer)
+    candidates = select(Alert.id).where(~Alert.is_hidden).order_by(*NEWEST_FIRST).limit(row_limit)
+    if status:
+        candidates = candidates.where(Alert.status == inline_enum(status))
+    if has_cursor:
+        cursor = tuple_(
+            bindparam("cursor_created_at", type_=Alert.created_at.type),
+            bindparam("cursor_id", type_=Uuid),
+        )
+        candidates = candidates.where(tuple_(Alert.created_at, Alert.id) < cursor)
+
+    alert_ids: Select[UUID] | CompoundSelect[UUID]
+    if has_vehicle:
+        alert_ids = candidates.where(
+            Alert.vehicle_id == bindparam("vehicle_id"), Alert.created_at >= bindparam("since")
+        )
+    else:
+        # Each branch reads at most one page from an index.
+        shared = select_shared_vehicles(_USER_ID)
+        shared_page = candidates.where(
+            Alert.vehicle_id == shared.c.vehicle_id, Alert.created_at >= shared.c.since
+        ).lateral()
+        alert_ids = union_all(
+            candidates.where(Alert.owner_id == _USER_ID),
+            select(shared_page.c.id).select_from(shared).join(shared_page, true()),
+        )
+
+    page_ids = alert_ids.subquery()
+    return (
+        select(Alert, Vehicle.nickname)
+        .join(page_ids, page_ids.c.id == Alert.id)
+        .join(Vehicle, Vehicle.id == Alert.vehicle_id)
+        .order_by(*NEWEST_FIRST)
+        .limit(row_limit)
+    )

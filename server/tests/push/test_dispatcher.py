@@ -147,3 +147,14 @@ async def test_concurrent_dispatchers_send_each_push_once(harness, gateway, vehi
     await asyncio.gather(*(PushDispatcher(harness.runtime).drain_outbox() for _ in range(3)))
 
     assert len(gateway.attempts) == 10
+
+
+async def test_retry_of_an_answered_emergency_has_no_siren(harness, gateway, owner, vehicle):
+    gateway.decide_result = lambda _: TRANSIENT_FAILURE
+    alert_id = await harness.send_alert(vehicle, "emergency")
+    gateway.decide_result = lambda _: ACCEPTED
+
+    await owner.post_json(f"/alerts/{alert_id}/acknowledge")
+    await harness.advance_clock(minutes=1)
+
+    assert [push.sound for push in await harness.list_pushes()] == ["default"]
