@@ -1,6 +1,7 @@
+import type { Middleware } from '@reduxjs/toolkit';
 import { type InfiniteData, QueryStatus } from '@reduxjs/toolkit/query';
 
-import type { api } from './generated';
+import { api } from './generated';
 
 type ApiState = ReturnType<typeof api.reducer>;
 
@@ -18,6 +19,14 @@ const PERSISTED_TAGS = [
   'vehicles',
 ];
 
+function getTags({ provided }: ApiState, cacheKey: string): readonly { type: string }[] {
+  return provided.keys[cacheKey as keyof typeof provided.keys] ?? [];
+}
+
+function isPersisted(state: ApiState, cacheKey: string): boolean {
+  return getTags(state, cacheKey).some((tag) => PERSISTED_TAGS.includes(tag.type));
+}
+
 // A restored infinite query refetches each of its pages in turn, so only the first is kept.
 function truncateToFirstPage(data: unknown): unknown {
   const { pages, pageParams } = data as Partial<InfiniteData<unknown, unknown>>;
@@ -27,10 +36,9 @@ function truncateToFirstPage(data: unknown): unknown {
 }
 
 /** Returns the part of the RTK Query state that is written to storage. */
-export function getPersistedCache({ queries, provided }: ApiState): object {
-  const entries = Object.entries(queries).flatMap(([cacheKey, query]) => {
-    const tags = provided.keys[cacheKey as keyof typeof provided.keys] ?? [];
-    if (!query?.data || !tags.some((tag) => PERSISTED_TAGS.includes(tag.type))) return [];
+export function getPersistedCache(state: ApiState): object {
+  const entries = Object.entries(state.queries).flatMap(([cacheKey, query]) => {
+    if (!query?.data || !isPersisted(state, cacheKey)) return [];
 
     // A refetch that is pending or has failed still holds the last response.
     const { endpointName, originalArgs, requestId, fulfilledTimeStamp } = query;
@@ -42,7 +50,7 @@ export function getPersistedCache({ queries, provided }: ApiState): object {
       requestId,
       fulfilledTimeStamp,
     };
-    return [{ cacheKey, fulfilledQuery, tags }];
+    return [{ cacheKey, fulfilledQuery, tags: getTags(state, cacheKey) }];
   });
 
   return {
@@ -51,3 +59,19 @@ export function getPersistedCache({ queries, provided }: ApiState): object {
     provided: { keys: Object.fromEntries(entries.map((entry) => [entry.cacheKey, entry.tags])) },
   };
 }
+
+/**
+ * RTK Query deletes an outdated response that has no subscriber, and on Android the store also runs
+ * without screens: in a background task, and after Back has closed the app. This keeps the stored
+ * responses that take no argument, whose number is bounded. Their screens refetch them on mount.
+ */
+export const cacheRetentionMiddleware: Middleware<object, { api: ApiState }> =
+  ({ getState }) =>
+  (next) =>
+  (action) => {
+    if (!api.internalActions.removeQueryResult.match(action)) return next(action);
+    const state = getState().api;
+    const { queryCacheKey } = action.payload;
+    const hasArgument = state.queries[queryCacheKey]?.originalArgs !== undefined;
+    return isPersisted(state, queryCacheKey) && !hasArgument ? action : next(action);
+  };

@@ -10,6 +10,7 @@ import {
 import { persistReducer, persistStore } from 'redux-persist';
 
 import { baseApi } from '@/api/baseApi';
+import { cacheRetentionMiddleware } from '@/api/persistedCache';
 import type { Services } from '@/services';
 
 import { addQueueListener, createReplayQueue } from './alerts/queueReplay';
@@ -52,7 +53,7 @@ export function createStore(services: Services): AppStore {
         serializableCheck: false,
       })
         .prepend(listeners.middleware)
-        .concat(baseApi.middleware),
+        .concat(cacheRetentionMiddleware, baseApi.middleware),
   });
 
   let resolveRehydration: () => void;

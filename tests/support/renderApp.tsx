@@ -50,6 +50,7 @@ export async function renderApp({
     store,
     goOffline: () => act(async () => services.network.setOnline(false)),
     goOnline: () => act(async () => services.network.setOnline(true)),
+    close: closeApp,
     /** Closes the app and opens it again with the same storage, keychain and connection. */
     restart: (nextPath = '/') => renderApp({ path: nextPath, services }),
   };

@@ -110,6 +110,20 @@ test.each([
   expect(await getAlert()).toMatchObject(expected);
 });
 
+test('vehicles still open offline after a button’s background task', async () => {
+  const { app, data } = await openHome();
+  await screen.findByText('Blue hatch');
+  await app.close();
+
+  await runInBackground(app.services, (handlers) =>
+    handlers.handleResponse({ data, action: 'acknowledge', opensApp: false }),
+  );
+  app.services.network.setOnline(false);
+  await app.restart();
+
+  expect(screen.getByText('Blue hatch')).toBeOnTheScreen();
+});
+
 test('a button pressed offline says so, and the next push sends it', async () => {
   const { account, alert, getAlert } = await createAlert('emergency');
   const services = await createSignedInPhone(account);

@@ -5,6 +5,7 @@ import { createStore } from '@/store/createStore';
 
 import { renderAppWithVehicle } from './renderAppWithVehicle';
 import { createTestServices, renderApp, server } from '../../support';
+import { setForeground } from '../alerts/support';
 
 test('vehicles open from the cache after a restart offline', async () => {
   const { app } = await renderAppWithVehicle();
@@ -20,6 +21,18 @@ test('the cache outlives a launch whose requests all failed', async () => {
   await app.goOffline();
 
   await (await app.restart()).restart();
+
+  expect(screen.getByText('Blue hatch')).toBeOnTheScreen();
+});
+
+test('vehicles survive a return to the foreground that precedes the screens', async () => {
+  const { app } = await renderAppWithVehicle();
+  await app.goOffline();
+  // Android's Back button unmounts the screens and keeps the store.
+  screen.unmount();
+
+  await setForeground(app, true);
+  await app.restart();
 
   expect(screen.getByText('Blue hatch')).toBeOnTheScreen();
 });
