@@ -9,7 +9,7 @@ import { useCameraState } from './useCameraState';
 
 export function LinkStickerScreen(): ReactElement {
   const { t } = useTranslation();
-  const { state, isInForeground, requestPermission, reportFailure } = useCameraState();
+  const { state, requestPermission, reportFailure } = useCameraState();
   const [prefersTyping, setPrefersTyping] = useState(false);
   const startTyping = (): void => setPrefersTyping(true);
 
@@ -26,7 +26,6 @@ export function LinkStickerScreen(): ReactElement {
     return (
       <StickerScanner
         hasTorch={state.hasTorch}
-        isInForeground={isInForeground}
         onType={startTyping}
         onCameraError={reportFailure}
       />

@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner, Button, IconButton, ScreenFrame, Text } from '@/components';
 import { useTranslation } from '@/locales';
 import { useServices } from '@/services';
+import { useIsInForeground } from '@/store';
 import { darkColors, DarkThemeScope, fixedColors, radii, spacing } from '@/theme';
 
 import { CornerFrame } from './CornerFrame';
@@ -21,20 +22,19 @@ const FRAME_COLORS = {
 
 interface StickerScannerProps {
   hasTorch: boolean;
-  isInForeground: boolean;
   onType: () => void;
   onCameraError: () => void;
 }
 
 export function StickerScanner({
   hasTorch,
-  isInForeground,
   onType,
   onCameraError,
 }: StickerScannerProps): ReactElement {
   const { t } = useTranslation();
   const { QrReader } = useServices().camera;
   const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { outcome, handleCode } = useScanHandler();
   const isChecking = outcome?.type === 'checking';

@@ -1,13 +1,12 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useServices } from '@/services';
 import type { CameraState } from '@/services/camera/types';
+import { useIsInForeground } from '@/store';
 
 interface CameraControl {
   /** Undefined until the phone has answered. */
   state: CameraState | undefined;
-  isInForeground: boolean;
   requestPermission(): Promise<void>;
   reportFailure(): void;
 }
@@ -17,8 +16,9 @@ const NO_CAMERA: CameraState = { access: 'missing', hasTorch: false };
 /** The camera's state, read again when the user returns from the system's settings. */
 export function useCameraState(): CameraControl {
   const { camera } = useServices();
+  const isInForeground = useIsInForeground();
   const [state, setState] = useState<CameraState>();
-  const [isInForeground, setIsInForeground] = useState(true);
+  const [hasRefused, setHasRefused] = useState(false);
   const reportFailure = useCallback(() => setState(NO_CAMERA), []);
   const refreshState = useCallback(
     () => camera.getState().then(setState, reportFailure),
@@ -26,22 +26,16 @@ export function useCameraState(): CameraControl {
   );
 
   useEffect(() => {
-    void refreshState();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      setIsInForeground(appState === 'active');
-      if (appState === 'active') void refreshState();
-    });
-    return () => subscription.remove();
-  }, [refreshState]);
+    if (isInForeground) void refreshState();
+  }, [isInForeground, refreshState]);
 
   return {
-    state,
-    isInForeground,
+    // Android reports a first refusal as undetermined, which would show the explanation again.
+    state: hasRefused && state?.access === 'undetermined' ? { ...state, access: 'denied' } : state,
     reportFailure,
     async requestPermission() {
-      // Android reports a first refusal as undetermined, which would show the explanation again.
-      if (await camera.requestPermission()) await refreshState();
-      else setState({ access: 'denied', hasTorch: false });
+      setHasRefused(!(await camera.requestPermission()));
+      await refreshState();
     },
   };
 }

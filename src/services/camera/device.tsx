@@ -1,5 +1,5 @@
 import { openSettings } from 'expo-linking';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera as CameraView, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
 import {
@@ -22,6 +22,7 @@ const ACCESS_BY_PERMISSION = {
 // The library's CodeScanner has no torch, and throws while its devices are still loading.
 function QrReader({ isActive, isTorchOn, onCode, onError }: QrReaderProps): ReactNode {
   const device = useCameraDevice('back');
+  const [isRunning, setIsRunning] = useState(false);
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned: (barcodes) =>
@@ -31,7 +32,7 @@ function QrReader({ isActive, isTorchOn, onCode, onError }: QrReaderProps): Reac
   });
   if (!device) return null;
 
-  // Setting a torch mode fails on a camera that has no torch or is not running.
+  // Setting a torch mode fails on a camera that has no torch or has not finished starting.
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <CameraView
@@ -39,7 +40,9 @@ function QrReader({ isActive, isTorchOn, onCode, onError }: QrReaderProps): Reac
       device={device}
       outputs={[output]}
       isActive={isActive}
-      torchMode={device.hasTorch && isActive ? torchMode : undefined}
+      torchMode={device.hasTorch && isActive && isRunning ? torchMode : undefined}
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
       // Stopping the camera cancels pending commands, which also arrive here.
       onError={() => isActive && onError()}
     />

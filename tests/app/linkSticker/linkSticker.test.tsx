@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { DevAccount } from '../../../dev/tools/devClient';
 import { createLinkedSticker, createSticker } from '../../../dev/tools/fulfilment';
 import { createTestServices, fillField, press, renderApp, server } from '../../support';
+import { setForeground } from '../alerts/support';
 
 async function createOwner() {
   const account = await server.createAccount();
@@ -158,6 +159,18 @@ test('refusing the permission falls back to typing, with a link to the settings'
 
   expect(screen.getByLabelText('Short code')).toBeOnTheScreen();
   expect(app.services.camera.openSettings).toHaveBeenCalled();
+});
+
+test('a first refusal, which Android reports as undetermined, falls back to typing', async () => {
+  const camera = { access: 'undetermined', requestPermission: async () => false };
+  const app = await openLinkSticker(await server.createAccount(), camera);
+
+  // The system's dialog takes the app out of the foreground.
+  await press('Continue');
+  await setForeground(app, false);
+  await setForeground(app, true);
+
+  expect(await screen.findByLabelText('Short code')).toBeOnTheScreen();
 });
 
 test('a phone without a camera falls back to typing', async () => {
