@@ -68,8 +68,10 @@ export function createMemoryPushGateway(
       return () => void tokenListeners.delete(listener);
     },
     presentNotification: async (notification) => void system.notifications.push(notification),
-    async dismissAlertNotifications(alertId) {
-      system.notifications = system.notifications.filter(({ data }) => data.alertId !== alertId);
+    async dismissAlertNotifications(alertIds) {
+      system.notifications = system.notifications.filter(
+        ({ data }) => !alertIds.includes(data.alertId ?? ''),
+      );
     },
     setBadgeCount: async (count) => void (system.badgeCount = count),
     openSettings: async (page) => void system.openedSettingsPages.push(page),

@@ -13,6 +13,7 @@ import { baseApi } from '@/api/baseApi';
 import { cacheRetentionMiddleware } from '@/api/persistedCache';
 import type { Services } from '@/services';
 
+import { addInboxListener } from './alerts/alertCache';
 import { addQueueListener, createReplayQueue } from './alerts/queueReplay';
 import { watchDevice } from './deviceEvents';
 import { createPersistConfig } from './persistence';
@@ -41,6 +42,7 @@ export function createStore(services: Services): AppStore {
   const replayQueue = createReplayQueue();
   addSessionListeners(listeners.startListening);
   addQueueListener(listeners.startListening, replayQueue);
+  addInboxListener(listeners.startListening);
   addUnregistrationListener(listeners.startListening);
 
   const store = configureStore({

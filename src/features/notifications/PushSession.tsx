@@ -51,7 +51,10 @@ function usePendingRoute(): void {
   useEffect(() => {
     if (pendingRoute === null) return;
     dispatch(setPendingRoute(null));
-    if (pendingRoute !== pathname) router.push(pendingRoute);
+    if (pendingRoute === pathname) return;
+    // Home is always at the bottom of the stack, and a second copy would have no Back button.
+    if (pendingRoute === '/') router.dismissTo('/');
+    else router.push(pendingRoute);
   }, [dispatch, pathname, pendingRoute]);
 }
 

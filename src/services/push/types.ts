@@ -61,7 +61,7 @@ export interface PushGateway {
   /** Calls `listener` when the push service replaces the token. Returns the unsubscriber. */
   subscribeToTokenChanges(listener: () => void): () => void;
   presentNotification(notification: LocalNotification): Promise<void>;
-  dismissAlertNotifications(alertId: string): Promise<void>;
+  dismissAlertNotifications(alertIds: string[]): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
   openSettings(page: 'notifications' | 'siren'): Promise<void>;
 }

@@ -8,7 +8,7 @@ import {
   INBOX_TAG,
 } from '@/api';
 
-import type { AppThunk } from '../createStore';
+import type { AppThunk, StartAppListening } from '../createStore';
 import type { RootState } from '../rootReducer';
 
 const { endpoints, util } = alertApi;
@@ -49,7 +49,7 @@ export function storeChangedAlert(alert: AlertDetail): AppThunk {
       dispatch(util.updateQueryData('filterInboxPages', filter, replaceAlert));
     }
     dispatch(invalidateDependents());
-    if (alert.status !== 'new') void push.dismissAlertNotifications(alert.id);
+    if (alert.status !== 'new') void push.dismissAlertNotifications([alert.id]);
   };
 }
 
@@ -103,4 +103,18 @@ export function truncateInbox(): AppThunk {
         pageParams.splice(1);
       }),
     );
+}
+
+/** Removes the notifications of alerts that someone answered while the app got no live events. */
+export function addInboxListener(startListening: StartAppListening): void {
+  startListening({
+    matcher: endpoints.listInboxPages.matchFulfilled,
+    async effect(_action, { extra: { push }, getState }) {
+      const { data } = selectInboxQuery(getState());
+      const alerts = data ? getPageItems(data) : [];
+      await push.dismissAlertNotifications(
+        alerts.filter(({ status }) => status !== 'new').map(({ id }) => id),
+      );
+    },
+  });
 }

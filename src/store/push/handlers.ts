@@ -51,7 +51,7 @@ export function createPushHandlers(
 
       const t = createTranslator(resolveLanguage(selectLanguageSetting(store.getState())));
       store.dispatch(queueAlertAction(createAlertAction(t, action, alertId)));
-      await push.dismissAlertNotifications(alertId);
+      await push.dismissAlertNotifications([alertId]);
       await sendQueue();
       if (!opensApp && selectIsAlertWaiting(store.getState(), alertId)) {
         await push.presentNotification({

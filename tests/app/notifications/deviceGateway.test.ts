@@ -142,6 +142,19 @@ test('only a token that differs from the registered one is reported', async () =
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  ['ios', [[2], [0]]],
+  ['android', [[2]]],
+] as const)('on %s the badge counts 2 and 0 reach the system as %j', async (name, expected) => {
+  setPlatform(name);
+  const gateway = createDevicePushGateway();
+
+  await gateway.setBadgeCount(2);
+  await gateway.setBadgeCount(0);
+
+  expect(native.setBadgeCountAsync.mock.calls).toEqual(expected);
+});
+
 test('unregistering clears the tray even when the push service is unreachable', async () => {
   native.unregisterForNotificationsAsync.mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
 

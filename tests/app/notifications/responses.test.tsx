@@ -75,6 +75,17 @@ test('a tap on a notice opens its route', async () => {
   expect(await screen.findByRole('heading', { name: 'Alerts' })).toBeOnTheScreen();
 });
 
+test('a tap on a notice for the home screen returns to it', async () => {
+  const { data, respond } = await openHome();
+  await respond();
+  await screen.findByRole('heading', { name: 'Headlights on' });
+
+  await respond({ data: { userId: data.userId, route: '/' } });
+
+  await screen.findByRole('heading', { name: 'Vehicles' });
+  expect(queryAlertScreens()).toHaveLength(0);
+});
+
 test('a response to another account’s push does nothing', async () => {
   const { data, getAlert, respond } = await openHome();
 
@@ -141,6 +152,21 @@ test('a button pressed offline says so, and the next push sends it', async () =>
 
   expect((await getAlert()).status).toBe('acknowledged');
   expect(services.push.system.notifications).toEqual([]);
+});
+
+test('opening the app removes only the notifications of answered alerts', async () => {
+  const { account, alert, path } = await createAlert();
+  const services = await createSignedInPhone(account);
+  const { system } = services.push;
+  system.notifications = [
+    { title: 'Answered', body: '', data: { alertId: alert.id } },
+    { title: 'Notice', body: '', data: { route: '/' } },
+  ];
+  await account.request('POST', `${path}/acknowledge`);
+
+  await renderApp({ services });
+
+  await waitFor(() => expect(system.notifications).toMatchObject([{ title: 'Notice' }]));
 });
 
 test('the icon badge follows the unread count', async () => {

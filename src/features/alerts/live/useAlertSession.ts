@@ -17,7 +17,7 @@ function useIconBadge(): void {
   const [launchTime] = useState(Date.now);
 
   useEffect(() => {
-    // A count from an earlier run predates the pushes since, and on Android zero clears the tray.
+    // A count from an earlier run predates the pushes that have set the badge since.
     if (unreadCount !== undefined && fulfilledTimeStamp >= launchTime) {
       void push.setBadgeCount(unreadCount);
     }

@@ -8,6 +8,7 @@ import {
   setBadgeCountAsync,
   unregisterForNotificationsAsync,
 } from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { ANDROID_CHANNEL_IDS } from '../identifiers';
 import type { PushGateway } from '../types';
@@ -60,15 +61,16 @@ export function createDevicePushGateway(): PushGateway {
       });
     },
 
-    async dismissAlertNotifications(alertId) {
+    async dismissAlertNotifications(alertIds) {
       for (const notification of await getPresentedNotificationsAsync()) {
-        if (getPushData(notification).alertId !== alertId) continue;
+        if (!alertIds.includes(getPushData(notification).alertId ?? '')) continue;
         await dismissNotificationAsync(notification.request.identifier);
       }
     },
 
     async setBadgeCount(count) {
-      await setBadgeCountAsync(count);
+      // On Android zero clears the whole tray, which also holds notices and a fleet's alerts.
+      if (count > 0 || Platform.OS !== 'android') await setBadgeCountAsync(count);
     },
   };
 }
