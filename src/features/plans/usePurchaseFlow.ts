@@ -81,10 +81,10 @@ export function usePurchaseFlow(status: BillingStatus | undefined): PurchaseFlow
   }
 
   async function purchasePlan(planId: PlanId): Promise<Outcome> {
-    // The store would take this account's payment and end another account's plan.
-    const existing = await verifyReceipts(await billing.getReceipts());
-    if (!account || getErrorCode(existing.error) === 'subscription_in_use') {
-      return { tone: 'error', message: getErrorMessage(existing.error) };
+    // A purchase replaces the store's current subscription, which may be another account's plan.
+    const { error } = await verifyReceipts(await billing.getReceipts());
+    if (!account || (error && getErrorCode(error) !== 'receipt_invalid')) {
+      return { tone: 'error', message: getErrorMessage(error) };
     }
     const purchase = await billing.purchase(planId, account.id);
     if (purchase.status !== 'purchased') return describeIncomplete(purchase.status);

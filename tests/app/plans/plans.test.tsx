@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestServices, press, renderApp, server } from '../../support';
+import { interceptRequests, respondWith } from '../alerts/support';
 
 async function openPlans({ tier, outcome = 'purchased', billing = {} } = {}) {
   const account = await server.createAccount({ tier });
@@ -95,6 +96,18 @@ test('buying offline needs a connection and never opens the store', async () => 
   await press('Get Premium');
 
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  expect(purchase).not.toHaveBeenCalled();
+});
+
+test('the store stays closed while the owner of its current subscription is unknown', async () => {
+  const purchase = jest.fn();
+  const getReceipts = async () => [{ billingProvider: 'dev', receipt: 'ultimate' }];
+  interceptRequests(/\/billing\/verify$/, respondWith(503));
+  await openPlans({ billing: { getReceipts, purchase } });
+
+  await press('Get Premium');
+
+  expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
   expect(purchase).not.toHaveBeenCalled();
 });
 
