@@ -50,7 +50,7 @@ export function createTestServices(apiUrl: string) {
     brightness: { maximise: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
     camera: createFakeCamera(),
     filePicker: { pickFile: jest.fn(async (): Promise<PickedFile | null> => null) },
-    // Tests read the document from this element's `html` or `uri` prop.
+    // Tests read the document from this element's `html` prop.
     HtmlViewer: (props) => <View accessible {...props} />,
     keychain: createMemoryKeychain(),
     network: createFakeNetwork(),

@@ -8,7 +8,6 @@ export function PreviewHtmlViewer(props: HtmlViewerProps): ReactElement {
     <View style={[{ flex: 1, overflow: 'hidden' }, props.style]}>
       <iframe
         sandbox=""
-        src={props.uri}
         srcDoc={props.html}
         style={{ border: 0, height: '100%', position: 'absolute', width: '100%' }}
         title={props.accessibilityLabel}

@@ -12,7 +12,9 @@ export function DeviceHtmlViewer(props: HtmlViewerProps): ReactElement {
       javaScriptEnabled={false}
       // Inline HTML has no origin, and the default list would open it in the system browser.
       originWhitelist={['*']}
-      source={props.uri === undefined ? { html: props.html } : { uri: props.uri }}
+      source={{ html: props.html }}
+      // Android would scale the text by the system's font size, and break a fixed layout.
+      textZoom={100}
     />
   );
 }

@@ -4,7 +4,8 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Printer } from './types';
 
-const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
+// A4 in points. Without `textZoom`, Android scales the page's text by the system's font size.
+const PAGE_OPTIONS = { width: 595, height: 842, textZoom: 100 };
 // iOS rejects with this code when the user closes the print dialog.
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
@@ -22,14 +23,14 @@ async function shareContent(
 export const devicePrinter: Printer = {
   async print(html) {
     try {
-      await printAsync({ html, ...A4_SIZE_IN_POINTS });
+      await printAsync({ html, ...PAGE_OPTIONS });
     } catch (error) {
       if ((error as { code?: string }).code !== PRINT_CANCELLED_CODE) throw error;
     }
   },
 
   async share(html, fileName) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_IN_POINTS });
+    const { uri } = await printToFileAsync({ html, ...PAGE_OPTIONS });
     const file = new File(Paths.cache, fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
