@@ -7,6 +7,9 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+// The test renderer creates no native views, and a sheet warns about a scroll view without a tag.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // The test phone is British, like the time zone that jest.config.js sets.
 jest.mock('expo-localization', () => {
   const { getCalendars, getLocales } = jest.requireActual('expo-localization');
