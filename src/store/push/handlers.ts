@@ -64,7 +64,8 @@ export function createPushHandlers(
 
     async handleMessage() {
       await store.rehydration;
-      await sendQueue();
+      // After a sign-out offline the token is still valid, and Android has just shown the push.
+      await (selectIsSignedIn(store.getState()) ? sendQueue() : push.unregister());
     },
   };
 }

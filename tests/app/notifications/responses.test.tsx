@@ -154,6 +154,17 @@ test('a button pressed offline says so, and the next push sends it', async () =>
   expect(services.push.system.notifications).toEqual([]);
 });
 
+test('a push that reaches a signed-out phone is removed, and so is the token', async () => {
+  const services = createTestServices(server.url);
+  const { system } = services.push;
+  system.pushToken = 'token-of-last-account';
+  system.notifications = [{ title: 'Flat tyre', body: '', data: { userId: 'last-account' } }];
+
+  await runInBackground(services, (handlers) => handlers.handleMessage());
+
+  expect(system).toMatchObject({ pushToken: null, notifications: [] });
+});
+
 test('opening the app removes only the notifications of answered alerts', async () => {
   const { account, alert, path } = await createAlert();
   const services = await createSignedInPhone(account);
