@@ -57,8 +57,7 @@ export function createTestServices(apiUrl: string) {
     printer: {
       print: jest.fn(async (_html: string) => {}),
       share: jest.fn(async (_html: string, _fileName: string) => {}),
-      shareBytes: jest.fn(async (_bytes: Uint8Array, _fileName: string, _mimeType: string) => {}),
-      shareText: jest.fn(async (_text: string, _fileName: string, _mimeType: string) => {}),
+      shareFile: jest.fn(async (_content, _fileName: string, _mimeType: string) => {}),
     },
     push: createMemoryPushGateway(),
     storage: createMemoryStorage(),

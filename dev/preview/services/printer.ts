@@ -17,6 +17,5 @@ export const previewPrinter: Printer = {
   print: printHtml,
   // The browser's print dialog can save the document as a PDF.
   share: printHtml,
-  shareText: downloadFile,
-  shareBytes: downloadFile,
+  shareFile: downloadFile,
 };

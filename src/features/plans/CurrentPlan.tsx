@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { type BillingStatus, useAccount } from '@/api';
 import { Banner, IconDisc, Panel, Row } from '@/components';
+import { PausedBanner } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 import { fixedColors } from '@/theme';
 
@@ -73,16 +73,7 @@ export function CurrentPlan({
         />
       )}
       {account?.vehicleChoicePending && (
-        <Banner
-          tone="warning"
-          icon="pause-circle-outline"
-          title={t('vehicles.paused.someTitle')}
-          message={t('vehicles.paused.message')}
-          action={{
-            label: t('vehicles.paused.action'),
-            onPress: () => router.push('/plans/active-vehicles'),
-          }}
-        />
+        <PausedBanner isOwner title={t('vehicles.paused.someTitle')} />
       )}
     </>
   );

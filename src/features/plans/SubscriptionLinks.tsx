@@ -2,6 +2,7 @@ import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
 import { Icon, Panel, Row, Section } from '@/components';
+import { usePrivacyLink } from '@/features/welcome';
 import { useTranslation } from '@/locales';
 import { useServices } from '@/services';
 
@@ -17,8 +18,9 @@ interface SubscriptionLinksProps {
 }
 
 export function SubscriptionLinks({ flow, onManage }: SubscriptionLinksProps): ReactElement {
-  const { t, language } = useTranslation();
-  const { apiUrl, billing } = useServices();
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const openPrivacyPage = usePrivacyLink();
   const linkProps = { role: 'link', trailing: <Icon name="open-in-new" size={18} /> } as const;
   return (
     <Section footer={t('plans.renewalTerms')}>
@@ -49,7 +51,7 @@ export function SubscriptionLinks({ flow, onManage }: SubscriptionLinksProps): R
           {...linkProps}
           icon="shield-lock-outline"
           label={t('plans.privacy')}
-          onPress={() => openURL(`${apiUrl}/privacy?lang=${language}`)}
+          onPress={openPrivacyPage}
         />
       </Panel>
     </Section>

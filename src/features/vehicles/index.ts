@@ -1,6 +1,7 @@
 // The screens import other features, so routes import them directly and this file stays acyclic.
 export { VehicleForm } from './form/VehicleForm';
 export { formatShortCode } from './shared/formatShortCode';
+export { PausedBanner } from './shared/PausedBanner';
 export { getUnreadLabel } from './shared/VehicleCard';
 export { VehicleDisc } from './shared/VehicleDisc';
 export { describeVehicleOption, VehiclePickerSheet } from './shared/VehiclePickerSheet';

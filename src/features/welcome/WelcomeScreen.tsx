@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
@@ -18,18 +17,18 @@ import {
   TextField,
 } from '@/components';
 import { useTranslation } from '@/locales';
-import { useServices } from '@/services';
 import { selectIsSessionExpired, useAppSelector } from '@/store';
 import { sizes, spacing } from '@/theme';
 
 import { EMAIL_INPUT_PROPS, MIN_PASSWORD_LENGTH } from './credentialFields';
 import { type FormMode, useCredentialsForm } from './useCredentialsForm';
+import { usePrivacyLink } from './usePrivacyLink';
 
 const FORM_MODES: FormMode[] = ['signIn', 'signUp'];
 
 export function WelcomeScreen(): ReactElement {
-  const { t, language } = useTranslation();
-  const { apiUrl } = useServices();
+  const { t } = useTranslation();
+  const openPrivacyPage = usePrivacyLink();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const { form, mode, setMode, submitError } = useCredentialsForm();
   const isSignUp = mode === 'signUp';
@@ -104,7 +103,7 @@ export function WelcomeScreen(): ReactElement {
         )}
         <ScalePressable
           role="link"
-          onPress={() => openURL(`${apiUrl}/privacy?lang=${language}`)}
+          onPress={openPrivacyPage}
           style={styles.privacyLink}
         >
           <Text variant="secondary" color="textSecondary" align="center" style={styles.underline}>

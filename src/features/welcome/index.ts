@@ -6,3 +6,4 @@ export {
   EMAIL_INPUT_PROPS,
   MIN_PASSWORD_LENGTH,
 } from './credentialFields';
+export { usePrivacyLink } from './usePrivacyLink';

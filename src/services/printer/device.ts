@@ -9,17 +9,6 @@ const PAGE_OPTIONS = { width: 595, height: 842, textZoom: 100 };
 // iOS rejects with this code when the user closes the print dialog.
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
-async function shareContent(
-  content: string | Uint8Array,
-  fileName: string,
-  mimeType: string,
-): Promise<void> {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
-  file.write(content);
-  await shareAsync(file.uri, { mimeType });
-}
-
 export const devicePrinter: Printer = {
   async print(html) {
     try {
@@ -36,6 +25,10 @@ export const devicePrinter: Printer = {
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
-  shareText: shareContent,
-  shareBytes: shareContent,
+  async shareFile(content, fileName, mimeType) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
 };

@@ -3,7 +3,6 @@ export interface Printer {
   print(html: string): Promise<void>;
   /** Renders `html` to an A4 PDF named `fileName` and opens the share sheet. */
   share(html: string, fileName: string): Promise<void>;
-  /** Writes `text` to a file named `fileName` and opens the share sheet. */
-  shareText(text: string, fileName: string, mimeType: string): Promise<void>;
-  shareBytes(bytes: Uint8Array<ArrayBuffer>, fileName: string, mimeType: string): Promise<void>;
+  /** Writes `content` to a file named `fileName` and opens the share sheet. */
+  shareFile(content: string | Uint8Array<ArrayBuffer>, fileName: string, mimeType: string): Promise<void>;
 }

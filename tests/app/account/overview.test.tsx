@@ -50,8 +50,8 @@ test('exporting shares the account’s data as a JSON file', async () => {
 
   await press(/Export my data/);
 
-  await waitFor(() => expect(printer.shareText).toHaveBeenCalled());
-  const [text, fileName] = printer.shareText.mock.calls[0];
+  await waitFor(() => expect(printer.shareFile).toHaveBeenCalled());
+  const [text, fileName] = printer.shareFile.mock.calls[0];
   expect(JSON.parse(text).vehicles).toMatchObject([{ plate: 'AB12 CDE' }]);
   expect(fileName).toMatch(/^kerbnote-\d{4}-\d\d-\d\d\.json$/);
 });

@@ -120,8 +120,8 @@ test('shares a PDF of the selected codes', async () => {
   await press('Van A', 'checkbox');
   await press('Print codes');
 
-  await waitFor(() => expect(services.printer.shareBytes).toHaveBeenCalled());
-  const [bytes, , mimeType] = services.printer.shareBytes.mock.calls[0];
+  await waitFor(() => expect(services.printer.shareFile).toHaveBeenCalled());
+  const [bytes, , mimeType] = services.printer.shareFile.mock.calls[0];
   expect([Buffer.from(bytes).toString('latin1', 0, 5), mimeType]).toEqual([
     '%PDF-',
     'application/pdf',

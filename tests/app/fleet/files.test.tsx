@@ -70,8 +70,8 @@ test('shares the vehicle export with its byte-order mark', async () => {
 
   await press(/Export vehicles/);
 
-  await waitFor(() => expect(services.printer.shareBytes).toHaveBeenCalled());
-  expect(Buffer.from(services.printer.shareBytes.mock.calls[0][0]).toString()).toBe(
+  await waitFor(() => expect(services.printer.shareFile).toHaveBeenCalled());
+  expect(Buffer.from(services.printer.shareFile.mock.calls[0][0]).toString()).toBe(
     '\ufeffNickname,Plate,Colour,Driver e-mail\r\nCafé van,,,\r\n',
   );
 });

@@ -19,7 +19,7 @@ export function ExportRow(): ReactElement {
         showToast(t('account.export.truncated', { limit }), 'info');
       }
       const fileName = `kerbnote-${data.exportedAt.slice(0, 10)}.json`;
-      await printer.shareText(JSON.stringify(data, null, 2), fileName, 'application/json');
+      await printer.shareFile(JSON.stringify(data, null, 2), fileName, 'application/json');
     } catch (error) {
       showToast(getErrorMessage(error), 'error');
     }

@@ -1,9 +1,8 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
 import { Icon, Panel, Row, Section } from '@/components';
+import { usePrivacyLink } from '@/features/welcome';
 import { LANGUAGE_NAMES, useTranslation } from '@/locales';
-import { useServices } from '@/services';
 import { selectAppearance, useAppSelector } from '@/store';
 
 import { RouteRow } from './RouteRow';
@@ -11,7 +10,7 @@ import { ExportRow } from '../data/ExportRow';
 
 export function SettingsSections(): ReactElement {
   const { t, language } = useTranslation();
-  const { apiUrl } = useServices();
+  const openPrivacyPage = usePrivacyLink();
   const appearance = useAppSelector(selectAppearance);
 
   return (
@@ -46,7 +45,7 @@ export function SettingsSections(): ReactElement {
             icon="shield-lock-outline"
             label={t('account.links.privacy')}
             trailing={<Icon name="open-in-new" size={20} />}
-            onPress={() => openURL(`${apiUrl}/privacy?lang=${language}`)}
+            onPress={openPrivacyPage}
           />
           <ExportRow />
           <RouteRow

@@ -34,7 +34,7 @@ const { useShareFleetFileMutation } = api.injectEndpoints({
         if (error) return { error };
         const fileName = `kerbnote-${baseName}-${format(new Date(), 'yyyy-MM-dd')}.${extension}`;
         const { printer } = extra as Services;
-        await printer.shareBytes(data as Uint8Array<ArrayBuffer>, fileName, MIME_TYPES[extension]);
+        await printer.shareFile(data as Uint8Array<ArrayBuffer>, fileName, MIME_TYPES[extension]);
         return { data: null };
       },
     }),
