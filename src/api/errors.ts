@@ -51,7 +51,6 @@ function getMessageParams(error: unknown): Record<string, string | number> {
 
 /** Returns the user's text for `error`. The server's `details` fill the text's placeholders. */
 export function getErrorMessage(error: unknown): string {
-  if (getErrorStatus(error) === 'TIMEOUT_ERROR') return t('errors.timeout');
   if (isConnectionError(error)) return t('errors.connection');
 
   const key = `errors.${getErrorCode(error)}`;

@@ -13,7 +13,7 @@ test.each([
   ],
   [createError('code_of_a_newer_server'), 'Something went wrong. Try again.'],
   [{ status: 502, data: '<html>Bad Gateway</html>' }, 'Something went wrong. Try again.'],
-  [{ status: 'TIMEOUT_ERROR' }, 'This is taking too long. Try again.'],
+  [{ status: 'TIMEOUT_ERROR' }, 'Can’t reach Kerbnote. Check your connection and try again.'],
 ])('getErrorMessage describes %j', (error, expectedMessage) => {
   expect(getErrorMessage(error)).toBe(expectedMessage);
 });
