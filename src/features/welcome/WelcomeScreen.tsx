@@ -101,11 +101,7 @@ export function WelcomeScreen(): ReactElement {
             }
           />
         )}
-        <ScalePressable
-          role="link"
-          onPress={openPrivacyPage}
-          style={styles.privacyLink}
-        >
+        <ScalePressable role="link" onPress={openPrivacyPage} style={styles.privacyLink}>
           <Text variant="secondary" color="textSecondary" align="center" style={styles.underline}>
             {t('welcome.privacy')}
           </Text>
