@@ -1,14 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import {
-  api,
-  getErrorMessage,
-  type Sticker,
-  useListStickersQuery,
-  useRevokeStickerMutation,
-} from '@/api';
-import { Button, ConfirmDialog, LinkRow, Panel, Row, Section, showToast } from '@/components';
+import { api, type Sticker, useListStickersQuery, useRevokeStickerMutation } from '@/api';
+import { Button, ConfirmDialog, LinkRow, Panel, Row, Section, showResultToast } from '@/components';
 import { formatShortCode } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 
@@ -25,8 +19,7 @@ export function LinkedStickers({ vehicleId }: { vehicleId: string }): ReactEleme
   async function revokeTarget({ id }: Sticker): Promise<void> {
     const { error } = await revokeSticker({ stickerId: id });
     setTarget(undefined);
-    if (error) showToast(getErrorMessage(error), 'error');
-    else showToast(t('linkSticker.list.revoked'));
+    showResultToast(error, t('linkSticker.list.revoked'));
   }
 
   return (

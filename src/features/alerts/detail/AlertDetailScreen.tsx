@@ -7,7 +7,7 @@ import {
   Button,
   QueryState,
   Screen,
-  Skeleton,
+  SkeletonCard,
   SkeletonRows,
   StatusMessage,
 } from '@/components';
@@ -124,7 +124,7 @@ export function AlertDetailScreen(): ReactElement {
           query={query}
           skeleton={
             <>
-              <Skeleton height={144} />
+              <SkeletonCard height={144} />
               <SkeletonRows count={3} leadingSize={22} />
             </>
           }
