@@ -68,7 +68,7 @@ export async function captureScene(
     timezoneId: 'Europe/London',
     viewport: options.viewport,
   });
-  page.setDefaultTimeout(15_000);
+  page.setDefaultTimeout(60_000);
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
 
