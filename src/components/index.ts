@@ -25,6 +25,7 @@ export { ListScreen, QueryList } from './layout/ListScreen';
 export { Screen } from './layout/Screen';
 export { ScreenFrame, useContentPadding } from './layout/ScreenFrame';
 export { useBackHandler } from './layout/useBackHandler';
+export { useHasLargeText } from './layout/useHasLargeText';
 export { type PagedList, usePagedList } from './layout/usePagedList';
 export { useRefreshControl } from './layout/useRefreshControl';
 export { ActionSheet } from './overlays/ActionSheet';

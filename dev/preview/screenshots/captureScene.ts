@@ -23,7 +23,9 @@ interface Fiber {
 // react-native-web has no font scale, so the rendered text is enlarged. Icons keep their size.
 async function scaleFonts(page: Page, fontScale: number): Promise<void> {
   // The server's pages are sized in rem, like any site under a browser's text setting.
-  await page.addStyleTag({ content: `html:not(:has(#root)) { font-size: ${fontScale * 100}% }` });
+  await page.locator('html:not(:has(#root))').evaluateAll((roots, scale) => {
+    for (const root of roots) root.style.fontSize = `${scale * 100}%`;
+  }, fontScale);
   await page
     .locator('#root :is([dir=auto], [dir=auto] *, input, textarea)')
     .evaluateAll((elements, scale) => {

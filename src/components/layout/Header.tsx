@@ -58,7 +58,7 @@ export function Header({ title, subtitle, back = true, actions }: HeaderProps): 
           {title}
         </Text>
         {subtitle && (
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {subtitle}
           </Text>
         )}

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '@/theme';
 
 import { PanelRow, type PanelRowProps } from './Panel';
 import { Badge } from '../feedback/Badge';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 
@@ -29,9 +30,6 @@ export interface RowProps extends Omit<PanelRowProps, 'children'> {
   children?: ReactNode;
 }
 
-/** Below this window width over font scale, a row gives its icon's room to the words. */
-const MIN_WIDTH_FOR_ICON = 220;
-
 const LABEL_VARIANTS = { regular: 'body', medium: 'bodyMedium', bold: 'bodyBold' } as const;
 
 export function Row({
@@ -51,14 +49,13 @@ export function Row({
   ...props
 }: RowProps): ReactElement {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = icon && width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const hasLargeText = useHasLargeText();
   const color = destructive ? 'error' : undefined;
   return (
     <PanelRow aria-busy={loading} disabled={disabled || loading} {...props}>
-      {leading ?? (hasIcon && <Icon name={icon} color={color} />)}
+      {leading ?? (icon && !hasLargeText && <Icon name={icon} color={color} />)}
       <View style={styles.body}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, hasLargeText && styles.wideLabels]}>
           <Text variant={LABEL_VARIANTS[emphasis ?? 'regular']} color={color}>
             {label}
           </Text>
@@ -143,6 +140,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
+  wideLabels: { flexBasis: '100%' },
   details: { alignItems: 'flex-start', gap: spacing.xs, paddingTop: spacing.xs },
   value: { flexShrink: 1 },
   pill: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: spacing.lg },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Alert, AlertStatus } from '@/api';
-import { Badge, CategoryIcon, GradientCard, Text } from '@/components';
+import { Badge, CategoryIcon, GradientCard, Text, useHasLargeText } from '@/components';
 import { useTranslation } from '@/locales';
 import { categoryStyles, spacing } from '@/theme';
 
@@ -14,13 +14,14 @@ interface AlertCardProps {
 
 export function AlertCard({ alert, status }: AlertCardProps): ReactElement {
   const { t, format } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { category, createdAt } = alert;
   const time = isToday(createdAt) ? format.time(createdAt) : format.dateTime(createdAt);
 
   return (
     <GradientCard gradient={categoryStyles[category].gradient}>
       <View style={styles.top}>
-        <CategoryIcon category={category} size={52} inverted />
+        {!hasLargeText && <CategoryIcon category={category} size={52} inverted />}
         <View style={styles.summary}>
           <View style={styles.titles}>
             <Text variant="heading" role="heading">
