@@ -20,7 +20,7 @@ label {
   flex-direction: column;
   justify-content: space-between;
   gap: 8px;
-  min-height: 6.75rem;
+  min-height: 108px;
   font-weight: 500;
   line-height: 1.2;
   cursor: pointer;
