@@ -1,9 +1,9 @@
 // The screens import other features, so routes import them directly and this file stays acyclic.
 export { VehicleForm } from './form/VehicleForm';
-export { formatShortCode } from './shared/formatShortCode';
-export { PausedBanner } from './shared/PausedBanner';
-export { getUnreadLabel } from './shared/VehicleCard';
-export { VehicleDisc } from './shared/VehicleDisc';
-export { describeVehicleOption, VehiclePickerSheet } from './shared/VehiclePickerSheet';
-export { VehicleScope, type VehicleScreenProps } from './shared/VehicleScope';
-export { useVehicle, useVehicleList } from './shared/vehicleQueries';
+export { formatShortCode } from './common/formatShortCode';
+export { PausedBanner } from './common/PausedBanner';
+export { getUnreadLabel } from './common/VehicleCard';
+export { VehicleDisc } from './common/VehicleDisc';
+export { describeVehicleOption, VehiclePickerSheet } from './common/VehiclePickerSheet';
+export { VehicleScope, type VehicleScreenProps } from './common/VehicleScope';
+export { useVehicle, useVehicleList } from './common/vehicleQueries';

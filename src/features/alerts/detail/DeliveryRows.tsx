@@ -5,7 +5,7 @@ import { TimelineRow } from '@/components';
 import { useTranslation } from '@/locales';
 
 import type { ShownAlert } from './useAlert';
-import { useNow } from '../shared/useNow';
+import { useNow } from '../common/useNow';
 
 const UNSENT_APPEARANCES = {
   sending: { icon: 'cellphone-arrow-down', state: 'pending' },

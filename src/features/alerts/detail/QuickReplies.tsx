@@ -5,7 +5,7 @@ import { Chip, ChipRow, Section } from '@/components';
 import { useTranslation } from '@/locales';
 
 import type { AlertActions } from './useAlertActions';
-import { useCustomReplies } from '../shared/useCustomReplies';
+import { useCustomReplies } from '../common/useCustomReplies';
 
 const PRESETS: ReplyPreset[] = ['on_my_way', 'five_minutes', 'thank_you', 'already_know'];
 

@@ -19,8 +19,8 @@ import { useTranslation } from '@/locales';
 
 import { InboxFilters } from './InboxFilters';
 import { useInbox } from './useInbox';
-import { AlertRow } from '../shared/AlertRow';
-import { useNow } from '../shared/useNow';
+import { AlertRow } from '../common/AlertRow';
+import { useNow } from '../common/useNow';
 
 const DAY_TITLE_REFRESH_INTERVAL_MS = 60_000;
 

@@ -7,8 +7,8 @@ import { useServices } from '@/services';
 import { refusalsReported, selectRefusedActions, useAppDispatch, useAppSelector } from '@/store';
 
 import { useLiveUpdates } from './useLiveUpdates';
-import { useCustomReplies } from '../shared/useCustomReplies';
-import { useUnreadAlertCount } from '../shared/useUnreadAlertCount';
+import { useCustomReplies } from '../common/useCustomReplies';
+import { useUnreadAlertCount } from '../common/useUnreadAlertCount';
 
 function useIconBadge(): void {
   const { push } = useServices();

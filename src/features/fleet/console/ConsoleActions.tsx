@@ -5,7 +5,7 @@ import { useListFleetsQuery } from '@/api';
 import { IconButton, PickerSheet } from '@/components';
 import { useTranslation } from '@/locales';
 
-import { type FleetProps, openFleetPage } from '../shared/FleetScope';
+import { type FleetProps, openFleetPage } from '../common/FleetScope';
 
 export function ConsoleActions({ fleet }: FleetProps): ReactElement {
   const { t } = useTranslation();

@@ -4,12 +4,12 @@ import { Fab, ScreenFrame, SearchField, SegmentedControl } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { ConsoleActions } from './ConsoleActions';
+import type { FeedFilter, VehicleFilter } from '../common/filters';
+import { type FleetProps, openFleetPage } from '../common/FleetScope';
 import { FeedFilters } from '../feed/FeedFilters';
 import { FeedList } from '../feed/FeedList';
 import { InviteSheet } from '../people/InviteSheet';
 import { PeopleList } from '../people/PeopleList';
-import type { FeedFilter, VehicleFilter } from '../shared/filters';
-import { type FleetProps, openFleetPage } from '../shared/FleetScope';
 import { SelectionBar } from '../vehicles/SelectionBar';
 import { useSelection } from '../vehicles/useSelection';
 import { VehicleFilters } from '../vehicles/VehicleFilters';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '@/locales';
 
 import { FleetConsole } from './FleetConsole';
+import { FleetScope } from '../common/FleetScope';
 import { DriverScreen } from '../driver/DriverScreen';
-import { FleetScope } from '../shared/FleetScope';
 
 export function FleetScreen(): ReactElement {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { VehicleDisc } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 import { spacing } from '@/theme';
 
-import { FleetCard } from '../shared/FleetCard';
-import { LockedFleet } from '../shared/FleetScope';
+import { FleetCard } from '../common/FleetCard';
+import { LockedFleet } from '../common/FleetScope';
 
 function DrivenFleet({ membership }: { membership: Membership }): ReactElement {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import { CategoryIcon, Chip, ChipRow, IconDisc, PickerSheet } from '@/components
 import { useTranslation } from '@/locales';
 import { CATEGORY_NAMES } from '@/theme';
 
-import type { FeedFilter } from '../shared/filters';
-import type { FleetProps } from '../shared/FleetScope';
-import { getPersonName } from '../shared/people';
-import { DriverPicker, VehiclePicker } from '../shared/pickers';
+import type { FeedFilter } from '../common/filters';
+import type { FleetProps } from '../common/FleetScope';
+import { getPersonName } from '../common/people';
+import { DriverPicker, VehiclePicker } from '../common/pickers';
 
 const FILTER_NAMES = ['status', 'category', 'vehicle', 'driver'] as const;
 const STATUSES = [undefined, 'open', 'new', 'acknowledged', 'resolved', 'expired'] as const;

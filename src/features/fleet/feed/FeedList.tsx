@@ -14,11 +14,11 @@ import { AlertRow } from '@/features/alerts';
 import { useTranslation } from '@/locales';
 
 import { SummaryCards, SummarySkeleton } from './SummaryCards';
-import type { ConsoleNavigation, FeedFilter } from '../shared/filters';
-import { useFleetAlerts } from '../shared/fleetLists';
-import { type FleetProps, openFleetPage } from '../shared/FleetScope';
-import { NoMatches } from '../shared/NoMatches';
-import { SetupCard } from '../shared/SetupCard';
+import type { ConsoleNavigation, FeedFilter } from '../common/filters';
+import { useFleetAlerts } from '../common/fleetLists';
+import { type FleetProps, openFleetPage } from '../common/FleetScope';
+import { NoMatches } from '../common/NoMatches';
+import { SetupCard } from '../common/SetupCard';
 
 interface FeedListProps extends FleetProps, ConsoleNavigation {
   filter: FeedFilter;

@@ -13,7 +13,7 @@ import {
 import { useTranslation } from '@/locales';
 import { type GradientName, gradients, motion, spacing } from '@/theme';
 
-import type { ConsoleNavigation } from '../shared/filters';
+import type { ConsoleNavigation } from '../common/filters';
 
 /** The server stops counting here. */
 const MAX_OPEN_ALERT_COUNT = 1000;

@@ -5,7 +5,7 @@ import { Icon, LinkRow, Panel, Row, type RowProps, Screen, Section } from '@/com
 import { useTranslation } from '@/locales';
 
 import { type FileSharing, useFileSharing } from './useFileSharing';
-import { type FleetProps, FleetScope, openFleetPage } from '../shared/FleetScope';
+import { type FleetProps, FleetScope, openFleetPage } from '../common/FleetScope';
 
 const RECENT_DAY_COUNT = 30;
 

@@ -6,7 +6,7 @@ import { useTranslation } from '@/locales';
 import { fixedColors, gradients, radii, spacing } from '@/theme';
 
 import { useFileSharing } from './useFileSharing';
-import type { FleetProps } from '../shared/FleetScope';
+import type { FleetProps } from '../common/FleetScope';
 
 const COLUMN_ICONS = {
   nickname: 'tag-outline',

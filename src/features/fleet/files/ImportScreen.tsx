@@ -16,7 +16,7 @@ import { ImportGuide } from './ImportGuide';
 import { ImportCounts, PreviewFooter, PreviewHeader, PreviewItem } from './ImportPreview';
 import { useFileSharing } from './useFileSharing';
 import { useImport } from './useImport';
-import { type FleetProps, FleetScope } from '../shared/FleetScope';
+import { type FleetProps, FleetScope } from '../common/FleetScope';
 
 function ImportResult({ fleet, report }: FleetProps & { report: ImportReport }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Button, CheckRow, Panel, Sheet, showToast, useRequestForm } from '@/com
 import { createInviteEmailSchema, InviteEmailField, ROLE_ICONS } from '@/features/invites';
 import { useTranslation } from '@/locales';
 
-import type { FleetProps } from '../shared/FleetScope';
+import type { FleetProps } from '../common/FleetScope';
 
 const ROLES = ['driver', 'manager'] as const;
 

@@ -8,9 +8,9 @@ import {
 import { ActionSheet, ConfirmDialog, Icon, Row, showResultToast } from '@/components';
 import { useTranslation } from '@/locales';
 
-import type { ConsoleNavigation } from '../shared/filters';
-import type { FleetProps } from '../shared/FleetScope';
-import { getPersonName, PendingBadge, PersonDisc } from '../shared/people';
+import type { ConsoleNavigation } from '../common/filters';
+import type { FleetProps } from '../common/FleetScope';
+import { getPersonName, PendingBadge, PersonDisc } from '../common/people';
 
 interface MemberRowProps extends FleetProps, ConsoleNavigation {
   member: FleetMember;

@@ -14,10 +14,10 @@ import {
 import { useTranslation } from '@/locales';
 
 import { MemberRow } from './MemberRow';
-import type { ConsoleNavigation } from '../shared/filters';
-import { useFleetMembers } from '../shared/fleetLists';
-import type { FleetProps } from '../shared/FleetScope';
-import { NoMatches } from '../shared/NoMatches';
+import type { ConsoleNavigation } from '../common/filters';
+import { useFleetMembers } from '../common/fleetLists';
+import type { FleetProps } from '../common/FleetScope';
+import { NoMatches } from '../common/NoMatches';
 
 interface PeopleListProps extends FleetProps, ConsoleNavigation {
   search: string;

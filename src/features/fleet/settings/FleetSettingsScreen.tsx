@@ -7,8 +7,8 @@ import { LeaveRow } from '@/features/invites';
 import { useTranslation } from '@/locales';
 
 import { NameSheet } from './NameSheet';
-import { FleetCard } from '../shared/FleetCard';
-import { type FleetProps, FleetScope } from '../shared/FleetScope';
+import { FleetCard } from '../common/FleetCard';
+import { type FleetProps, FleetScope } from '../common/FleetScope';
 
 function FleetSettings({ fleet: listedFleet }: FleetProps): ReactElement {
   const { t } = useTranslation();

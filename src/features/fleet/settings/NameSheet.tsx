@@ -4,7 +4,7 @@ import { useUpdateFleetMutation } from '@/api';
 import { showToast, TextSheet } from '@/components';
 import { useTranslation } from '@/locales';
 
-import type { FleetProps } from '../shared/FleetScope';
+import type { FleetProps } from '../common/FleetScope';
 
 const MAX_NAME_LENGTH = 60;
 

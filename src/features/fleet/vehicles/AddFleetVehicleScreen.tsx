@@ -6,7 +6,7 @@ import { haptics } from '@/components';
 import { VehicleForm } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 
-import { type FleetProps, FleetScope } from '../shared/FleetScope';
+import { type FleetProps, FleetScope } from '../common/FleetScope';
 
 function AddFleetVehicleForm({ fleet }: FleetProps): ReactElement {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { spacing } from '@/theme';
 
 import { useAssignment } from './useAssignment';
 import type { Selection } from './useSelection';
+import type { FleetProps } from '../common/FleetScope';
 import { useFileSharing } from '../files/useFileSharing';
-import type { FleetProps } from '../shared/FleetScope';
 
 const MAX_SELECTION_SIZE = 5000;
 

@@ -5,10 +5,10 @@ import { Chip, ChipRow, SearchField, showToast } from '@/components';
 import { useTranslation } from '@/locales';
 
 import type { Selection } from './useSelection';
-import { toVehicleParams, type VehicleFilter } from '../shared/filters';
-import type { FleetProps } from '../shared/FleetScope';
-import { getPersonName } from '../shared/people';
-import { DriverPicker } from '../shared/pickers';
+import { toVehicleParams, type VehicleFilter } from '../common/filters';
+import type { FleetProps } from '../common/FleetScope';
+import { getPersonName } from '../common/people';
+import { DriverPicker } from '../common/pickers';
 
 const MAX_PAGE_SIZE = 200;
 

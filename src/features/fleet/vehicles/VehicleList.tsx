@@ -8,12 +8,12 @@ import { useTranslation } from '@/locales';
 import { useAssignment } from './useAssignment';
 import type { Selection } from './useSelection';
 import { VehicleRow } from './VehicleRow';
-import { type ConsoleNavigation, toVehicleParams, type VehicleFilter } from '../shared/filters';
-import { useFleetVehicles } from '../shared/fleetLists';
-import type { FleetProps } from '../shared/FleetScope';
-import { NoMatches } from '../shared/NoMatches';
-import { getPersonName } from '../shared/people';
-import { SetupCard } from '../shared/SetupCard';
+import { type ConsoleNavigation, toVehicleParams, type VehicleFilter } from '../common/filters';
+import { useFleetVehicles } from '../common/fleetLists';
+import type { FleetProps } from '../common/FleetScope';
+import { NoMatches } from '../common/NoMatches';
+import { getPersonName } from '../common/people';
+import { SetupCard } from '../common/SetupCard';
 
 interface VehicleListProps extends FleetProps, ConsoleNavigation {
   filter: VehicleFilter;

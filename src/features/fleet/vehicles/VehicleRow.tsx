@@ -5,7 +5,7 @@ import { Badge, CheckRow, haptics, Icon, Row } from '@/components';
 import { getUnreadLabel, VehicleDisc } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 
-import { getPersonName, PendingBadge } from '../shared/people';
+import { getPersonName, PendingBadge } from '../common/people';
 
 interface VehicleRowProps {
   vehicle: FleetVehicle;

@@ -4,9 +4,9 @@ import { type Fleet, type FleetPerson, getErrorMessage, useAssignDriverMutation 
 import { Button, ConfirmDialog, showToast } from '@/components';
 import { useTranslation } from '@/locales';
 
+import { getPersonName } from '../common/people';
+import { DriverPicker } from '../common/pickers';
 import { InviteSheet } from '../people/InviteSheet';
-import { getPersonName } from '../shared/people';
-import { DriverPicker } from '../shared/pickers';
 
 interface AssignmentTarget {
   vehicleIds: string[];

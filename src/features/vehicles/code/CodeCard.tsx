@@ -15,8 +15,8 @@ import {
 import { useTranslation } from '@/locales';
 import { radii, sizes, spacing } from '@/theme';
 
-import { formatShortCode } from '../shared/formatShortCode';
-import { VehicleCardFrame } from '../shared/VehicleCard';
+import { formatShortCode } from '../common/formatShortCode';
+import { VehicleCardFrame } from '../common/VehicleCard';
 
 const CARD_HEIGHT = 336;
 const QR_SIZE = 208;

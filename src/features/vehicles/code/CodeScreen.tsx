@@ -10,8 +10,8 @@ import { useTranslation } from '@/locales';
 import { CodeCard, CodeSkeleton } from './CodeCard';
 import { RegenerateRow } from './RegenerateRow';
 import { useMaximumBrightness } from './useMaximumBrightness';
-import { PausedBanner } from '../shared/PausedBanner';
-import { VehicleLoader } from '../shared/VehicleLoader';
+import { PausedBanner } from '../common/PausedBanner';
+import { VehicleLoader } from '../common/VehicleLoader';
 
 function CodeActions({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { haptics } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { VehicleForm } from './VehicleForm';
-import { useVehicleList } from '../shared/vehicleQueries';
+import { useVehicleList } from '../common/vehicleQueries';
 
 export function AddVehicleScreen(): ReactElement {
   const { t } = useTranslation();

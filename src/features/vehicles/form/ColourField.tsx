@@ -7,7 +7,7 @@ import { Button, haptics, Panel, ScalePressable, SelectField, Sheet, Text } from
 import { useTranslation } from '@/locales';
 import { type GradientName, gradients, radii, spacing, useTheme } from '@/theme';
 
-import { VehicleDisc } from '../shared/VehicleDisc';
+import { VehicleDisc } from '../common/VehicleDisc';
 
 const COLOURS = Object.keys(gradients) as GradientName[];
 

@@ -6,8 +6,8 @@ import { navigateBack, showToast } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { VehicleForm } from './VehicleForm';
-import { VehicleCardSkeleton } from '../shared/VehicleCardSkeleton';
-import { VehicleLoader } from '../shared/VehicleLoader';
+import { VehicleCardSkeleton } from '../common/VehicleCardSkeleton';
+import { VehicleLoader } from '../common/VehicleLoader';
 
 export function EditVehicleScreen(): ReactElement {
   const { t } = useTranslation();

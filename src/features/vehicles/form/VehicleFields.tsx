@@ -7,7 +7,7 @@ import { useTranslation } from '@/locales';
 
 import { ColourField } from './ColourField';
 import { toVehicleInput, VEHICLE_TEXT_LIMITS, type VehicleValues } from './vehicleValues';
-import { VehicleCard } from '../shared/VehicleCard';
+import { VehicleCard } from '../common/VehicleCard';
 
 /** The live card preview and the input panels of a Formik form over `VehicleValues`. */
 export function VehicleFields({ vehicle }: { vehicle?: Vehicle }): ReactElement {

@@ -14,7 +14,7 @@ import {
   getSharingLabel,
   getUnreadLabel,
   VehicleCard,
-} from '../shared/VehicleCard';
+} from '../common/VehicleCard';
 
 interface VehicleListItemProps {
   vehicle: Vehicle;

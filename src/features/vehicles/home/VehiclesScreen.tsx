@@ -10,9 +10,9 @@ import { HomeActions } from './HomeActions';
 import { TipBanner } from './TipBanner';
 import { VehicleListItem } from './VehicleListItem';
 import { VehicleMenu } from './VehicleMenu';
-import { PausedBanner } from '../shared/PausedBanner';
-import { VehicleCardSkeleton } from '../shared/VehicleCardSkeleton';
-import { useVehicleList } from '../shared/vehicleQueries';
+import { PausedBanner } from '../common/PausedBanner';
+import { VehicleCardSkeleton } from '../common/VehicleCardSkeleton';
+import { useVehicleList } from '../common/vehicleQueries';
 
 function openAddVehicle(): void {
   router.push('/vehicles/new');

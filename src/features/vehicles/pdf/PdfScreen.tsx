@@ -8,8 +8,8 @@ import { useServices } from '@/services';
 import { fixedColors, radii, shadows } from '@/theme';
 
 import { A4_ASPECT_RATIO, createCardsHtml } from './createCardsHtml';
-import { formatShortCode } from '../shared/formatShortCode';
-import { VehicleLoader } from '../shared/VehicleLoader';
+import { formatShortCode } from '../common/formatShortCode';
+import { VehicleLoader } from '../common/VehicleLoader';
 
 type PdfAction = 'share' | 'print';
 

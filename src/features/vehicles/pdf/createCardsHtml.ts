@@ -5,7 +5,7 @@ import { createTranslator, type Language, type TranslationKey } from '@/locales'
 import { fixedColors, lightColors } from '@/theme';
 
 import { createQrSvg } from './createQrSvg';
-import { formatShortCode } from '../shared/formatShortCode';
+import { formatShortCode } from '../common/formatShortCode';
 
 export const A4_ASPECT_RATIO = 210 / 297;
 const A4_WIDTH_PX = 794;
