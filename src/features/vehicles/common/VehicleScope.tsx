@@ -87,7 +87,9 @@ export function VehicleScope(props: VehicleScopeProps): ReactElement {
   const accountQuery = useGetAccountQuery(undefined, { refetchOnMountOrArgChange: false });
   const { query, vehicles } = useVehicleList();
   const isEntitled = accountQuery.data?.entitlements[props.feature];
-  const vehicleId = params.vehicleId ?? vehicles.find((vehicle) => vehicle.canManage)?.id;
+  // Without the feature, loading a default vehicle would only make the locked card flicker.
+  const defaultVehicle = isEntitled ? vehicles.find((vehicle) => vehicle.canManage) : undefined;
+  const vehicleId = params.vehicleId ?? defaultVehicle?.id;
 
   if (vehicleId && isEntitled !== undefined) {
     return (
