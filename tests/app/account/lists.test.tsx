@@ -32,6 +32,8 @@ test('signing out another device ends its session and removes its row', async ()
   await press('Sign out Pixel 9');
   await press('Sign out');
 
+  // The open dialog hides the list from queries, so the row's absence alone proves nothing.
+  await screen.findByText('Signed out');
   await waitFor(() => expect(screen.queryByText('Pixel 9')).toBeNull());
   await expect(requestAsOtherDevice()).rejects.toThrow('401');
 });

@@ -110,7 +110,7 @@ test('searches the vehicles by plate', async () => {
   await fillField('Nickname, plate or driver', 'ab12cde');
 
   await waitFor(() => expect(screen.queryByText('Van B')).toBeNull());
-  expect(screen.getByText('Van A')).toBeOnTheScreen();
+  expect(await screen.findByText('Van A')).toBeOnTheScreen();
 });
 
 test('shares a PDF of the selected codes', async () => {
