@@ -11,7 +11,13 @@ export { Badge, type BadgeTone } from './feedback/Badge';
 export { Banner } from './feedback/Banner';
 export { haptics } from './feedback/haptics';
 export { type QueryResult, QueryState } from './feedback/QueryState';
-export { Skeleton, SkeletonCard, SkeletonGroup, SkeletonRows } from './feedback/Skeleton';
+export {
+  Skeleton,
+  SkeletonCard,
+  SkeletonGroup,
+  SkeletonRows,
+  SkeletonTile,
+} from './feedback/Skeleton';
 export { StatusMessage } from './feedback/StatusMessage';
 export { showResultToast, showToast } from './feedback/toast';
 export { useOptimisticData } from './feedback/useOptimisticData';

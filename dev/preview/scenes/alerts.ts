@@ -72,6 +72,11 @@ export default {
   async 'inbox-empty'({ open, server }) {
     await open('/alerts', await server.createAccount());
   },
+  async 'inbox-empty-with-vehicle'({ open, server }) {
+    const account = await server.createAccount();
+    await account.addVehicle();
+    await open('/alerts', account);
+  },
   async 'inbox-vehicle-filter'(context) {
     await openSeededInbox(context);
     await pressButtons(context, 'alerts.inbox.allVehicles');

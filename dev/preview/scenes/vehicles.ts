@@ -132,5 +132,6 @@ export default {
   'code-shared': createSharedScene('/vehicles/[id]'),
   'code-missing': createScene('/vehicles/unknown', 'free', []),
   'code-regenerate': createScene('/vehicles/[id]', 'premium', GARAGE, 'vehicles.regenerate.action'),
+  'pdf-loading': createRequestScene('/vehicles/[id]/pdf', 'stallRequests'),
   pdf: createScene('/vehicles/[id]/pdf', 'premium', GARAGE),
 } satisfies Scenes;

@@ -1,6 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 import type { TextProps } from 'react-native';
 
+import { findLayoutFaults } from './layoutFaults';
 import type { Scene } from './scene';
 import { createSceneContext, type SceneEnvironment } from './sceneContext';
 
@@ -56,12 +57,12 @@ async function scaleFonts(page: Page, fontScale: number): Promise<void> {
     }, fontScale);
 }
 
-/** Runs `scene` once and returns one PNG for each of `options.colorSchemes`. */
+/** Runs `scene` once. `images` holds one PNG for each of `options.colorSchemes`. */
 export async function captureScene(
   browser: Browser,
   scene: Scene,
   options: CaptureOptions,
-): Promise<Buffer[]> {
+): Promise<{ images: Buffer[]; layoutFaults: string[] }> {
   const page = await browser.newPage({
     colorScheme: options.colorSchemes[0],
     deviceScaleFactor: 2,
@@ -92,7 +93,7 @@ export async function captureScene(
       await page.waitForTimeout(THEME_CHANGE_DELAY_MS);
       images.push(await page.screenshot());
     }
-    return images;
+    return { images, layoutFaults: await findLayoutFaults(page) };
   } catch (error) {
     // An exception in the app is the likely cause of a locator's timeout.
     throw pageErrors[0] ?? error;

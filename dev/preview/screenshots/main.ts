@@ -72,7 +72,8 @@ async function captureScenes(): Promise<void> {
   async function capturePendingScenes(): Promise<void> {
     for (const [sceneIndex, [sceneName, scene]] of pendingScenes) {
       try {
-        const images = await captureScene(browser, scene, captureOptions);
+        const { images, layoutFaults } = await captureScene(browser, scene, captureOptions);
+        for (const fault of layoutFaults) console.warn(`${sceneName}: ${fault}`);
         images.forEach((image, index) => {
           writeFileSync(`${directory}/${sceneName}-${colorSchemes[index]}.png`, image);
           screenshots[index][sceneIndex] = { name: sceneName, image };

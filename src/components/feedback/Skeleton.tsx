@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { type DimensionValue, StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
   cancelAnimation,
   useAnimatedStyle,
@@ -15,13 +15,26 @@ import { Panel, PanelRow } from '../panels/Panel';
 
 interface SkeletonProps {
   width?: DimensionValue;
-  height: number;
+  height?: number;
   radius?: number;
+  style?: ViewStyle;
+  /** Further skeletons, which show darker on this one. */
+  children?: ReactNode;
 }
 
-export function Skeleton({ width, height, radius = radii.card }: SkeletonProps): ReactElement {
+export function Skeleton({
+  width,
+  height,
+  radius = radii.card,
+  style,
+  children,
+}: SkeletonProps): ReactElement {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
+  return (
+    <View style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, style]}>
+      {children}
+    </View>
+  );
 }
 
 /** Pulses its skeletons together and presents them to screen readers as one "Loading". */
@@ -90,9 +103,23 @@ export function SkeletonCard({ height, children }: SkeletonCardProps): ReactElem
   );
 }
 
+/** A small card: a disc, then two lines at the bottom. */
+export function SkeletonTile({ height }: { height: number }): ReactElement {
+  return (
+    <Panel padded style={[styles.card, { height }]}>
+      <Skeleton width={32} height={32} radius={radii.pill} />
+      <View style={styles.tileLines}>
+        <Skeleton width="70%" height={14} />
+        <Skeleton width="50%" height={12} />
+      </View>
+    </Panel>
+  );
+}
+
 const styles = StyleSheet.create({
   group: { gap: spacing.lg },
   card: { justifyContent: 'space-between' },
   cardHeader: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  tileLines: { gap: spacing.sm },
   lines: { flex: 1, gap: spacing.sm },
 });

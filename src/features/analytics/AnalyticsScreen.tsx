@@ -2,32 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useGetAnalyticsQuery } from '@/api';
-import {
-  EmptyCard,
-  LockedFeature,
-  QueryState,
-  Screen,
-  Section,
-  Skeleton,
-  SkeletonCard,
-  SkeletonRows,
-} from '@/components';
+import { EmptyCard, LockedFeature, QueryState, Screen, Section } from '@/components';
 import { VehicleScope, type VehicleScreenProps } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 
+import { AnalyticsSkeleton } from './AnalyticsSkeleton';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { DayChart } from './DayChart';
 import { TotalsCard } from './TotalsCard';
-
-function AnalyticsSkeleton(): ReactElement {
-  return (
-    <>
-      <SkeletonCard height={124} />
-      <Skeleton height={280} />
-      <SkeletonRows count={2} leadingSize={36} />
-    </>
-  );
-}
 
 function VehicleAnalytics({ vehicle, frame }: VehicleScreenProps): ReactElement {
   const { t } = useTranslation();

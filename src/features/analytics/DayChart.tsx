@@ -7,7 +7,7 @@ import { haptics, Panel, Text } from '@/components';
 import { useTranslation } from '@/locales';
 import { radii, spacing, useTheme } from '@/theme';
 
-const PLOT_HEIGHT = 140;
+export const PLOT_HEIGHT = 140;
 const AXIS_LINE_HEIGHT = 16;
 const MIN_BAR_HEIGHT = 3;
 // Alerts are drawn over scans, since nearly every alert follows one.

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, EmptyCard, Screen, Skeleton, SkeletonGroup } from '@/components';
+import { Button, EmptyCard, Screen } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { CodeEntry } from './CodeEntry';
@@ -33,7 +33,8 @@ export function LinkStickerScreen(): ReactElement {
   }
   return (
     <Screen title={t('linkSticker.title')}>
-      {state ? (
+      {/* The permission is read from the device, too quickly for a skeleton. */}
+      {state && (
         <EmptyCard
           icon="qrcode-scan"
           colour="orange"
@@ -52,10 +53,6 @@ export function LinkStickerScreen(): ReactElement {
             onPress={startTyping}
           />
         </EmptyCard>
-      ) : (
-        <SkeletonGroup>
-          <Skeleton height={480} />
-        </SkeletonGroup>
       )}
     </Screen>
   );

@@ -1,4 +1,4 @@
 export { PushPermissionBanner } from './PushPermissionBanner';
 export { PushSession } from './PushSession';
 export { SirenWarning } from './SirenWarning';
-export { TestAlertRow } from './TestAlertRow';
+export { TestAlertButton, TestAlertRow } from './TestAlert';

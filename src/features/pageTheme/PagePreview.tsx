@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/services';
 import { radii, useTheme } from '@/theme';
 
-const PAGE_WIDTH = 390;
+export const PAGE_WIDTH = 390;
 
 interface PagePreviewProps {
   html: string;

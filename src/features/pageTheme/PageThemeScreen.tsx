@@ -9,7 +9,6 @@ import {
   QueryState,
   Screen,
   Section,
-  Skeleton,
   SkeletonRows,
   useOptimisticData,
 } from '@/components';
@@ -17,14 +16,14 @@ import { VehicleScope, type VehicleScreenProps } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 import { radii, useTheme } from '@/theme';
 
-import { ThemePreviews } from './ThemePreviews';
+import { ThemePreviews, ThemePreviewsSkeleton } from './ThemePreviews';
 
 const SWATCH_SIZE = 32;
 
 function ThemeSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={298} />
+      <ThemePreviewsSkeleton />
       <SkeletonRows count={6} leadingSize={SWATCH_SIZE} />
     </>
   );

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PageTheme } from '@/api';
-import { Panel, ScalePressable, Sheet, Text } from '@/components';
+import { Panel, ScalePressable, Sheet, Skeleton, Text } from '@/components';
 import { useTranslation } from '@/locales';
-import { motion, spacing } from '@/theme';
+import { motion, radii, spacing } from '@/theme';
 
-import { PagePreview } from './PagePreview';
+import { PAGE_WIDTH, PagePreview } from './PagePreview';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const THUMBNAIL_PAGE_HEIGHT = 660;
@@ -55,7 +55,30 @@ export function ThemePreviews({ theme }: { theme: PageTheme }): ReactElement {
   );
 }
 
+export function ThemePreviewsSkeleton(): ReactElement {
+  return (
+    <Panel padded style={styles.previews}>
+      {COLOR_SCHEMES.map((scheme) => (
+        <View key={scheme} style={styles.preview}>
+          <Skeleton width="100%" style={styles.skeletonPage}>
+            <Skeleton height={40} radius={radii.tile} />
+            <Skeleton radius={radii.tile} style={styles.skeletonBody} />
+            <Skeleton height={18} />
+          </Skeleton>
+          <Skeleton width={44} height={14} />
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
 const styles = StyleSheet.create({
   previews: { flexDirection: 'row', justifyContent: 'space-evenly', paddingBottom: spacing.md },
   preview: { flex: 1, maxWidth: 136, alignItems: 'center', gap: spacing.sm },
+  skeletonPage: {
+    aspectRatio: PAGE_WIDTH / THUMBNAIL_PAGE_HEIGHT,
+    gap: spacing.sm,
+    padding: spacing.sm,
+  },
+  skeletonBody: { flex: 1 },
 });

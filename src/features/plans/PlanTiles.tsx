@@ -9,7 +9,7 @@ import {
   Icon,
   IconDisc,
   ScalePressable,
-  Skeleton,
+  SkeletonTile,
   Text,
 } from '@/components';
 import { useTranslation } from '@/locales';
@@ -117,7 +117,7 @@ export function PlanTilesSkeleton(): ReactElement {
     <View style={styles.grid}>
       {Object.keys(PLAN_STYLES).map((tier) => (
         <View key={tier} style={[styles.cell, { borderColor: colors.background }]}>
-          <Skeleton height={TILE_HEIGHT} />
+          <SkeletonTile height={TILE_HEIGHT} />
         </View>
       ))}
     </View>

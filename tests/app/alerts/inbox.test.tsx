@@ -49,6 +49,25 @@ test('an account without alerts sees the empty state', async () => {
   expect(await screen.findByText('No alerts yet')).toBeOnTheScreen();
 });
 
+test('the empty inbox of an account without vehicles leads to the vehicle form', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/alerts' });
+
+  await press('Add vehicle');
+
+  expect(await screen.findByLabelText('Nickname')).toBeOnTheScreen();
+});
+
+test('the empty inbox of an owner sends a test alert', async () => {
+  const account = await server.createAccount();
+  await account.addVehicle();
+  await renderApp({ account, path: '/alerts' });
+
+  await press('Send a test alert');
+  await press(/^Normal alert/);
+
+  expect(await screen.findByText('This is a test. Nobody scanned the code.')).toBeOnTheScreen();
+});
+
 test('lists the newest alert first under its day', async () => {
   await renderApp(await createTwoVehicleInbox());
 

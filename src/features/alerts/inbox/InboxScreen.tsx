@@ -6,7 +6,6 @@ import { type ListRenderItemInfo, View } from 'react-native';
 import { type Alert, type AlertFilter, getErrorMessage } from '@/api';
 import {
   Banner,
-  EmptyCard,
   ListScreen,
   PanelSlice,
   SectionTitle,
@@ -17,6 +16,7 @@ import {
 import { PushPermissionBanner } from '@/features/notifications';
 import { useTranslation } from '@/locales';
 
+import { EmptyInbox } from './EmptyInbox';
 import { InboxFilters } from './InboxFilters';
 import { useInbox } from './useInbox';
 import { AlertRow } from '../common/AlertRow';
@@ -88,12 +88,7 @@ export function InboxScreen(): ReactElement {
             }}
           />
         ) : (
-          <EmptyCard
-            icon="bell-check-outline"
-            colour="green"
-            title={t('alerts.inbox.empty.title')}
-            message={t('alerts.inbox.empty.message')}
-          />
+          <EmptyInbox />
         )
       }
     />

@@ -7,7 +7,7 @@ import {
   Icon,
   type IconName,
   ScalePressable,
-  SkeletonCard,
+  SkeletonTile,
   Text,
 } from '@/components';
 import { useTranslation } from '@/locales';
@@ -52,10 +52,10 @@ export function SummarySkeleton(): ReactElement {
   return (
     <View style={styles.cards}>
       <View style={styles.cell}>
-        <SkeletonCard height={CARD_HEIGHT} />
+        <SkeletonTile height={CARD_HEIGHT} />
       </View>
       <View style={styles.cell}>
-        <SkeletonCard height={CARD_HEIGHT} />
+        <SkeletonTile height={CARD_HEIGHT} />
       </View>
     </View>
   );

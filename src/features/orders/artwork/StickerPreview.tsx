@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Skeleton } from '@/components';
 import { useTranslation } from '@/locales';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { StickerArtwork, type StickerArtworkProps } from './StickerArtwork';
 
-export const PREVIEW_HEIGHT = 232;
+const PREVIEW_HEIGHT = 232;
 
 interface StickerPreviewProps extends StickerArtworkProps {
   /** The label's text, for screen readers. */
@@ -39,6 +40,25 @@ export function StickerPreview({
   );
 }
 
+export function StickerPreviewSkeleton(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.stage, { height: PREVIEW_HEIGHT, backgroundColor: colors.fill }]}>
+      <Skeleton width={160} style={styles.skeletonSticker}>
+        <Skeleton width={104} height={14} />
+        <Skeleton width={104} height={104} radius={radii.tile} />
+        <Skeleton width={72} height={10} />
+      </Skeleton>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   stage: { padding: spacing.lg, borderRadius: radii.card },
+  skeletonSticker: {
+    flex: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
 });

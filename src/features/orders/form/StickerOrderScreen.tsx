@@ -16,13 +16,13 @@ import { radii } from '@/theme';
 
 import { OrderForm } from './OrderForm';
 import { orderApi } from '../api';
-import { PREVIEW_HEIGHT } from '../artwork/StickerPreview';
+import { StickerPreviewSkeleton } from '../artwork/StickerPreview';
 import { LockedOrders } from '../LockedOrders';
 
 function DesignSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={PREVIEW_HEIGHT} />
+      <StickerPreviewSkeleton />
       <Skeleton width={150} height={14} />
       <ChipRow>
         {[0, 1, 2, 3].map((index) => (

@@ -12,14 +12,13 @@ import {
   Screen,
   Section,
   showResultToast,
-  Skeleton,
   SkeletonRows,
 } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { ShipmentTimeline } from './ShipmentTimeline';
 import { orderApi } from '../api';
-import { PREVIEW_HEIGHT, StickerPreview } from '../artwork/StickerPreview';
+import { StickerPreview, StickerPreviewSkeleton } from '../artwork/StickerPreview';
 
 function ChangeRows({ orderId }: { orderId: string }): ReactElement {
   const { t } = useTranslation();
@@ -119,7 +118,7 @@ export function OrderDetailScreen(): ReactElement {
         query={query}
         skeleton={
           <>
-            <Skeleton height={PREVIEW_HEIGHT} />
+            <StickerPreviewSkeleton />
             <SkeletonRows count={3} leadingSize={22} />
           </>
         }

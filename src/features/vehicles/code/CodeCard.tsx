@@ -10,6 +10,7 @@ import {
   showToast,
   Skeleton,
   SkeletonCard,
+  SkeletonRows,
   Text,
 } from '@/components';
 import { useTranslation } from '@/locales';
@@ -21,7 +22,6 @@ import { VehicleCardFrame } from '../common/VehicleCard';
 const CARD_HEIGHT = 336;
 const QR_SIZE = 208;
 
-/** The card and the button below it. */
 export function CodeSkeleton(): ReactElement {
   return (
     <>
@@ -32,6 +32,7 @@ export function CodeSkeleton(): ReactElement {
         </View>
       </SkeletonCard>
       <Skeleton height={sizes.button} radius={radii.pill} />
+      <SkeletonRows count={3} leadingSize={22} />
     </>
   );
 }

@@ -90,12 +90,13 @@ export function VehicleCard({ vehicle, hasMenu }: VehicleCardProps): ReactElemen
   const { plate, qrUrl, active } = vehicle;
   const unreadLabel = getUnreadLabel(t, vehicle);
   return (
-    <VehicleCardFrame vehicle={vehicle} hasMenu={hasMenu}>
+    <VehicleCardFrame
+      vehicle={vehicle}
+      hasMenu={hasMenu}
+      accessory={unreadLabel && <Badge tone="onCardAlert" icon="bell" label={unreadLabel} />}
+    >
       <View style={styles.footer}>
         <View style={[styles.grow, styles.details]}>
-          {unreadLabel && (
-            <Badge tone="onCardAlert" icon="bell" label={unreadLabel} style={styles.badge} />
-          )}
           {plate ? <Text variant="code">{plate}</Text> : null}
           <View style={styles.status}>
             <Icon
@@ -122,12 +123,18 @@ export function VehicleCard({ vehicle, hasMenu }: VehicleCardProps): ReactElemen
 const styles = StyleSheet.create({
   card: { minHeight: VEHICLE_CARD_HEIGHT, justifyContent: 'space-between' },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: spacing.xs,
+  },
   menuSpace: { width: spacing.xl },
   grow: { flexGrow: 1, flexShrink: 1 },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   details: { gap: 2 },
-  badge: { alignSelf: 'flex-start', marginBottom: 6 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   emptyTile: {
     width: QR_TILE_SIZE,

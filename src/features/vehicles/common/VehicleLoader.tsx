@@ -2,14 +2,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { getErrorCode, type Vehicle } from '@/api';
-import { QueryState, Screen, SkeletonRows, StatusMessage } from '@/components';
+import { QueryState, Screen, StatusMessage } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { useVehicle } from './vehicleQueries';
 
 interface VehicleLoaderProps {
   title: string;
-  /** Stands in for the screen's card. */
   skeleton: ReactElement;
   children: (vehicle: Vehicle, refetch: () => unknown) => ReactElement;
 }
@@ -33,15 +32,7 @@ export function VehicleLoader({ title, skeleton, children }: VehicleLoaderProps)
           action={{ label: t('vehicles.missing.action'), onPress: () => router.dismissTo('/') }}
         />
       ) : (
-        <QueryState
-          query={query}
-          skeleton={
-            <>
-              {skeleton}
-              <SkeletonRows count={3} leadingSize={22} />
-            </>
-          }
-        >
+        <QueryState query={query} skeleton={skeleton}>
           {() => null}
         </QueryState>
       )}

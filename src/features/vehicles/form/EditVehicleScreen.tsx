@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useUpdateVehicleMutation } from '@/api';
-import { navigateBack, showToast } from '@/components';
+import { navigateBack, showToast, SkeletonRows } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { VehicleForm } from './VehicleForm';
@@ -14,7 +14,15 @@ export function EditVehicleScreen(): ReactElement {
   const [updateVehicle] = useUpdateVehicleMutation();
   const title = t('vehicles.edit');
   return (
-    <VehicleLoader title={title} skeleton={<VehicleCardSkeleton />}>
+    <VehicleLoader
+      title={title}
+      skeleton={
+        <>
+          <VehicleCardSkeleton />
+          <SkeletonRows count={3} leadingSize={0} />
+        </>
+      }
+    >
       {(vehicle) =>
         vehicle.canManage ? (
           <VehicleForm

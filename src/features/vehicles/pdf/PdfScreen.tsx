@@ -2,10 +2,10 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Vehicle } from '@/api';
-import { Button, Screen, showToast, Skeleton, Text } from '@/components';
+import { Button, Panel, Screen, showToast, Skeleton, Text } from '@/components';
 import { useTranslation } from '@/locales';
 import { useServices } from '@/services';
-import { fixedColors, radii, shadows } from '@/theme';
+import { fixedColors, radii, shadows, spacing } from '@/theme';
 
 import { A4_ASPECT_RATIO, createCardsHtml } from './createCardsHtml';
 import { formatShortCode } from '../common/formatShortCode';
@@ -60,13 +60,26 @@ function PdfPreview({ vehicle }: { vehicle: Vehicle }): ReactElement {
   );
 }
 
+function PageSkeleton(): ReactElement {
+  return (
+    <Panel style={styles.skeletonPage}>
+      <Skeleton width="55%" height={14} />
+      <Skeleton width="85%" height={8} />
+      {[2, 3].map((cardCount) => (
+        <View key={cardCount} style={[styles.skeletonRow, { flex: 6 / cardCount }]}>
+          {Array.from({ length: cardCount }, (_, index) => (
+            <Skeleton key={index} radius={radii.tile} style={styles.skeletonCard} />
+          ))}
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
 export function PdfScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <VehicleLoader
-      title={t('vehicles.pdf.title')}
-      skeleton={<Skeleton height={480} radius={radii.tile} />}
-    >
+    <VehicleLoader title={t('vehicles.pdf.title')} skeleton={<PageSkeleton />}>
       {(vehicle) => <PdfPreview vehicle={vehicle} />}
     </VehicleLoader>
   );
@@ -83,4 +96,12 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   viewer: { flex: 1, borderRadius: radii.tile, overflow: 'hidden' },
+  skeletonPage: {
+    aspectRatio: A4_ASPECT_RATIO,
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radii.tile,
+  },
+  skeletonRow: { flexDirection: 'row', gap: spacing.md },
+  skeletonCard: { flex: 1 },
 });

@@ -2,12 +2,25 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { getErrorMessage, useSendTestAlertMutation } from '@/api';
-import { ActionSheet, LinkRow, showToast } from '@/components';
+import { ActionSheet, Button, LinkRow, showToast } from '@/components';
 import { useVehicleList, VehiclePickerSheet } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 
-/** Without `vehicleId` it asks for the vehicle, unless the account has only one. */
-export function TestAlertRow({ vehicleId }: { vehicleId?: string }): ReactElement | null {
+interface TestAlertProps {
+  /** Without it the user is asked for the vehicle, unless the account has only one. */
+  vehicleId?: string;
+  Trigger: typeof LinkRow | typeof Button;
+}
+
+export function TestAlertRow({ vehicleId }: Pick<TestAlertProps, 'vehicleId'>): ReactElement {
+  return <TestAlert vehicleId={vehicleId} Trigger={LinkRow} />;
+}
+
+export function TestAlertButton(): ReactElement {
+  return <TestAlert Trigger={Button} />;
+}
+
+function TestAlert({ vehicleId, Trigger }: TestAlertProps): ReactElement | null {
   const { t } = useTranslation();
   const ownVehicles = useVehicleList().vehicles.filter((vehicle) => vehicle.canManage);
   const [isPickingVehicle, setIsPickingVehicle] = useState(false);
@@ -32,7 +45,7 @@ export function TestAlertRow({ vehicleId }: { vehicleId?: string }): ReactElemen
   if (!vehicleId && ownVehicles.length === 0) return null;
   return (
     <>
-      <LinkRow
+      <Trigger
         icon="bell-check-outline"
         label={t('notifications.test.action')}
         loading={isLoading}
