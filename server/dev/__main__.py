@@ -12,11 +12,17 @@ import uvicorn
 from sqlalchemy import make_url
 
 from dev.app import create_dev_app, create_dev_settings
-from dev.database import create_temporary_database, get_database_url, prepare_database
+from dev.database import (
+    DevDatabaseSettings,
+    create_temporary_database,
+    get_database_url,
+    prepare_database,
+)
 from dev.seed import seed_database
 from dev.seed.summary import summarize_seed
 from dev.services import create_dev_services
 from kerbnote.core.clock import SystemClock
+from kerbnote.core.command_errors import check_settings
 from kerbnote.core.runtime import Runtime
 from kerbnote.observability.logs import configure_logging
 from kerbnote.serving import KEEP_ALIVE_SECONDS
@@ -39,6 +45,7 @@ def run_dev_server(
     configure_logging("WARNING")
     # uvicorn raises the signal again after its shutdown; exiting normally lets the cleanup run.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
+    check_settings(DevDatabaseSettings)
     database_url = get_database_url()
     with ExitStack() as cleanup:
         try:

@@ -14,6 +14,7 @@ from kerbnote.core.settings import Settings
 def create_dev_settings(*, database_url: str, public_url: str, **overrides: Any) -> Settings:
     defaults: dict[str, Any] = {
         "secret_key": "a-secret-key-for-development-only",
+        "smtp_sender": "mail@example.com",
         "fulfilment_email": "fulfilment@example.com",
         "database_pool_size": 5,
         # Test suites create hundreds of accounts from one address.

@@ -1,21 +1,26 @@
 """Creates and drops databases on the PostgreSQL server that `DATABASE_URL` names."""
 
 import asyncio
-import os
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
 
 import asyncpg
+from pydantic_settings import SettingsConfigDict
 from sqlalchemy import make_url
 
+from kerbnote.core.settings import DatabaseSettings
 from kerbnote.migrations import upgrade_database
 
-DEFAULT_DATABASE_URL = "postgresql://127.0.0.1/kerbnote_dev"
+
+class DevDatabaseSettings(DatabaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = "postgresql://127.0.0.1/kerbnote_dev"
 
 
 def get_database_url() -> str:
-    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    return DevDatabaseSettings().database_url
 
 
 def prepare_database(database_url: str) -> None:

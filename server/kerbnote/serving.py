@@ -2,15 +2,15 @@
 
 import asyncio
 import gc
-import os
 import signal
 from types import FrameType
 
 import uvicorn
 from fastapi import FastAPI
-from pydantic_settings import BaseSettings
 
-from kerbnote.billing.stores.settings import AppStoreSettings, GooglePlaySettings
+from kerbnote.billing.stores.settings import (
+    list_enabled_store_settings,
+)
 from kerbnote.core.command_errors import check_settings, exit_with_error
 from kerbnote.core.settings import Settings
 from kerbnote.mail.smtp import SmtpSettings
@@ -78,12 +78,9 @@ def create_worker_app() -> FastAPI:
 
 def _check_configuration() -> None:
     """Fail in the parent process, which would otherwise restart a failing worker for ever."""
-    store_settings: dict[str, type[BaseSettings]] = {
-        "APP_STORE_KEY_PATH": AppStoreSettings,
-        "GOOGLE_PLAY_SERVICE_ACCOUNT_PATH": GooglePlaySettings,
-    }
-    enabled_stores = [item for name, item in store_settings.items() if os.environ.get(name)]
-    check_settings(Settings, SmtpSettings, ApnsSettings, FcmSettings, *enabled_stores)
+    check_settings(
+        Settings, SmtpSettings, ApnsSettings, FcmSettings, *list_enabled_store_settings()
+    )
     try:
         create_production_app()
     except (OSError, ValueError) as error:

@@ -22,17 +22,17 @@ def find_free_port():
         return listener.getsockname()[1]
 
 
-def start_command(environment, *arguments):
+def start_command(environment, *arguments, module="kerbnote"):
     return asyncio.create_subprocess_exec(
-        *(sys.executable, "-m", "kerbnote", *arguments),
+        *(sys.executable, "-m", module, *arguments),
         env=BASE_ENVIRONMENT | environment,
         stdout=asyncio.subprocess.PIPE,
         stderr=asyncio.subprocess.PIPE,
     )
 
 
-async def run_command(environment, *arguments):
-    process = await start_command(environment, *arguments)
+async def run_command(environment, *arguments, **options):
+    process = await start_command(environment, *arguments, **options)
     _, error_output = await process.communicate()
     return process.returncode, error_output.decode()
 
@@ -73,7 +73,30 @@ async def test_serve_names_every_missing_setting_in_one_line():
     assert result == (
         1,
         "Error: missing or invalid settings: DATABASE_URL, SECRET_KEY (Value should have at least "
-        "32 items after validation, not 9), PUBLIC_URL, FULFILMENT_EMAIL, SMTP_HOST, SMTP_SENDER\n",
+        "32 items after validation, not 9), PUBLIC_URL, SMTP_SENDER, SMTP_HOST\n",
+    )
+
+
+async def test_serve_names_the_missing_settings_of_a_store_with_a_key(environment, tmp_path):
+    key_path = tmp_path / "key.p8"
+    key_path.touch()
+
+    result = await run_command(environment | {"APP_STORE_KEY_PATH": str(key_path)}, "serve")
+
+    assert result == (
+        1,
+        "Error: missing or invalid settings: APP_STORE_KEY_ID, APP_STORE_ISSUER_ID\n",
+    )
+
+
+@pytest.mark.parametrize("database_url", ["127.0.0.1/kerbnote", "postgresql://127.0.0.1:x/name"])
+async def test_dev_server_reports_a_malformed_database_url_in_one_line(database_url):
+    result = await run_command({"DATABASE_URL": database_url}, module="dev")
+
+    assert result == (
+        1,
+        "Error: missing or invalid settings: "
+        "DATABASE_URL (Value should have the form postgresql://user@host/name)\n",
     )
 
 

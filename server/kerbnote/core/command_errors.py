@@ -28,7 +28,7 @@ def check_settings(*settings_classes: type[BaseSettings]) -> None:
                 name = f"{prefix}{item['loc'][0]}".upper() if item["loc"] else f"{prefix}*"
                 problems.append(name if item["type"] == "missing" else f"{name} ({item['msg']})")
     if problems:
-        exit_with_error(f"missing or invalid settings: {', '.join(problems)}")
+        exit_with_error(f"missing or invalid settings: {', '.join(dict.fromkeys(problems))}")
 
 
 @contextmanager

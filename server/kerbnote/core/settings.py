@@ -1,12 +1,27 @@
-from pydantic import AliasChoices, AnyHttpUrl, Field, NameEmail, SecretStr, field_validator
+from contextlib import suppress
+
+from pydantic import AnyHttpUrl, Field, NameEmail, SecretStr, field_validator
+from pydantic_core import PydanticCustomError
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    database_url: str
     database_pool_size: int = Field(default=10, ge=2)
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, value: str) -> str:
+        with suppress(ArgumentError, ValueError):
+            if make_url(value).drivername in ("postgres", "postgresql"):
+                return value
+        raise PydanticCustomError(
+            "database_url", "Value should have the form postgresql://user@host/name"
+        )
 
 
 class Settings(DatabaseSettings):
@@ -22,12 +37,15 @@ class Settings(DatabaseSettings):
     max_long_polls_per_worker: int = Field(default=5000, ge=0)
     signups_per_address_per_hour: int = 60
     signins_per_address_per_hour: int = 300
-    fulfilment_email: NameEmail = Field(
-        validation_alias=AliasChoices("fulfilment_email", "smtp_sender")
-    )
+    smtp_sender: NameEmail
+    fulfilment_email: NameEmail | None = None
     sticker_order_cap: int = Field(default=200, ge=1)
 
     @field_validator("public_url")
     @classmethod
     def normalize_public_url(cls, value: str) -> str:
         return str(AnyHttpUrl(value)).rstrip("/")
+
+    @property
+    def fulfilment_recipient(self) -> str:
+        return (self.fulfilment_email or self.smtp_sender).email

@@ -45,7 +45,7 @@ async def notify_fulfilment(uow: UnitOfWork, order: StickerOrder, notice: Fulfil
     enqueue_mail(
         uow,
         account_id=account_id,
-        recipient=uow.settings.fulfilment_email.email,
+        recipient=uow.settings.fulfilment_recipient,
         subject=subject,
         text=text,
         attachment=attachment,

@@ -1,12 +1,14 @@
-import os
-
 import httpx
 import structlog
 
 from kerbnote.billing.stores.app_store import AppStore
 from kerbnote.billing.stores.base import APP_STORE_PROVIDER, GOOGLE_PLAY_PROVIDER, Store
 from kerbnote.billing.stores.google_play import GooglePlay
-from kerbnote.billing.stores.settings import AppStoreSettings, GooglePlaySettings
+from kerbnote.billing.stores.settings import (
+    AppStoreSettings,
+    GooglePlaySettings,
+    list_enabled_store_settings,
+)
 from kerbnote.core.clock import Clock
 
 REQUEST_TIMEOUT_SECONDS = 10
@@ -17,11 +19,12 @@ logger = structlog.get_logger()
 def create_stores(clock: Clock) -> dict[str, Store]:
     """Return the stores whose key file is configured, keyed by `billingProvider`."""
     stores: dict[str, Store] = {}
-    if os.environ.get("APP_STORE_KEY_PATH"):
+    enabled_settings = list_enabled_store_settings()
+    if AppStoreSettings in enabled_settings:
         stores[APP_STORE_PROVIDER] = AppStore(
             settings=AppStoreSettings(), http_client=_create_http_client(), clock=clock
         )
-    if os.environ.get("GOOGLE_PLAY_SERVICE_ACCOUNT_PATH"):
+    if GooglePlaySettings in enabled_settings:
         stores[GOOGLE_PLAY_PROVIDER] = GooglePlay(
             settings=GooglePlaySettings(), http_client=_create_http_client(), clock=clock
         )
