@@ -21,6 +21,7 @@ from kerbnote.core.advisory_lock import acquire_advisory_lock
 from kerbnote.core.errors import ApiError, ErrorCode
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.core.throttle import Throttle, consume_attempt
+from kerbnote.fulfilment.refunds import cancel_refunded_shipments
 from kerbnote.tiers.entitlements import Tier
 from kerbnote.tiers.service import change_tier
 
@@ -85,6 +86,8 @@ async def record_subscription(
     for account in candidates:
         if account.id in (subscription.user_id, *previous_holder_ids):
             await update_tier(uow, account)
+    if state.is_refunded and state.transaction_id:
+        await cancel_refunded_shipments(uow, payment_id=state.transaction_id)
     return subscription
 
 

@@ -12,8 +12,7 @@ from kerbnote.orders.models import StickerOrder
 from kerbnote.orders.schemas import StickerDesign
 from kerbnote.orders.vehicle_changes import cancel_orders
 from kerbnote.shipping.addresses import erase_last_address, find_last_address
-from kerbnote.shipping.lifecycle import mark_cancelled
-from kerbnote.shipping.models import UNSHIPPED_STATUSES
+from kerbnote.shipping.lifecycle import lock_unshipped, mark_cancelled
 from kerbnote.shipping.schemas import Address, CancellationReason, Shipment
 
 
@@ -57,12 +56,7 @@ async def erase_fulfilment_data(uow: UnitOfWork, user: User) -> None:
     reason = CancellationReason.ACCOUNT_DELETED
     await uow.session.execute(delete(GiftPreferences).filter_by(user_id=user.id))
     await cancel_orders(uow, StickerOrder.user_id == user.id, reason)
-    gifts = await uow.session.scalars(
-        select(GiftShipment)
-        .where(GiftShipment.user_id == user.id, GiftShipment.status.in_(UNSHIPPED_STATUSES))
-        .with_for_update()
-    )
-    for gift in gifts:
+    for gift in await lock_unshipped(uow, GiftShipment, GiftShipment.user_id == user.id):
         await mark_cancelled(uow, gift, reason)
 
     erased_values = {"address": None, "tracking_number": None}

@@ -1,17 +1,14 @@
 """The operator's view of orders and gifts."""
 
 from collections.abc import Sequence
-from typing import TypeVar
 
 from sqlalchemy import select
 
 from kerbnote.core.errors import ApiError, ErrorCode
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.shipping import lifecycle
-from kerbnote.shipping.models import Shipment
+from kerbnote.shipping.models import Shipment, ShipmentT
 from kerbnote.shipping.schemas import CancellationReason, ShipmentStatus
-
-ShipmentT = TypeVar("ShipmentT", bound=Shipment)
 
 
 async def list_shipments(

@@ -8,15 +8,15 @@ from kerbnote.codes.models import Code
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.orders.fulfilment import FulfilmentNotice, notify_fulfilment
 from kerbnote.orders.models import StickerOrder
-from kerbnote.shipping.lifecycle import mark_cancelled
+from kerbnote.shipping.lifecycle import lock_unshipped, mark_cancelled
 from kerbnote.shipping.models import UNSHIPPED_STATUSES
 from kerbnote.shipping.schemas import CancellationReason, ShipmentStatus
 
-_IS_UNSHIPPED = StickerOrder.status.in_(UNSHIPPED_STATUSES)
-
 
 async def count_unshipped_orders(uow: UnitOfWork, *, vehicle_id: UUID) -> int:
-    statement = select(func.count()).where(StickerOrder.vehicle_id == vehicle_id, _IS_UNSHIPPED)
+    statement = select(func.count()).where(
+        StickerOrder.vehicle_id == vehicle_id, StickerOrder.status.in_(UNSHIPPED_STATUSES)
+    )
     return (await uow.session.execute(statement)).scalar_one()
 
 
@@ -36,7 +36,9 @@ async def count_shipped_stickers(uow: UnitOfWork, *, vehicle_id: UUID) -> int:
 
 
 async def move_orders_to_code(uow: UnitOfWork, *, code: Code) -> None:
-    for order in await _lock_unshipped_orders(uow, StickerOrder.vehicle_id == code.vehicle_id):
+    for order in await lock_unshipped(
+        uow, StickerOrder, StickerOrder.vehicle_id == code.vehicle_id
+    ):
         order.code = code
         await notify_fulfilment(uow, order, FulfilmentNotice.NEW_CODE)
 
@@ -51,13 +53,6 @@ async def cancel_orders(
     uow: UnitOfWork, condition: ColumnElement[bool], reason: CancellationReason
 ) -> None:
     """Cancel the unshipped orders that match `condition`."""
-    for order in await _lock_unshipped_orders(uow, condition):
+    for order in await lock_unshipped(uow, StickerOrder, condition):
         await mark_cancelled(uow, order, reason)
         await notify_fulfilment(uow, order, FulfilmentNotice.CANCELLED)
-
-
-async def _lock_unshipped_orders(
-    uow: UnitOfWork, condition: ColumnElement[bool]
-) -> list[StickerOrder]:
-    statement = select(StickerOrder).where(condition, _IS_UNSHIPPED).order_by(StickerOrder.number)
-    return list(await uow.session.scalars(statement.with_for_update()))

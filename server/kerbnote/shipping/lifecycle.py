@@ -1,13 +1,22 @@
 """Status changes of orders and gifts. The caller holds the shipment's row lock."""
 
+from sqlalchemy import ColumnElement, select
+
 from kerbnote.accounts.models import User
 from kerbnote.core.errors import ApiError, ErrorCode
 from kerbnote.core.i18n import translate
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.mail.outbox import enqueue_mail
 from kerbnote.shipping.addresses import format_address
-from kerbnote.shipping.models import UNSHIPPED_STATUSES, Shipment
+from kerbnote.shipping.models import UNSHIPPED_STATUSES, Shipment, ShipmentT
 from kerbnote.shipping.schemas import CancellationReason, ShipmentStatus
+
+
+async def lock_unshipped(
+    uow: UnitOfWork, model: type[ShipmentT], condition: ColumnElement[bool]
+) -> list[ShipmentT]:
+    statement = select(model).where(condition, model.status.in_(UNSHIPPED_STATUSES))
+    return list(await uow.session.scalars(statement.order_by(model.number).with_for_update()))
 
 
 def require_status(shipment: Shipment, *allowed_statuses: ShipmentStatus) -> None:
@@ -40,31 +49,33 @@ async def mark_shipped(
         await notify_customer(uow, shipment)
 
 
-async def mark_cancelled(uow: UnitOfWork, shipment: Shipment, reason: CancellationReason) -> None:
+async def mark_cancelled(
+    uow: UnitOfWork, shipment: Shipment, reason: CancellationReason, *, body_name: str | None = None
+) -> None:
+    """`body_name` selects the text of the customer's mail, and defaults to `reason`."""
     if shipment.status is ShipmentStatus.CANCELLED:
         return
     require_status(shipment, *UNSHIPPED_STATUSES)
     shipment.status, shipment.cancelled_at = ShipmentStatus.CANCELLED, uow.now
     shipment.cancellation_reason = reason
     if reason is not CancellationReason.ACCOUNT_DELETED:
-        await notify_customer(uow, shipment)
+        await notify_customer(uow, shipment, body_name or reason)
 
 
-async def notify_customer(uow: UnitOfWork, shipment: Shipment) -> None:
+async def notify_customer(uow: UnitOfWork, shipment: Shipment, body_name: str = "body") -> None:
     """Mail the customer the shipment's current status, and refresh their open apps."""
     user = await uow.session.get_one(User, shipment.user_id)
     if user.deleted_at:
         return
     prefix = f"{shipment.mail_namespace}.{shipment.status}"
-    body_key = f"{prefix}.{shipment.cancellation_reason or 'body'}"
     paragraphs = [
         translate(user.language, "shipping.greeting", name=user.name),
-        translate(user.language, body_key, number=shipment.number),
+        translate(user.language, f"{prefix}.{body_name}", number=shipment.number),
     ]
     if shipment.tracking_number:
         tracking = " ".join(filter(None, (shipment.carrier, shipment.tracking_number)))
         paragraphs.append(translate(user.language, "shipping.tracking", tracking=tracking))
-    if shipment.status is not ShipmentStatus.CANCELLED:
+    if shipment.address and shipment.status is not ShipmentStatus.CANCELLED:
         address = format_address(shipment.address, user.language)
         paragraphs.append(translate(user.language, "shipping.address", address=address))
     enqueue_mail(

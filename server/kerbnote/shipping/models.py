@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Any, ClassVar
+from typing import Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
 
 from sqlalchemy import Dialect, ForeignKey, Identity, TypeDecorator
@@ -47,6 +47,9 @@ class Shipment(Base):
     cancellation_reason: Mapped[CancellationReason | None]
     carrier: Mapped[str | None]
     tracking_number: Mapped[str | None]
+
+
+ShipmentT = TypeVar("ShipmentT", bound=Shipment)
 
 
 class LastAddress(Base):

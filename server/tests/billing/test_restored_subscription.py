@@ -16,6 +16,8 @@ async def new_account(harness, production_stores, google_play, owner, vehicle):
     [gift] = (await owner.patch_json("/gift", address=ADDRESS))["shipments"]
     await mark_shipment(harness, gift, "shipped", GiftShipment)
     await owner.request_json("DELETE", "/account")
+    # The job cancels the subscription and deletes its row.
+    await harness.advance_clock(minutes=1)
     account = await harness.create_account()
     await verify_receipt(account, "google_play", "token")
     return account

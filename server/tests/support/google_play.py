@@ -4,7 +4,7 @@ from starlette.routing import Route
 
 from tests.support.google_oauth import FakeGoogleOAuth
 
-PURCHASES_PATH = "/androidpublisher/v3/applications/app.kerbnote/purchases"
+APPLICATION_PATH = "/androidpublisher/v3/applications/app.kerbnote"
 
 
 def create_line_item(product_id, expires_at, *, order_id="GPA.1000-0001", **fields):
@@ -18,16 +18,18 @@ def create_line_item(product_id, expires_at, *, order_id="GPA.1000-0001", **fiel
 
 
 class FakeGooglePlay:
-    """The subscription methods of the Google Play Developer API, and its token endpoint."""
+    """The Google Play Developer API's subscription and order methods, and its token endpoint."""
 
     def __init__(self):
         self.oauth = FakeGoogleOAuth(scope="https://www.googleapis.com/auth/androidpublisher")
         self.purchases = {}
+        self.order_states = {}
         self.error_status_code = None
         self.read_count = 0
         self.app = Starlette(
             routes=[
                 self.oauth.route,
+                Route(f"{APPLICATION_PATH}/orders/{{order_id}}", self._get_order),
                 self._create_route("GET", "subscriptionsv2/tokens/{token}", self._get),
                 self._create_route("POST", "subscriptionsv2/tokens/{token}:cancel", self._cancel),
                 self._create_route(
@@ -60,6 +62,7 @@ class FakeGooglePlay:
             "lineItems": [create_line_item(product_id, expires_at, order_id=order_id)],
             **fields,
         }
+        self.order_states.setdefault(order_id, "PROCESSED")
         if account_id is not None:
             identifiers = {"obfuscatedExternalAccountId": account_id}
             self.purchases[token]["externalAccountIdentifiers"] = identifiers
@@ -74,11 +77,19 @@ class FakeGooglePlay:
                 return JSONResponse({"error": {"code": status_code}}, status_code)
             return await handler(request, purchase)
 
-        return Route(f"{PURCHASES_PATH}/{path}", handle_request, methods=[method])
+        return Route(f"{APPLICATION_PATH}/purchases/{path}", handle_request, methods=[method])
 
     async def _get(self, request, purchase):
         self.read_count += 1
         return JSONResponse(purchase)
+
+    async def _get_order(self, request):
+        order_id = request.path_params["order_id"]
+        if not self.oauth.is_authorized(request):
+            return JSONResponse({"error": {"code": 401}}, 401)
+        if order_id not in self.order_states:
+            return JSONResponse({"error": {"code": 404}}, 404)
+        return JSONResponse({"orderId": order_id, "state": self.order_states[order_id]})
 
     async def _acknowledge(self, request, purchase):
         purchase["acknowledgementState"] = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"

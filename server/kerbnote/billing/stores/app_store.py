@@ -23,12 +23,13 @@ TOKEN_LIFETIME = timedelta(minutes=5)
 TRANSACTION_ID_PATTERN = re.compile(r"[0-9]{1,32}")
 # Invalid transaction ID (two codes), account not found, transaction ID not found (two codes).
 UNKNOWN_TRANSACTION_ERROR_CODES = {4000006, 4000008, 4040001, 4040005, 4040010}
+REVOKED_STATUS = 5
 STATUSES = {
     1: SubscriptionStatus.ACTIVE,
     2: SubscriptionStatus.EXPIRED,
     3: SubscriptionStatus.ON_HOLD,
     4: SubscriptionStatus.GRACE_PERIOD,
-    5: SubscriptionStatus.EXPIRED,
+    REVOKED_STATUS: SubscriptionStatus.EXPIRED,
 }
 
 
@@ -170,4 +171,5 @@ def _convert_subscription(item: _LastTransaction) -> StoreSubscription:
         ),
         renewal_product_id=renewal.auto_renew_product_id if renewal.auto_renew_status else None,
         purchaser_id=transaction.app_account_token,
+        is_refunded=item.status == REVOKED_STATUS,
     )

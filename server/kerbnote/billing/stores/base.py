@@ -44,6 +44,8 @@ class StoreSubscription:
     purchaser_id: UUID | None = None
     replaced_subscription_id: str | None = None
     needs_acknowledgement: bool = False
+    # The subscription has ended, and the payment `transaction_id` was returned.
+    is_refunded: bool = False
 
 
 class InvalidReceiptError(Exception):

@@ -1,10 +1,12 @@
 """The Google Play Developer API. A receipt is the purchase token."""
 
 import re
+from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
 import httpx
+import structlog
 from pydantic import ValidationError
 
 from kerbnote.billing.stores.base import (
@@ -28,6 +30,7 @@ OAUTH_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 PURCHASE_TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-][A-Za-z0-9._-]*")
 # 410 is a subscription that expired more than 60 days ago.
 UNKNOWN_TOKEN_STATUS_CODES = {400, 404, 410}
+REFUNDED_ORDER_STATES = {"PENDING_REFUND", "REFUNDED"}
 STATUSES = {
     "SUBSCRIPTION_STATE_PENDING": SubscriptionStatus.PENDING,
     "SUBSCRIPTION_STATE_ACTIVE": SubscriptionStatus.ACTIVE,
@@ -39,6 +42,9 @@ STATUSES = {
     "SUBSCRIPTION_STATE_EXPIRED": SubscriptionStatus.EXPIRED,
     "SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED": SubscriptionStatus.EXPIRED,
 }
+
+
+logger = structlog.get_logger()
 
 
 class _AutoRenewingPlan(StoreModel):
@@ -70,6 +76,10 @@ class _Purchase(StoreModel):
     test_purchase: dict[str, object] | None = None
 
 
+class _Order(StoreModel):
+    state: str
+
+
 class GooglePlay:
     def __init__(
         self, *, settings: GooglePlaySettings, http_client: httpx.AsyncClient, clock: Clock
@@ -87,28 +97,41 @@ class GooglePlay:
     async def fetch_subscription(self, receipt: str, *, user_id: UUID | None) -> StoreSubscription:
         if not PURCHASE_TOKEN_PATTERN.fullmatch(receipt):
             raise InvalidReceiptError("receipt is not a Google Play purchase token")
-        response = await self._send_request("GET", f"subscriptionsv2/tokens/{receipt}")
+        response = await self._send_request("GET", f"purchases/subscriptionsv2/tokens/{receipt}")
         try:
             purchase = _Purchase.model_validate_json(response.content)
         except ValidationError as error:
             raise StoreUnavailableError("Google Play returned an unexpected body") from error
         if purchase.test_purchase is not None and not self._settings.accept_test_purchases:
             raise InvalidReceiptError("receipt is a test purchase and accept_test_purchases=false")
-        return _convert_subscription(purchase, purchase_token=receipt, now=self._clock.now())
+        state = _convert_subscription(purchase, purchase_token=receipt, now=self._clock.now())
+        # A revoked subscription is reported as expired; only its order shows the refund.
+        if state.status is SubscriptionStatus.EXPIRED and state.transaction_id:
+            return replace(state, is_refunded=await self._is_order_refunded(state.transaction_id))
+        return state
 
     async def acknowledge_subscription(self, subscription: StoreSubscription) -> None:
         path = f"subscriptions/{subscription.product_id}/tokens/{subscription.subscription_id}"
-        await self._send_request("POST", f"{path}:acknowledge", body={})
+        await self._send_request("POST", f"purchases/{path}:acknowledge", body={})
 
     async def cancel_subscription(self, receipt: str) -> None:
         await self._send_request(
             "POST",
-            f"subscriptionsv2/tokens/{receipt}:cancel",
+            f"purchases/subscriptionsv2/tokens/{receipt}:cancel",
             body={"cancellationContext": {"cancellationType": "USER_REQUESTED_STOP_RENEWALS"}},
         )
 
     async def aclose(self) -> None:
         await self._http_client.aclose()
+
+    async def _is_order_refunded(self, order_id: str) -> bool:
+        """Return False if the order cannot be read, which must not prolong an expired tier."""
+        try:
+            response = await self._send_request("GET", f"orders/{order_id}")
+            return _Order.model_validate_json(response.content).state in REFUNDED_ORDER_STATES
+        except (InvalidReceiptError, StoreUnavailableError, ValidationError) as error:
+            logger.warning("refund_check_failed", error_type=type(error).__name__)
+            return False
 
     async def _send_request(self, method: str, path: str, *, body: object = None) -> httpx.Response:
         application_url = (
@@ -119,7 +142,7 @@ class GooglePlay:
             access_token = await self._token_provider.get_access_token()
             response = await self._http_client.request(
                 method,
-                f"{application_url}/purchases/{path}",
+                f"{application_url}/{path}",
                 headers={"Authorization": f"Bearer {access_token}"},
                 json=body,
             )
