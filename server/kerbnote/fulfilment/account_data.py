@@ -17,7 +17,7 @@ from kerbnote.shipping.schemas import Address, CancellationReason, Shipment
 
 
 class ExportedShipment(Shipment):
-    address: Address
+    address: Address | None
 
 
 class ExportedOrder(ExportedShipment):

@@ -21,7 +21,7 @@ class Gift(Schema):
 
 
 class GiftUpdate(Schema):
-    """An omitted field is unchanged."""
+    """An omitted field is unchanged. Opting out erases the address."""
 
     address: Address | None = None
     opted_out: bool | None = None

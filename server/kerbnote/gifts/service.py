@@ -6,7 +6,12 @@ from kerbnote.core.runtime import UnitOfWork
 from kerbnote.gifts.models import GiftPreferences, GiftShipment
 from kerbnote.gifts.scheduling import create_due_gifts
 from kerbnote.gifts.schemas import Gift, GiftStatus, GiftUpdate
-from kerbnote.shipping.addresses import accept_address, format_address
+from kerbnote.shipping.addresses import (
+    accept_address,
+    erase_last_address,
+    find_last_address,
+    format_address,
+)
 from kerbnote.shipping.schemas import CancellationReason, Shipment, ShipmentStatus
 from kerbnote.tiers.entitlements import Feature, require_feature
 
@@ -42,23 +47,37 @@ async def update_gift(uow: UnitOfWork, *, user: User, fields: GiftUpdate) -> Non
         insert(GiftPreferences).values(user_id=user.id).on_conflict_do_nothing()
     )
     preferences = await uow.session.get_one(GiftPreferences, user.id, with_for_update=True)
-    update_shipments = update(GiftShipment).where(GiftShipment.user_id == user.id)
-    update_waiting = update_shipments.where(GiftShipment.status == ShipmentStatus.PAID)
-
     if fields.address:
         preferences.address = await accept_address(uow, user_id=user.id, address=fields.address)
     if fields.opted_out is not None:
         preferences.opted_out = fields.opted_out
 
     if preferences.opted_out:
-        await uow.session.execute(
-            update_waiting.values(
-                status=ShipmentStatus.CANCELLED,
-                cancelled_at=uow.now,
-                cancellation_reason=CancellationReason.CUSTOMER,
-            )
+        await _stop_gifts(uow, preferences)
+    elif preferences.address:
+        await _resume_gifts(uow, preferences)
+
+
+async def _stop_gifts(uow: UnitOfWork, preferences: GiftPreferences) -> None:
+    """Cancel the waiting gift, and erase the address except from a gift that is being packed."""
+    update_shipments = update(GiftShipment).filter_by(user_id=preferences.user_id)
+    await uow.session.execute(
+        update_shipments.filter_by(status=ShipmentStatus.PAID).values(
+            status=ShipmentStatus.CANCELLED,
+            cancelled_at=uow.now,
+            cancellation_reason=CancellationReason.CUSTOMER,
         )
-        return
+    )
+    await uow.session.execute(
+        update_shipments.where(GiftShipment.status != ShipmentStatus.PRINTING).values(address=None)
+    )
+    if preferences.address == await find_last_address(uow, user_id=preferences.user_id):
+        await erase_last_address(uow, user_id=preferences.user_id)
+    preferences.address = None
+
+
+async def _resume_gifts(uow: UnitOfWork, preferences: GiftPreferences) -> None:
+    update_shipments = update(GiftShipment).filter_by(user_id=preferences.user_id)
     # Opting in again restores this billing month's gift instead of adding one.
     await uow.session.execute(
         update_shipments.where(
@@ -66,5 +85,7 @@ async def update_gift(uow: UnitOfWork, *, user: User, fields: GiftUpdate) -> Non
             GiftShipment.period_end > uow.now,
         ).values(status=ShipmentStatus.PAID, cancelled_at=None, cancellation_reason=None)
     )
-    await uow.session.execute(update_waiting.values(address=preferences.address))
-    await create_due_gifts(uow, User.id == user.id)
+    await uow.session.execute(
+        update_shipments.filter_by(status=ShipmentStatus.PAID).values(address=preferences.address)
+    )
+    await create_due_gifts(uow, User.id == preferences.user_id)

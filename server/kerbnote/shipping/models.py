@@ -37,7 +37,7 @@ class Shipment(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     # The subscription's latest transaction when the shipment was created.
     payment_id: Mapped[str | None] = mapped_column(index=True)
-    # Null once the account is deleted.
+    # Null once the account is deleted, and for a gift once the account has opted out.
     address: Mapped[Address | None] = mapped_column(AddressType)
     status: Mapped[ShipmentStatus] = mapped_column(default=ShipmentStatus.PAID)
     created_at: Mapped[datetime]

@@ -9,6 +9,7 @@ from kerbnote.billing.recheck import recheck_subscriptions
 from kerbnote.billing.stores.base import SubscriptionStatus
 from kerbnote.gifts.models import GiftShipment
 from kerbnote.gifts.scheduling import schedule_gifts
+from tests.support.database import dump_database
 from tests.support.stickers import ADDRESS, get_refusal, mark_shipment
 
 
@@ -113,10 +114,46 @@ async def test_opting_out_cancels_the_waiting_gift_and_stops_later_ones(harness,
     assert await list_statuses(owner) == ["cancelled"]
 
 
-async def test_opting_in_again_restores_the_same_gift(owner, shipment):
+@pytest.mark.parametrize("is_shipped", [False, True])
+async def test_opting_out_erases_the_address(harness, owner, shipment, is_shipped):
+    if is_shipped:
+        await mark_shipment(harness, shipment, "shipped", GiftShipment)
+    await harness.list_mail()
+
     await owner.patch_json("/gift", optedOut=True)
 
-    assert (await owner.patch_json("/gift", optedOut=False))["shipments"] == [shipment]
+    assert [row for row in await dump_database(harness) if "Mill Lane" in row] == []
+
+
+async def test_opting_out_keeps_the_address_of_a_gift_being_packed(harness, owner, shipment):
+    await mark_shipment(harness, shipment, "printing", GiftShipment)
+
+    await owner.patch_json("/gift", optedOut=True)
+
+    [gift] = (await owner.post_json("/account/export"))["fulfilment"]["gifts"]
+    assert gift["address"] == ADDRESS
+
+
+async def test_export_lists_a_gift_whose_address_is_erased(owner, shipment):
+    await owner.patch_json("/gift", optedOut=True)
+
+    [gift] = (await owner.post_json("/account/export"))["fulfilment"]["gifts"]
+    assert (gift["number"], gift["address"]) == (shipment["number"], None)
+
+
+async def test_opting_in_again_needs_an_address(owner, shipment):
+    await owner.patch_json("/gift", optedOut=True)
+
+    gift = await owner.patch_json("/gift", optedOut=False)
+
+    assert (gift["status"], await list_statuses(owner)) == ("address_needed", ["cancelled"])
+
+
+async def test_opting_in_again_with_an_address_restores_the_same_gift(owner, shipment):
+    await owner.patch_json("/gift", optedOut=True)
+    await owner.patch_json("/gift", optedOut=False)
+
+    assert (await owner.patch_json("/gift", address=ADDRESS))["shipments"] == [shipment]
 
 
 async def test_gift_that_the_operator_cancelled_is_not_restored(harness, owner, shipment):
