@@ -10,7 +10,6 @@ from kerbnote.accounts.schemas import DeletionImpact
 from kerbnote.auth.models import VerificationCode
 from kerbnote.auth.sessions import revoke_sessions
 from kerbnote.billing.account_data import erase_billing_data
-from kerbnote.blocks.models import Block
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.fleet.models import Fleet
 from kerbnote.fulfilment.account_data import erase_fulfilment_data
@@ -67,7 +66,6 @@ async def delete_account(uow: UnitOfWork, *, user: User) -> None:
         delete(QueuedMail).where(QueuedMail.account_id == user.id),
         # A nickname may be a plate.
         update(Vehicle).where(Vehicle.owner_id == user.id).values(nickname=""),
-        update(Block).where(Block.owner_id == user.id).values(vehicle_nickname=""),
     ):
         await uow.session.execute(statement)
 

@@ -9,7 +9,7 @@ from kerbnote.alerts.models import Alert
 from kerbnote.alerts.presentation import present_alert
 from kerbnote.auth.models import UserSession
 from kerbnote.billing.account_data import export_billing_data
-from kerbnote.blocks.models import Block
+from kerbnote.blocks.service import select_blocks
 from kerbnote.codes.models import Code
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.core.throttle import Throttle, consume_attempt
@@ -53,7 +53,7 @@ async def export_account(uow: UnitOfWork, *, user: User) -> AccountExport:
             "vehicles": await session.execute(_select_vehicles(user)),
             "alerts": alerts,
             "omitted_alert_count": alert_count - len(alerts),
-            "blocks": await session.scalars(select(Block).filter_by(owner_id=user.id)),
+            "blocks": await session.execute(select_blocks(user)),
             "sent_invites": await session.execute(_select_invites(Membership.owner_id == user.id)),
             "accepted_invites": await session.execute(
                 _select_invites(Membership.user_id == user.id)

@@ -19,6 +19,8 @@ class Block(Base):
     scanner_hash: Mapped[bytes]
     scanner_key: Mapped[bytes | None] = mapped_column(index=True)
     # The alert that prompted the block, by which the owner recognises an anonymous scanner.
-    vehicle_nickname: Mapped[str]
+    vehicle_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("vehicles.id", ondelete="SET NULL"), index=True
+    )
     category: Mapped[AlertCategory]
     created_at: Mapped[datetime]

@@ -1,6 +1,7 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ColumnElement, Select, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kerbnote.access.service import VehicleGrant
@@ -9,8 +10,10 @@ from kerbnote.alerts.models import Alert
 from kerbnote.blocks import schemas
 from kerbnote.blocks.models import Block
 from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
+from kerbnote.core.i18n import translate
 from kerbnote.core.pagination import select_newest_page, split_page
 from kerbnote.core.runtime import UnitOfWork
+from kerbnote.vehicles.models import Vehicle
 
 
 async def is_scanner_blocked(uow: UnitOfWork, *, alert: Alert) -> bool:
@@ -29,7 +32,7 @@ async def block_scanner(uow: UnitOfWork, *, alert: Alert, grant: VehicleGrant) -
             owner_id=alert.owner_id,
             scanner_hash=alert.scanner_hash,
             scanner_key=alert.scanner_key,
-            vehicle_nickname=grant.vehicle.nickname,
+            vehicle_id=alert.vehicle_id,
             category=alert.category,
             created_at=uow.now,
         )
@@ -42,11 +45,22 @@ async def unblock_scanner(uow: UnitOfWork, *, alert: Alert, grant: VehicleGrant)
     await uow.session.execute(delete(Block).where(_match_sender(alert)))
 
 
+def select_blocks(user: User) -> Select[*tuple[Any, ...]]:
+    """Select the fields of `schemas.Block`."""
+    nickname = func.coalesce(Vehicle.nickname, translate(user.language, "account.deleted_vehicle"))
+    return (
+        select(Block.id, nickname.label("vehicle_nickname"), Block.category, Block.created_at)
+        .outerjoin(Vehicle, (Vehicle.id == Block.vehicle_id) & Vehicle.deleted_at.is_(None))
+        .where(Block.owner_id == user.id)
+    )
+
+
 async def list_blocks(
     uow: UnitOfWork, *, user: User, cursor: str | None, limit: int
 ) -> schemas.BlockPage:
-    statement = select(Block).where(Block.owner_id == user.id)
-    blocks = await uow.session.scalars(select_newest_page(statement, Block, cursor, limit))
+    blocks = await uow.session.execute(
+        select_newest_page(select_blocks(user), Block, cursor, limit)
+    )
     items, next_cursor = split_page([schemas.Block.model_validate(row) for row in blocks], limit)
     return schemas.BlockPage(items=items, next_cursor=next_cursor)
 

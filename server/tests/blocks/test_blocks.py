@@ -1,5 +1,7 @@
 import pytest
 
+from kerbnote.privacy.retention import delete_expired_data
+
 
 @pytest.fixture
 def scanner(harness):
@@ -83,3 +85,22 @@ async def test_test_alert_cannot_be_blocked(owner, vehicle):
     alert = await owner.post_json("/alerts/test", vehicleId=vehicle["id"])
 
     assert (await owner.post(f"/alerts/{alert['id']}/block")).status_code == 409
+
+
+async def test_block_shows_the_current_nickname(owner, vehicle, blocked_alert_id):
+    await owner.patch_json(f"/vehicles/{vehicle['id']}", nickname="Camper")
+
+    [block] = (await owner.get_json("/blocks"))["items"]
+    assert block["vehicleNickname"] == "Camper"
+
+
+@pytest.mark.parametrize("day_count", [0, 365])
+async def test_block_outlives_its_vehicle_without_the_nickname(
+    harness, owner, vehicle, blocked_alert_id, day_count
+):
+    await owner.request_json("DELETE", f"/vehicles/{vehicle['id']}")
+    harness.skip_time(days=day_count)
+    await delete_expired_data(harness.runtime)
+
+    [block] = (await (await harness.sign_in(owner)).get_json("/blocks"))["items"]
+    assert block["vehicleNickname"] == "Deleted vehicle"
