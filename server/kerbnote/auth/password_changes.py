@@ -23,7 +23,7 @@ from kerbnote.auth.verification_codes import (
     send_code,
 )
 from kerbnote.core.runtime import UnitOfWork
-from kerbnote.core.throttle import Throttle, consume_attempt, reset_attempts
+from kerbnote.core.throttle import Throttle, consume_attempt, count_attempt, reset_attempts
 
 CLIENT_ADDRESS_THROTTLE = Throttle("password_reset", max_attempts=100)
 # Far above the limit for one client address, so that one stranger cannot prevent a reset.
@@ -33,7 +33,8 @@ TOTAL_ENTRY_THROTTLE = Throttle("password_reset_entry", max_attempts=200)
 async def request_password_reset(uow: UnitOfWork, *, email: str, client_address: str) -> None:
     """Mail a code if `email` has an account. The result and the limits are the same if not."""
     await consume_attempt(uow, CLIENT_ADDRESS_THROTTLE, client_address)
-    await consume_attempt(uow, SENDING_THROTTLE, CodePurpose.PASSWORD_RESET, email)
+    # In the code's transaction, so that an unknown address takes a writing commit too.
+    await count_attempt(uow, SENDING_THROTTLE, CodePurpose.PASSWORD_RESET, email)
     if user := await find_user(uow, email=email):
         send_code(uow, user=user, purpose=CodePurpose.PASSWORD_RESET)
 

@@ -34,6 +34,12 @@ async def consume_attempt(uow: UnitOfWork, throttle: Throttle, *key: object) -> 
 
     Commits, so that the attempt counts even if the request fails. Call it before other writes.
     """
+    await count_attempt(uow, throttle, *key)
+    await uow.commit()
+
+
+async def count_attempt(uow: UnitOfWork, throttle: Throttle, *key: object) -> None:
+    """Like `consume_attempt` without the commit, so a rollback leaves the attempt uncounted."""
     has_expired = ThrottleCounter.expires_at <= uow.now
     new_expiry = uow.now + throttle.window
     result = await uow.session.execute(
@@ -49,7 +55,6 @@ async def consume_attempt(uow: UnitOfWork, throttle: Throttle, *key: object) -> 
         .returning(ThrottleCounter.attempt_count, ThrottleCounter.expires_at)
     )
     attempt_count, expires_at = result.one()
-    await uow.commit()
     if attempt_count > throttle.max_attempts:
         raise RateLimitError(throttle.name, math.ceil((expires_at - uow.now).total_seconds()))
 

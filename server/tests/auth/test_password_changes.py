@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.codes import read_mailed_code
+from tests.support.database import record_write_commits
 from tests.support.harness import PASSWORD, Account, Client
 
 NEW_PASSWORD = "a new passphrase"
@@ -197,3 +198,13 @@ async def test_password_may_contain_a_nul_character(harness, owner, code):
     await reset_password(harness.anonymous, owner.email, code, "pass\0word 🚗")
 
     assert await try_sign_in(harness, owner, "pass\0word 🚗") == 200
+
+
+async def test_request_commits_as_often_for_an_unknown_address(harness, owner):
+    commit_counts = []
+    for email in (owner.email, "nobody@example.com"):
+        with record_write_commits(harness) as transactions:
+            await request_reset(harness.anonymous, email)
+        commit_counts.append(len(transactions))
+
+    assert commit_counts == [2, 2]

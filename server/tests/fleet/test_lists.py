@@ -1,29 +1,14 @@
 """The vehicle and people lists."""
 
-from contextlib import contextmanager
-
 import pytest
-from sqlalchemy import event
 
+from tests.support.database import record_statements
 from tests.support.fleet import assign_driver, import_file, list_all_pages, list_items
 from tests.support.invites import read_invite_code
 
 
 async def list_nicknames(manager, **params):
     return [item["nickname"] for item in await list_all_pages(manager, "vehicles", **params)]
-
-
-@contextmanager
-def record_statements(harness):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *args):
-        statements.append(statement)
-
-    engine = harness.runtime.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", record_statement)
-    yield statements
-    event.remove(engine, "before_cursor_execute", record_statement)
 
 
 async def test_vehicle_list_gives_each_driver_and_unread_count(harness, owner, vehicle, driver):
