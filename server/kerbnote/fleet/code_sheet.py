@@ -71,6 +71,14 @@ def replace_unprintable_characters(text: str) -> str:
     return re.sub("…+", "…", unicodedata.normalize("NFC", text).translate(replacements))
 
 
+def _format_label_detail(card: CodeCard) -> str:
+    """Return the plate, and the short code if the label alone may not identify the vehicle."""
+    parts = [card.plate] if card.plate else []
+    if find_unprintable_characters(card.nickname + (card.plate or "")):
+        parts.append(card.short_code)
+    return " · ".join(parts)
+
+
 def _draw_page_text(canvas: Canvas, *, title: str, footer: str) -> None:
     bold, medium = load_pdf_font(Font.BOLD), load_pdf_font(Font.MEDIUM)
     width = PAGE_WIDTH - 2 * PAGE_MARGIN
@@ -83,7 +91,7 @@ def _draw_card(canvas: Canvas, card: CodeCard, language: Language) -> None:
     """Draw `card` with the lower left corner of its cut line at the origin."""
     bold, medium = load_pdf_font(Font.BOLD), load_pdf_font(Font.MEDIUM)
     _draw_line(canvas, card.nickname, bold, 12, INK, y=CARD_HEIGHT + 7.5 * mm)
-    _draw_line(canvas, card.plate or "", medium, 10, MUTED_INK, y=CARD_HEIGHT + 2.5 * mm)
+    _draw_line(canvas, _format_label_detail(card), medium, 10, MUTED_INK, y=CARD_HEIGHT + 2.5 * mm)
 
     canvas.setStrokeColor(MUTED_INK)
     canvas.setLineWidth(0.5)
