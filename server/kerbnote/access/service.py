@@ -18,6 +18,7 @@ _SELECT_GRANTS = (
     .join(User, User.id == Vehicle.owner_id)
     .join(vehicle_access, _access.vehicle_id == Vehicle.id)
     .where(_access.user_id == bindparam("user_id"), Vehicle.id == bindparam("vehicle_id"))
+    .where(User.deleted_at.is_(None))
     .order_by(ROLE_RANK)
 )
 _SELECT_VIEWER_IDS = select(_access.user_id).where(

@@ -22,6 +22,7 @@ from kerbnote.core.throttle import consume_attempt
 async def request_confirmation(uow: UnitOfWork, *, user: User) -> None:
     if user.email_confirmed_at is None:
         await consume_attempt(uow, SENDING_THROTTLE, CodePurpose.EMAIL_CONFIRMATION, user.email)
+        await lock_user(uow, user.id)
         send_code(uow, user=user, purpose=CodePurpose.EMAIL_CONFIRMATION)
 
 

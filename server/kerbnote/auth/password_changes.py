@@ -2,7 +2,7 @@
 
 from sqlalchemy import ColumnElement
 
-from kerbnote.accounts.locking import lock_user
+from kerbnote.accounts.locking import lock_user_even_if_deleted
 from kerbnote.accounts.mail import mail_user
 from kerbnote.accounts.models import User
 from kerbnote.auth.models import CodePurpose, UserSession
@@ -46,7 +46,7 @@ async def reset_password(uow: UnitOfWork, *, reset: PasswordReset, client_addres
     # Hashed before the transaction, which would otherwise hold a connection meanwhile.
     password_hash = await hash_password(uow.settings, reset.password)
     if user := await find_user(uow, email=reset.email):
-        await lock_user(uow, user.id)
+        await lock_user_even_if_deleted(uow, user.id)
     user = await redeem_code(uow, user=user, purpose=CodePurpose.PASSWORD_RESET, code=reset.code)
     await _replace_password(uow, user, password_hash)
     await reset_attempts(uow, PASSWORD_THROTTLE, reset.email, client_address)

@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from kerbnote.accounts.locking import lock_user
+from kerbnote.accounts.locking import lock_user_even_if_deleted
 from kerbnote.accounts.models import User
 from kerbnote.auth.models import CodePurpose
 from kerbnote.auth.passwords import hash_password, verify_password
@@ -79,4 +79,4 @@ async def _check_password(uow: UnitOfWork, user: User | None, password: str) -> 
     if not await verify_password(uow.settings, password, password_hash) or user is None:
         return False
     # The password may have been changed, or the account deleted, during the verification.
-    return (await lock_user(uow, user.id)).password_hash == password_hash
+    return (await lock_user_even_if_deleted(uow, user.id)).password_hash == password_hash

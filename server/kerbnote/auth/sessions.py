@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from kerbnote.accounts.models import User
 from kerbnote.auth.models import UserSession
@@ -55,7 +55,10 @@ async def authenticate_token(uow: UnitOfWork, token: str) -> Principal:
     if row is None or uow.now - row.UserSession.last_used_at > SESSION_IDLE_LIFETIME:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
     if uow.now - row.UserSession.last_used_at > SESSION_RENEWAL_INTERVAL:
-        row.UserSession.last_used_at = uow.now
+        # A statement, because a flush would raise if the session has just been revoked.
+        await uow.session.execute(
+            update(UserSession).filter_by(id=row.UserSession.id).values(last_used_at=uow.now)
+        )
         await uow.commit()
     return Principal(row.User, row.UserSession.id)
 

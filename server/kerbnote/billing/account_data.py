@@ -2,7 +2,6 @@
 
 from sqlalchemy import select, update
 
-from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
 from kerbnote.billing.models import Subscription
 from kerbnote.billing.schemas import SubscriptionRecord
@@ -11,8 +10,7 @@ from kerbnote.tiers.entitlements import Tier
 
 
 async def erase_billing_data(uow: UnitOfWork, user: User) -> None:
-    """End the entitlement. The recheck job cancels each subscription and then deletes its row."""
-    user = await lock_user(uow, user.id)
+    """End the locked user's entitlement. The recheck job cancels and deletes each subscription."""
     user.tier = Tier.FREE
     user.tier_renews_at = None
     await uow.session.execute(

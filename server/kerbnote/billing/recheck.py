@@ -9,7 +9,7 @@ from uuid import UUID
 import structlog
 from sqlalchemy import delete, select, update
 
-from kerbnote.accounts.locking import lock_user
+from kerbnote.accounts.locking import lock_user_even_if_deleted
 from kerbnote.billing.models import Subscription
 from kerbnote.billing.service import (
     RETRY_DELAY,
@@ -121,7 +121,7 @@ async def _record_state(
                 uow, provider=provider, receipt=claimed.receipt, state=state, claimant_id=holder_id
             )
             return
-        holder = await lock_user(uow, holder_id)
+        holder = await lock_user_even_if_deleted(uow, holder_id)
         if holder.deleted_at is None:
             mark_expired(current)
             await update_tier(uow, holder)

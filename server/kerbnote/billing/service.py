@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from kerbnote.accounts.locking import lock_user
+from kerbnote.accounts.locking import lock_user_even_if_deleted
 from kerbnote.accounts.models import User
 from kerbnote.billing.models import Subscription
 from kerbnote.billing.products import TIERS_BY_PRODUCT_ID
@@ -123,7 +123,7 @@ async def _lock_accounts(uow: UnitOfWork, user_ids: list[UUID | None]) -> list[U
     existing_ids = await uow.session.scalars(
         select(User.id).where(User.id.in_(list(filter(None, user_ids)))).order_by(User.id)
     )
-    accounts = [await lock_user(uow, user_id) for user_id in existing_ids.all()]
+    accounts = [await lock_user_even_if_deleted(uow, user_id) for user_id in existing_ids.all()]
     return sorted(
         (account for account in accounts if account.deleted_at is None),
         key=lambda account: user_ids.index(account.id),

@@ -1,6 +1,7 @@
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
+from kerbnote.accounts.locking import lock_user
 from kerbnote.auth.sessions import Principal
 from kerbnote.core.advisory_lock import acquire_advisory_lock
 from kerbnote.core.runtime import UnitOfWork
@@ -14,6 +15,7 @@ async def register_device(
     uow: UnitOfWork, *, principal: Principal, registration: DeviceRegistration
 ) -> None:
     """Give the device and its push token to this account, whoever had them before."""
+    await lock_user(uow, principal.user.id)
     await acquire_advisory_lock(uow, "push_token", registration.push_token)
     await uow.session.execute(delete(Device).where(Device.push_token == registration.push_token))
     values = registration.model_dump(exclude={"device_id"}) | {

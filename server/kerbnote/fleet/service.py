@@ -1,5 +1,6 @@
 from sqlalchemy import func, select
 
+from kerbnote.accounts.locking import lock_user
 from kerbnote.alerts.enums import AlertCategory
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.fleet import schemas
@@ -28,6 +29,7 @@ def describe_fleet(scope: FleetScope) -> schemas.Fleet:
 
 
 async def update_fleet(uow: UnitOfWork, scope: FleetScope, update: schemas.FleetUpdate) -> None:
+    await lock_user(uow, scope.owner.id)
     if update.name is not None:
         scope.fleet.name = update.name
         await publish_membership_change(uow, owner_id=scope.owner.id)

@@ -1,6 +1,7 @@
 from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.gifts.models import GiftPreferences, GiftShipment
@@ -42,6 +43,7 @@ async def describe_gift(uow: UnitOfWork, *, user: User) -> Gift:
 
 async def update_gift(uow: UnitOfWork, *, user: User, fields: GiftUpdate) -> None:
     """Change the preferences, and with them any gift that is not being packed yet."""
+    user = await lock_user(uow, user.id)
     require_feature(user.tier, Feature.SCENT_GIFT)
     await uow.session.execute(
         insert(GiftPreferences).values(user_id=user.id).on_conflict_do_nothing()

@@ -81,7 +81,7 @@ async def resend_invite(
 async def accept_invite(uow: UnitOfWork, *, user: User, code: str) -> Membership:
     """Activate the membership that `code` was mailed for, whatever the user's own address."""
     await consume_attempt(uow, ACCEPT_THROTTLE, user.id)
-    membership = await _lock_invite(uow, code)
+    membership = await _lock_invite(uow, code, user)
     if is_invite_expired(membership, uow.now):
         raise ApiError(ErrorCode.INVITE_EXPIRED, f"code is older than {INVITE_LIFETIME.days} days")
     if membership.owner_id == user.id:
@@ -146,10 +146,12 @@ async def _lock_entitled_owner(uow: UnitOfWork, owner: User, role: MembershipRol
     return owner
 
 
-async def _lock_invite(uow: UnitOfWork, code: str) -> Membership:
+async def _lock_invite(uow: UnitOfWork, code: str, invitee: User) -> Membership:
     has_code = Membership.invite_code_hash == hash_invite_code(uow, normalize_short_code(code))
     if owner_id := await uow.session.scalar(select(Membership.owner_id).where(has_code)):
-        await lock_user(uow, owner_id)
+        # In ID order, since two accounts may accept each other's invites at once.
+        for user_id in sorted({owner_id, invitee.id}):
+            await lock_user(uow, user_id)
     # Read under the owner's lock: a concurrent request may have used the code.
     membership = await uow.session.scalar(select(Membership).where(has_code, IS_CURRENT))
     if membership is None:

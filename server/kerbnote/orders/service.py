@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from kerbnote.access.service import get_vehicle_grant
+from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
 from kerbnote.billing.queries import find_payment_id
 from kerbnote.codes.service import get_own_code
@@ -98,7 +99,8 @@ async def get_order(
     uow: UnitOfWork, *, user: User, order_id: UUID, lock: bool = False
 ) -> StickerOrder:
     order = await uow.session.get(StickerOrder, order_id, with_for_update=lock or None)
-    if order is None or order.user_id != user.id:
+    # Only a deleted account's orders have no address.
+    if order is None or order.user_id != user.id or order.address is None:
         raise NotFoundError("order", order_id)
     return order
 
@@ -107,6 +109,7 @@ async def correct_address(
     uow: UnitOfWork, *, user: User, order_id: UUID, address: Address
 ) -> StickerOrder:
     await consume_attempt(uow, ORDER_THROTTLE, user.id)
+    await lock_user(uow, user.id)
     order = await get_order(uow, user=user, order_id=order_id, lock=True)
     require_status(order, ShipmentStatus.PAID)
     address = await accept_address(uow, user_id=user.id, address=address)

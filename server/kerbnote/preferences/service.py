@@ -1,6 +1,7 @@
 from datetime import time
 from typing import Any
 
+from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
 from kerbnote.alerts.enums import AlertCategory, AutoReplyPreset
 from kerbnote.core.errors import ApiError, ErrorCode
@@ -33,8 +34,9 @@ async def update_preferences(
         for name, value in update.model_dump(exclude_unset=True).items()
         if value is not None or name in _CLEARABLE_FIELDS
     }
+    user = await lock_user(uow, user.id)
     _check_changes(user, changes)
-    preferences = await uow.session.get_one(Preferences, user.id, with_for_update=True)
+    preferences = await get_preferences(uow, user=user)
     had_quiet_hours = preferences.quiet_start is not None
     for name, value in changes.items():
         setattr(preferences, name, _convert_value(name, value))

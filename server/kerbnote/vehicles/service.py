@@ -40,13 +40,14 @@ async def create_vehicle(uow: UnitOfWork, *, owner: User, fields: VehicleCreate)
 
 
 async def update_vehicle(uow: UnitOfWork, *, grant: VehicleGrant, fields: VehicleUpdate) -> None:
+    owner = await lock_vehicle_owner(uow, grant.vehicle)
     changes = {
         name: value
         for name, value in fields.model_dump(exclude_unset=True).items()
         if value != getattr(grant.vehicle, name)
         and (value is not None or name in _CLEARABLE_FIELDS)
     }
-    _check_values(grant.owner, changes)
+    _check_values(owner, changes)
     for name, value in changes.items():
         setattr(grant.vehicle, name, value)
     await _publish_vehicle_change(uow, grant.vehicle)
