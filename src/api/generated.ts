@@ -1423,6 +1423,7 @@ export type ErrorCode =
   | "public_text_has_email"
   | "public_text_has_phone"
   | "public_text_has_name"
+  | "name_in_public_text"
   | "quiet_hours_invalid"
   | "emergency_not_mutable"
   | "category_muted"
@@ -1659,7 +1660,7 @@ export type ExportedOrder = {
   cancellationReason: CancellationReason | null;
   carrier: string | null;
   trackingNumber: string | null;
-  address: Address;
+  address: Address | null;
   vehicleId: string;
   design: StickerDesign;
   paymentId: string | null;
@@ -1675,7 +1676,7 @@ export type ExportedShipment = {
   cancellationReason: CancellationReason | null;
   carrier: string | null;
   trackingNumber: string | null;
-  address: Address;
+  address: Address | null;
 };
 export type FulfilmentExport = {
   lastAddress: Address | null;

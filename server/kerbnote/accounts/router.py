@@ -16,7 +16,7 @@ async def get_account(user: CurrentUser, uow: RequestUnitOfWork) -> Account:
 
 @router.patch("", tags=["account"])
 async def update_account(body: AccountUpdate, user: CurrentUser, uow: RequestUnitOfWork) -> Account:
-    service.update_account(user=user, update=body)
+    await service.update_account(uow, user=user, update=body)
     return await service.describe_account(uow, user=user)
 
 

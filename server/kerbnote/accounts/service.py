@@ -4,7 +4,9 @@ from sqlalchemy import select
 
 from kerbnote.access.queries import effective_memberships
 from kerbnote.access.roles import AccessRole
+from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
+from kerbnote.accounts.renaming import rename_account
 from kerbnote.accounts.schemas import Account, AccountUpdate
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.fleet.models import Fleet
@@ -32,8 +34,11 @@ async def describe_account(uow: UnitOfWork, *, user: User) -> Account:
     )
 
 
-def update_account(*, user: User, update: AccountUpdate) -> None:
-    for name, value in update.model_dump(exclude_none=True).items():
+async def update_account(uow: UnitOfWork, *, user: User, update: AccountUpdate) -> None:
+    user = await lock_user(uow, user.id)
+    if update.name and update.name != user.name:
+        await rename_account(uow, user=user, name=update.name)
+    for name, value in update.model_dump(exclude_none=True, exclude={"name"}).items():
         setattr(user, name, value)
 
 

@@ -47,6 +47,7 @@ class ErrorCode(StrEnum):
     PUBLIC_TEXT_HAS_EMAIL = "public_text_has_email", 422
     PUBLIC_TEXT_HAS_PHONE = "public_text_has_phone", 422
     PUBLIC_TEXT_HAS_NAME = "public_text_has_name", 422
+    NAME_IN_PUBLIC_TEXT = "name_in_public_text", 422
     QUIET_HOURS_INVALID = "quiet_hours_invalid", 422
     EMERGENCY_NOT_MUTABLE = "emergency_not_mutable", 422
     CATEGORY_MUTED = "category_muted", 422

@@ -29,7 +29,7 @@ def check_public_text(text: str | None, *, field: str, account_name: str) -> Non
         code, content = ErrorCode.PUBLIC_TEXT_HAS_EMAIL, "an e-mail address"
     elif _has_phone_number(folded_text):
         code, content = ErrorCode.PUBLIC_TEXT_HAS_PHONE, "a phone number"
-    elif _has_name(folded_text, fold_text(account_name)):
+    elif contains_name(text, account_name):
         code, content = ErrorCode.PUBLIC_TEXT_HAS_NAME, "the account's full name"
     else:
         return
@@ -44,8 +44,8 @@ def _has_phone_number(text: str) -> bool:
     )
 
 
-def _has_name(text: str, name: str) -> bool:
-    name_parts = re.findall(r"\w+", name)
+def contains_name(text: str, name: str) -> bool:
+    name_parts = re.findall(r"\w+", fold_text(name))
     # Boundaries are Latin letters only, since scripts such as Chinese do not separate words.
     pattern = r"(?<![a-z])" + r"[\W_]*".join(name_parts) + r"s?(?![a-z])"
-    return bool(name_parts) and re.search(pattern, text) is not None
+    return bool(name_parts) and re.search(pattern, fold_text(text)) is not None
