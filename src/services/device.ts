@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { deviceBilling } from './billing/device';
 import { createDeviceBrightness } from './brightness/device';
 import { deviceCamera } from './camera/device';
+import { deviceFileCache } from './fileCache/device';
 import { deviceFilePicker } from './filePicker/device';
 import { DeviceHtmlViewer } from './htmlViewer/device';
 import { deviceKeychain } from './keychain/device';
@@ -25,6 +26,7 @@ export function createDeviceServices(): Services {
     billing: deviceBilling,
     brightness: createDeviceBrightness(),
     camera: deviceCamera,
+    fileCache: deviceFileCache,
     filePicker: deviceFilePicker,
     HtmlViewer: DeviceHtmlViewer,
     keychain: deviceKeychain,

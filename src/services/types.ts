@@ -1,6 +1,7 @@
 import type { Billing } from './billing/types';
 import type { Brightness } from './brightness/types';
 import type { Camera } from './camera/types';
+import type { FileCache } from './fileCache/types';
 import type { FilePicker } from './filePicker/types';
 import type { HtmlViewer } from './htmlViewer/types';
 import type { Keychain } from './keychain/types';
@@ -17,6 +18,7 @@ export interface Services {
   billing: Billing;
   brightness: Brightness;
   camera: Camera;
+  fileCache: FileCache;
   filePicker: FilePicker;
   HtmlViewer: HtmlViewer;
   keychain: Keychain;

@@ -52,7 +52,10 @@ export function signOut(): AppThunk<Promise<void>> {
 export function addSessionListeners(startListening: StartAppListening): void {
   startListening({
     matcher: isAnyOf(signedOut, sessionExpired),
-    effect: (_action, { dispatch }) => void dispatch(baseApi.util.resetApiState()),
+    effect(_action, { dispatch, extra: { fileCache } }) {
+      dispatch(baseApi.util.resetApiState());
+      fileCache.clear();
+    },
   });
 
   const isRevocationTrigger = isAnyOf(

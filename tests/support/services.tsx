@@ -49,6 +49,7 @@ export function createTestServices(apiUrl: string) {
     billing: createFakeBilling(),
     brightness: { maximise: jest.fn(async () => {}), restore: jest.fn(async () => {}) },
     camera: createFakeCamera(),
+    fileCache: { clear: jest.fn() },
     filePicker: { pickFile: jest.fn(async (): Promise<PickedFile | null> => null) },
     // Tests read the document from this element's `html` prop.
     HtmlViewer: (props) => <View accessible {...props} />,

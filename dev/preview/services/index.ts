@@ -19,6 +19,7 @@ export function createPreviewServices(): Services {
     ),
     brightness: { maximise: async () => {}, restore: async () => {} },
     camera: previewCamera,
+    fileCache: { clear: () => {} },
     filePicker: previewFilePicker,
     HtmlViewer: PreviewHtmlViewer,
     keychain: previewKeychain,

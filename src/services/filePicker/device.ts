@@ -1,12 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 
 import type { FilePicker } from './types';
+import { moveToCache } from '../fileCache/device';
 
 export const deviceFilePicker: FilePicker = {
   async pickFile() {
     // No type filter: Android's providers give a CSV file any of several MIME types.
     const { assets } = await getDocumentAsync();
-    return assets ? { name: assets[0].name, content: new File(assets[0].uri) } : null;
+    if (!assets) return null;
+    // The asset is the picker's copy. One name for every copy keeps only the latest.
+    return { name: assets[0].name, content: await moveToCache(assets[0].uri, 'picked-file') };
   },
 };

@@ -1,8 +1,8 @@
-import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { Printer } from './types';
+import { getCachedFile, moveToCache } from '../fileCache/device';
 
 // A4 in points. Without `textZoom`, Android scales the page's text by the system's font size.
 const PAGE_OPTIONS = { width: 595, height: 842, textZoom: 100 };
@@ -20,13 +20,12 @@ export const devicePrinter: Printer = {
 
   async share(html, fileName) {
     const { uri } = await printToFileAsync({ html, ...PAGE_OPTIONS });
-    const file = new File(Paths.cache, fileName);
-    await new File(uri).move(file, { overwrite: true });
+    const file = await moveToCache(uri, fileName);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
   async shareFile(content, fileName, mimeType) {
-    const file = new File(Paths.cache, fileName);
+    const file = getCachedFile(fileName);
     file.create({ overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });

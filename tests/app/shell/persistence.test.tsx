@@ -57,6 +57,15 @@ test('signing out removes the account’s data from storage', async () => {
   expect(storedText).not.toContain(account.user.id);
 });
 
+test('signing out deletes the exported and picked files', async () => {
+  const app = await renderApp({ account: await server.createAccount() });
+  expect(app.services.fileCache.clear).not.toHaveBeenCalled();
+
+  await act(() => app.store.dispatch(signOut()));
+
+  expect(app.services.fileCache.clear).toHaveBeenCalled();
+});
+
 test('the next account sees nothing of an expired session’s data', async () => {
   const { account, app } = await renderAppWithVehicle();
   const nextAccount = await server.createAccount();
