@@ -32,6 +32,7 @@ export function createMemoryPushGateway(
     permission: {
       status: 'granted',
       allowsCriticalAlerts: false,
+      isDefaultChannelBlocked: false,
       sirenRestriction: null,
       ...permission,
     },

@@ -13,13 +13,13 @@ import {
   useIsOnline,
 } from '@/store';
 
-/** Stays for as long as this phone cannot get pushes. */
+/** Stays for as long as this phone cannot get pushes, or does not show them. */
 export function PushPermissionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { push } = useServices();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const status = useAppSelector(selectPushPermission)?.status;
+  const { status, isDefaultChannelBlocked } = useAppSelector(selectPushPermission) ?? {};
   const hasFailed = useAppSelector(selectRegistrationStatus) === 'failed';
   const [isRetrying, setIsRetrying] = useState(false);
 
@@ -41,6 +41,19 @@ export function PushPermissionBanner(): ReactElement | null {
             ? { label: t('common.openSettings'), onPress: () => push.openSettings('notifications') }
             : { label: t('notifications.turnOn'), onPress: () => dispatch(requestPushPermission()) }
         }
+      />
+    );
+  }
+  if (isDefaultChannelBlocked) {
+    return (
+      <Banner
+        tone="warning"
+        icon="bell-off-outline"
+        title={t('notifications.channelBlocked.title', {
+          channel: t('notifications.channel.default'),
+        })}
+        message={t('notifications.channelBlocked.message')}
+        action={{ label: t('common.openSettings'), onPress: () => push.openSettings('default') }}
       />
     );
   }

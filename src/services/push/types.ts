@@ -30,6 +30,8 @@ export interface PushPermission {
   /** `requestable` means that the system will still show its permission dialog. */
   status: 'granted' | 'requestable' | 'denied';
   allowsCriticalAlerts: boolean;
+  /** Android only: the channel of every push without the siren is switched off. */
+  isDefaultChannelBlocked: boolean;
   sirenRestriction: SirenRestriction | null;
 }
 
@@ -63,5 +65,6 @@ export interface PushGateway {
   presentNotification(notification: LocalNotification): Promise<void>;
   dismissAlertNotifications(alertIds: string[]): Promise<void>;
   setBadgeCount(count: number): Promise<void>;
-  openSettings(page: 'notifications' | 'siren'): Promise<void>;
+  /** Opens the app's notification settings or, on Android, those of one channel. */
+  openSettings(page: 'notifications' | 'default' | 'siren'): Promise<void>;
 }

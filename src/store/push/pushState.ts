@@ -34,10 +34,16 @@ export const pushSlice = createSlice({
   selectors: {
     selectPushPermission: (state) => state.permission,
     selectRegistrationStatus: (state) => state.registrationStatus,
+    selectShowsPushes: ({ permission, registrationStatus }) =>
+      registrationStatus === 'registered' && !permission?.isDefaultChannelBlocked,
     selectPendingRoute: (state) => state.pendingRoute,
   },
 });
 
 export const { permissionRead, registrationChanged, setPendingRoute } = pushSlice.actions;
-export const { selectPushPermission, selectRegistrationStatus, selectPendingRoute } =
-  pushSlice.selectors;
+export const {
+  selectPushPermission,
+  selectRegistrationStatus,
+  selectShowsPushes,
+  selectPendingRoute,
+} = pushSlice.selectors;

@@ -64,10 +64,13 @@ test('a new alert is announced to screen readers', async () => {
   );
 });
 
-test('without pushes, a new alert shows a toast that opens it', async () => {
+test.each([
+  ['without pushes', { status: 'denied' }],
+  ['with the default channel blocked', { isDefaultChannelBlocked: true }],
+])('%s, a new alert shows a toast that opens it', async (_description, permission) => {
   const { account, vehicle } = await createOwner();
   const services = createTestServices(server.url);
-  services.push.system.permission.status = 'denied';
+  Object.assign(services.push.system.permission, permission);
   await openLiveInbox({ account, services, path: '/' });
 
   await server.sendAlert(vehicle, 'door_open');

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { sendIntent } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
@@ -8,6 +9,7 @@ import { createDevicePushGateway } from '@/services/push/device';
 import { createRecordedPushGateway } from '../../../dev/push/recordedPushGateway';
 import { server } from '../../support/server';
 
+jest.mock('expo-linking', () => ({ sendIntent: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 // The package's entry needs native modules that jest-expo lacks, so only its enums are real.
 jest.mock('expo-notifications', () => {
@@ -128,6 +130,39 @@ test.each([
   native.getNotificationChannelAsync.mockResolvedValue(channel);
 
   expect((await createDevicePushGateway().getPermission()).sirenRestriction).toBe(expected);
+});
+
+test.each([
+  ['alerts-v1', true],
+  ['siren-v1', false],
+])(
+  'switching off Android’s channel %s gives isDefaultChannelBlocked=%s',
+  async (offId, expected) => {
+    setPlatform('android');
+    const { HIGH, NONE } = native.AndroidImportance;
+    native.getPermissionsAsync.mockResolvedValue({ status: 'granted' });
+    native.getNotificationChannelAsync.mockImplementation(async (id: string) => ({
+      importance: id === offId ? NONE : HIGH,
+    }));
+
+    expect((await createDevicePushGateway().getPermission()).isDefaultChannelBlocked).toBe(
+      expected,
+    );
+  },
+);
+
+test.each([
+  ['notifications', 'android.settings.APP_NOTIFICATION_SETTINGS', undefined],
+  ['default', 'android.settings.CHANNEL_NOTIFICATION_SETTINGS', 'alerts-v1'],
+  ['siren', 'android.settings.CHANNEL_NOTIFICATION_SETTINGS', 'siren-v1'],
+] as const)('on Android the settings page %s is %s', async (page, expectedAction, expectedId) => {
+  setPlatform('android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+
+  await createDevicePushGateway().openSettings(page);
+
+  const [action, extras] = jest.mocked(sendIntent).mock.lastCall!;
+  expect([action, extras?.[1]?.value]).toEqual([expectedAction, expectedId]);
 });
 
 test('only a token that differs from the registered one is reported', async () => {

@@ -66,6 +66,15 @@ test('a denied permission shows a banner that opens the settings', async () => {
   expect(system.openedSettingsPages).toEqual(['notifications']);
 });
 
+test('a blocked default channel shows a banner that opens its settings', async () => {
+  const { system } = await openWithPermission({ isDefaultChannelBlocked: true });
+
+  await press('Open settings');
+
+  expect(screen.getByText('“Alerts” notifications are off')).toBeOnTheScreen();
+  expect(system.openedSettingsPages).toEqual(['default']);
+});
+
 test('the permission is checked again on return to the app', async () => {
   const { app, system } = await openWithPermission({ status: 'denied' });
   await screen.findByText('Notifications are off');

@@ -11,7 +11,7 @@ import {
   fetchChangedAlert,
   fetchNewAlerts,
   refetchLiveData,
-  selectRegistrationStatus,
+  selectShowsPushes,
   SESSION_TOKEN_KEY,
   useAppDispatch,
   useIsInForeground,
@@ -30,7 +30,7 @@ function announceNewAlert(alertId: string): AppThunk<Promise<void>> {
       nickname: alert.vehicleNickname,
     });
     // A phone that gets pushes already shows the system's banner.
-    if (selectRegistrationStatus(getState()) === 'registered') {
+    if (selectShowsPushes(getState())) {
       AccessibilityInfo.announceForAccessibility(message);
     } else {
       showToast(message, 'info', () => router.push(`/alerts/${alertId}`));

@@ -40,12 +40,19 @@ async function getSirenRestriction({
   return channel.bypassDnd ? null : 'doNotDisturb';
 }
 
+async function isDefaultChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await getNotificationChannelAsync(ANDROID_CHANNEL_IDS.default);
+  return channel?.importance === AndroidImportance.NONE;
+}
+
 async function convertPermissions(
   permissions: NotificationPermissionsStatus,
 ): Promise<PushPermission> {
   return {
     status: getStatus(permissions),
     allowsCriticalAlerts: Boolean(permissions.ios?.allowsCriticalAlerts),
+    isDefaultChannelBlocked: await isDefaultChannelBlocked(),
     sirenRestriction: await getSirenRestriction(permissions),
   };
 }
@@ -65,9 +72,12 @@ export const openNotificationSettings: PushGateway['openSettings'] = async (page
     return openSettings();
   }
   const packageName = Constants.expoConfig?.android?.package ?? '';
-  const screen = page === 'siren' ? 'CHANNEL_NOTIFICATION_SETTINGS' : 'APP_NOTIFICATION_SETTINGS';
-  return sendIntent(`android.settings.${screen}`, [
-    { key: 'android.provider.extra.APP_PACKAGE', value: packageName },
-    { key: 'android.provider.extra.CHANNEL_ID', value: ANDROID_CHANNEL_IDS.siren },
+  const packageExtra = { key: 'android.provider.extra.APP_PACKAGE', value: packageName };
+  if (page === 'notifications') {
+    return sendIntent('android.settings.APP_NOTIFICATION_SETTINGS', [packageExtra]);
+  }
+  return sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [
+    packageExtra,
+    { key: 'android.provider.extra.CHANNEL_ID', value: ANDROID_CHANNEL_IDS[page] },
   ]);
 };
