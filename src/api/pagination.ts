@@ -33,3 +33,9 @@ export function createCursorQueryOptions(url: string): CursorQueryOptions {
 export function getPageItems<Item>(data: InfiniteData<CursorPage<Item>, Cursor>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
+
+/** An `updateQueryData` recipe. An infinite query refetches each of its cached pages in turn. */
+export function dropLaterPages({ pages, pageParams }: InfiniteData<unknown, Cursor>): void {
+  pages.splice(1);
+  pageParams.splice(1);
+}

@@ -5,6 +5,11 @@ import { api } from './generated';
 
 type ApiState = ReturnType<typeof api.reducer>;
 
+interface Tag {
+  type: string;
+  id?: string | number;
+}
+
 /** Responses with one of these tags are stored, so that their screens open offline. */
 const PERSISTED_TAGS = [
   'account',
@@ -19,12 +24,30 @@ const PERSISTED_TAGS = [
   'vehicles',
 ];
 
-function getTags({ provided }: ApiState, cacheKey: string): readonly { type: string }[] {
+/** Marks the fleet responses that are stored, of which each fleet has a fixed number. */
+export const PERSISTED_FLEET_TAG = { type: 'fleet', id: 'persisted' } as const;
+
+const selectAccountQuery = api.endpoints.getAccount.select();
+
+function getTags({ provided }: ApiState, cacheKey: string): readonly Tag[] {
   return provided.keys[cacheKey as keyof typeof provided.keys] ?? [];
 }
 
-function isPersisted(state: ApiState, cacheKey: string): boolean {
+function hasPersistedTag(state: ApiState, cacheKey: string): boolean {
   return getTags(state, cacheKey).some((tag) => PERSISTED_TAGS.includes(tag.type));
+}
+
+/** False once the account has left its fleets, so that their alerts leave the phone too. */
+function isPersistedFleetResponse(state: ApiState, cacheKey: string): boolean {
+  const { type, id } = PERSISTED_FLEET_TAG;
+  return (
+    getTags(state, cacheKey).some((tag) => tag.type === type && tag.id === id) &&
+    selectAccountQuery({ api: state }).data?.fleetId !== null
+  );
+}
+
+function isPersisted(state: ApiState, cacheKey: string): boolean {
+  return hasPersistedTag(state, cacheKey) || isPersistedFleetResponse(state, cacheKey);
 }
 
 // A restored infinite query refetches each of its pages in turn, so only the first is kept.
@@ -63,7 +86,8 @@ export function getPersistedCache(state: ApiState): object {
 /**
  * RTK Query deletes an outdated response that has no subscriber, and on Android the store also runs
  * without screens: in a background task, and after Back has closed the app. This keeps the stored
- * responses that take no argument, whose number is bounded. Their screens refetch them on mount.
+ * responses whose number is bounded: a fleet's, and those that take no argument. Their screens
+ * refetch them on mount.
  */
 export const cacheRetentionMiddleware: Middleware<object, { api: ApiState }> =
   ({ getState }) =>
@@ -73,5 +97,8 @@ export const cacheRetentionMiddleware: Middleware<object, { api: ApiState }> =
     const state = getState().api;
     const { queryCacheKey } = action.payload;
     const hasArgument = state.queries[queryCacheKey]?.originalArgs !== undefined;
-    return isPersisted(state, queryCacheKey) && !hasArgument ? action : next(action);
+    const isRetained =
+      isPersistedFleetResponse(state, queryCacheKey) ||
+      (hasPersistedTag(state, queryCacheKey) && !hasArgument);
+    return isRetained ? action : next(action);
   };

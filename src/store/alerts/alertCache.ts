@@ -4,6 +4,8 @@ import {
   alertApi,
   type AlertDetail,
   DERIVED_ALERTS_TAG,
+  dropLaterPages,
+  fleetFeedApi,
   getPageItems,
   INBOX_TAG,
 } from '@/api';
@@ -20,6 +22,17 @@ const DEPENDENT_TAGS = addTagTypes.filter((tag) => ['vehicles', 'fleet'].include
 export function selectCachedAlert(state: RootState, alertId: string): Alert | undefined {
   const { data } = selectInboxQuery(state);
   return data && getPageItems(data).find(({ id }) => id === alertId);
+}
+
+/** Finds an alert in the cached fleet feeds, which hold alerts that a manager's inbox lacks. */
+export function selectFeedAlert(state: RootState, alertId: string): Alert | undefined {
+  return fleetFeedApi.util
+    .selectCachedArgsForQuery(state, 'listFleetAlertPages')
+    .flatMap((params) => {
+      const { data } = fleetFeedApi.endpoints.listFleetAlertPages.select(params)(state);
+      return data ? getPageItems(data) : [];
+    })
+    .find(({ id }) => id === alertId);
 }
 
 function invalidateDependents(): AppThunk {
@@ -97,12 +110,7 @@ export function refetchLiveData(): AppThunk {
 /** Keeps only the first page, so that each later refetch of the inbox is one request. */
 export function truncateInbox(): AppThunk {
   return (dispatch) =>
-    void dispatch(
-      util.updateQueryData('listInboxPages', undefined, ({ pages, pageParams }) => {
-        pages.splice(1);
-        pageParams.splice(1);
-      }),
-    );
+    void dispatch(util.updateQueryData('listInboxPages', undefined, dropLaterPages));
 }
 
 /** Removes the notifications of alerts that someone answered while the app got no live events. */

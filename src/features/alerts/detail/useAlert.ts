@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 
 import { type Alert, type AlertDetail, getErrorStatus, useGetAlertQuery } from '@/api';
 import type { QueryResult } from '@/components';
-import { selectCachedAlert, useAppSelector } from '@/store';
+import { selectCachedAlert, selectFeedAlert, useAppSelector } from '@/store';
 
 const DELIVERY_POLLING_INTERVAL_MS = 3_000;
 const MIN_REFETCH_DELAY_MS = 1_000;
 const MISSING_STATUSES: unknown[] = [404, 422];
 
-/** The inbox's copy of an alert lacks the detail fields. */
+/** A list's copy of an alert lacks the detail fields. */
 export type ShownAlert = Alert & Partial<AlertDetail>;
 
 interface AlertResult extends QueryResult<ShownAlert> {
@@ -24,11 +24,13 @@ function getRefetchDelayMs(detail: AlertDetail | undefined): number | undefined 
   return Math.max(delayMs, MIN_REFETCH_DELAY_MS);
 }
 
-/** One alert. The inbox's copy stands in until the detail loads, and offline. */
+/** One alert. The inbox's or the feed's copy stands in until the detail loads, and offline. */
 export function useAlert(alertId: string): AlertResult {
   const query = useGetAlertQuery({ alertId });
   const { currentData: detail, fulfilledTimeStamp = 0, refetch } = query;
-  const cachedAlert = useAppSelector((state) => selectCachedAlert(state, alertId));
+  const cachedAlert = useAppSelector(
+    (state) => selectCachedAlert(state, alertId) ?? selectFeedAlert(state, alertId),
+  );
 
   // Deliveries and reminders progress without a live event.
   useEffect(() => {

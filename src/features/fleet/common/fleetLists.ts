@@ -1,9 +1,13 @@
+import { useEffect } from 'react';
+
 import {
   api,
   createCursorQueryOptions,
   type Cursor,
+  dropLaterPages,
+  FLEET_LIST_CACHE_SECONDS,
   type FleetAlert,
-  type FleetAlertPage,
+  fleetFeedApi,
   type FleetMember,
   type FleetMemberPage,
   type FleetVehicle,
@@ -13,16 +17,15 @@ import {
   type ListFleetVehiclesApiArg,
 } from '@/api';
 import { type PagedList, usePagedList } from '@/components';
+import { useAppDispatch } from '@/store';
 
-// Every filter and search has its own cache entry, so unused ones are dropped.
-const LIST_OPTIONS = { providesTags: ['fleet'], keepUnusedDataFor: 60 } as const;
+const LIST_OPTIONS = {
+  providesTags: ['fleet'],
+  keepUnusedDataFor: FLEET_LIST_CACHE_SECONDS,
+} as const;
 
 const fleetListApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listFleetAlertPages: build.infiniteQuery<FleetAlertPage, ListFleetAlertsApiArg, Cursor>({
-      ...createCursorQueryOptions('/fleet/alerts'),
-      ...LIST_OPTIONS,
-    }),
     listFleetVehiclePages: build.infiniteQuery<FleetVehiclePage, ListFleetVehiclesApiArg, Cursor>({
       ...createCursorQueryOptions('/fleet/vehicles'),
       ...LIST_OPTIONS,
@@ -35,7 +38,19 @@ const fleetListApi = api.injectEndpoints({
 });
 
 export function useFleetAlerts(params: ListFleetAlertsApiArg): PagedList<FleetAlert> {
-  return usePagedList(fleetListApi.useListFleetAlertPagesInfiniteQuery(params));
+  const dispatch = useAppDispatch();
+  const { fleetId } = params;
+
+  // The unfiltered feed stays cached, and the next visit would refetch each of its pages.
+  useEffect(
+    () => () => {
+      dispatch(
+        fleetFeedApi.util.updateQueryData('listFleetAlertPages', { fleetId }, dropLaterPages),
+      );
+    },
+    [dispatch, fleetId],
+  );
+  return usePagedList(fleetFeedApi.useListFleetAlertPagesInfiniteQuery(params));
 }
 
 export function useFleetVehicles(params: ListFleetVehiclesApiArg): PagedList<FleetVehicle> {
