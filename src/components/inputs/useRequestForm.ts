@@ -1,20 +1,28 @@
 import { type FormikContextType, type FormikValues, useFormik } from 'formik';
 import { useState } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { object, type Schema } from 'yup';
+import { type ISchema, object } from 'yup';
 
 import { getErrorCode, getErrorMessage, getInvalidFields } from '@/api';
 import { useTranslation } from '@/locales';
 
 import { haptics } from '../feedback/haptics';
 
+interface FieldError {
+  /** A Formik path, such as `address.city`. */
+  field: string;
+  message: string;
+}
+
 export interface RequestFormOptions<Values> {
   /** The keys are the request's field names, so that a refused field shows its error. */
   initialValues: Values;
-  fieldSchemas: Partial<Record<keyof Values, Schema>>;
+  fieldSchemas: Partial<Record<keyof Values, ISchema<unknown>>>;
   sendRequest(values: Values): Promise<unknown>;
   /** Returns the field that shows an error which names none. */
   getErrorField?(error: unknown): (keyof Values & string) | undefined;
+  /** Like `getErrorField`, for a nested field or a message of the form's own. Takes precedence. */
+  getFieldError?(error: unknown): FieldError | undefined;
 }
 
 interface RequestForm<Values> {
@@ -22,6 +30,8 @@ interface RequestForm<Values> {
   /** The last request's error, unless a field shows it. */
   error: unknown;
   errorMessage?: string;
+  /** Replaces `error`. Undefined clears it. */
+  setError(error: unknown): void;
 }
 
 export function useRequestForm<Values extends FormikValues>({
@@ -29,13 +39,25 @@ export function useRequestForm<Values extends FormikValues>({
   fieldSchemas,
   sendRequest,
   getErrorField,
+  getFieldError,
 }: RequestFormOptions<Values>): RequestForm<Values> {
   const { t } = useTranslation();
   const [requestError, setRequestError] = useState<unknown>();
 
+  function getDefaultFieldError(error: unknown): FieldError | undefined {
+    const field =
+      getInvalidFields(error).find((name) => name in fieldSchemas) ?? getErrorField?.(error);
+    if (!field) return undefined;
+    const isMalformedEmail = field === 'email' && getErrorCode(error) === 'validation_failed';
+    return {
+      field,
+      message: isMalformedEmail ? t('welcome.emailInvalid') : getErrorMessage(error),
+    };
+  }
+
   const form = useFormik({
     initialValues,
-    validationSchema: object(fieldSchemas as Record<string, Schema>),
+    validationSchema: object(fieldSchemas as Record<string, ISchema<unknown>>),
     async onSubmit(values, { setFieldError }) {
       setRequestError(undefined);
       void KeyboardController.dismiss();
@@ -43,11 +65,9 @@ export function useRequestForm<Values extends FormikValues>({
         await sendRequest(values);
       } catch (error) {
         haptics.error();
-        const field =
-          getInvalidFields(error).find((name) => name in fieldSchemas) ?? getErrorField?.(error);
-        if (!field) return setRequestError(error);
-        const isMalformedEmail = field === 'email' && getErrorCode(error) === 'validation_failed';
-        setFieldError(field, isMalformedEmail ? t('welcome.emailInvalid') : getErrorMessage(error));
+        const fieldError = getFieldError?.(error) ?? getDefaultFieldError(error);
+        if (fieldError) setFieldError(fieldError.field, fieldError.message);
+        else setRequestError(error);
       }
     },
   });
@@ -55,5 +75,6 @@ export function useRequestForm<Values extends FormikValues>({
     form,
     error: requestError,
     errorMessage: requestError ? getErrorMessage(requestError) : undefined,
+    setError: setRequestError,
   };
 }

@@ -1,9 +1,9 @@
-import { FormikProvider, useFormik } from 'formik';
-import { type ReactElement, useState } from 'react';
-import { object, string } from 'yup';
+import { FormikProvider } from 'formik';
+import type { ReactElement } from 'react';
+import { string } from 'yup';
 
-import { getErrorCode, getErrorMessage } from '@/api';
-import { Banner, Button, haptics, IconButton, Panel, Screen, TextField } from '@/components';
+import { getErrorCode } from '@/api';
+import { Banner, Button, IconButton, Panel, Screen, TextField, useRequestForm } from '@/components';
 import { useTranslation } from '@/locales';
 import { useServices } from '@/services';
 import type { CameraState } from '@/services/camera/types';
@@ -26,26 +26,18 @@ export function CodeEntry({ access, onType, onScan }: CodeEntryProps): ReactElem
   const { t } = useTranslation();
   const { camera } = useServices();
   const checkSticker = useStickerCheck();
-  const [refusal, setRefusal] = useState<unknown>();
   const canScan = access === 'granted' || access === 'undetermined';
 
-  const formik = useFormik({
+  const { form, error, setError } = useRequestForm<{ stickerCode: string }>({
     initialValues: { stickerCode: '' },
-    validationSchema: object({ stickerCode: string().trim().required(t('common.field.required')) }),
-    async onSubmit({ stickerCode }, { setFieldError }) {
-      setRefusal(undefined);
-      try {
-        await checkSticker(stickerCode);
-      } catch (error) {
-        haptics.error();
-        if (!TYPING_ERROR_CODES.includes(getErrorCode(error))) return setRefusal(error);
-        setFieldError('stickerCode', getErrorMessage(error));
-      }
-    },
+    fieldSchemas: { stickerCode: string().trim().required(t('common.field.required')) },
+    sendRequest: ({ stickerCode }) => checkSticker(stickerCode),
+    getErrorField: (refusal) =>
+      TYPING_ERROR_CODES.includes(getErrorCode(refusal)) ? 'stickerCode' : undefined,
   });
 
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={form}>
       <Screen
         title={t('linkSticker.title')}
         actions={
@@ -55,11 +47,11 @@ export function CodeEntry({ access, onType, onScan }: CodeEntryProps): ReactElem
         }
         footer={
           <>
-            {refusal !== undefined && <RefusalBanner error={refusal} />}
+            {error !== undefined && <RefusalBanner error={error} />}
             <Button
               label={t('common.continue')}
-              loading={formik.isSubmitting}
-              onPress={formik.submitForm}
+              loading={form.isSubmitting}
+              onPress={form.submitForm}
             />
           </>
         }
@@ -88,7 +80,7 @@ export function CodeEntry({ access, onType, onScan }: CodeEntryProps): ReactElem
             autoCorrect={false}
             returnKeyType="go"
             onChangeText={() => {
-              setRefusal(undefined);
+              setError(undefined);
               onType();
             }}
           />

@@ -1,16 +1,9 @@
 import Constants from 'expo-constants';
-import { type FormikContextType, useFormik } from 'formik';
+import type { FormikContextType } from 'formik';
 import { useState } from 'react';
-import { object } from 'yup';
 
-import {
-  getErrorCode,
-  getErrorMessage,
-  getInvalidFields,
-  useSignInMutation,
-  useSignUpMutation,
-} from '@/api';
-import { haptics } from '@/components';
+import { useSignInMutation, useSignUpMutation } from '@/api';
+import { useRequestForm } from '@/components';
 import { useTranslation } from '@/locales';
 import { selectIsSessionExpired, startSession, useAppDispatch, useAppSelector } from '@/store';
 
@@ -38,43 +31,34 @@ export function useCredentialsForm(): CredentialsForm {
   const dispatch = useAppDispatch();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const [mode, setMode] = useState<FormMode>(isSessionExpired ? 'signIn' : 'signUp');
-  const [submitError, setSubmitError] = useState<unknown>();
   const [signIn] = useSignInMutation();
   const [signUp] = useSignUpMutation();
 
-  const form = useFormik({
+  const { form, error, setError } = useRequestForm({
     initialValues: INITIAL_VALUES,
-    validationSchema: object({
+    fieldSchemas: {
       email: createEmailSchema(t),
       ...(mode === 'signUp'
         ? { name: createNameSchema(t), password: createNewPasswordSchema(t) }
         : { password: createPasswordSchema(t) }),
-    }),
-    async onSubmit({ name, email, password }, { setFieldError }) {
+    },
+    async sendRequest({ name, email, password }) {
       const credentials = { email, password, deviceName: Constants.deviceName };
-      setSubmitError(undefined);
-      try {
-        const request =
-          mode === 'signUp'
-            ? signUp({ signUpRequest: { ...credentials, name, language } })
-            : signIn({ signInRequest: credentials });
-        await dispatch(startSession(await request.unwrap()));
-      } catch (error) {
-        haptics.error();
-        if (!getInvalidFields(error).includes('email')) return setSubmitError(error);
-        const isMalformed = getErrorCode(error) === 'validation_failed';
-        setFieldError('email', isMalformed ? t('welcome.emailInvalid') : getErrorMessage(error));
-      }
+      const request =
+        mode === 'signUp'
+          ? signUp({ signUpRequest: { ...credentials, name, language } })
+          : signIn({ signInRequest: credentials });
+      await dispatch(startSession(await request.unwrap()));
     },
   });
 
   return {
     form,
     mode,
-    submitError,
+    submitError: error,
     setMode(nextMode) {
       setMode(nextMode);
-      setSubmitError(undefined);
+      setError(undefined);
       form.resetForm({ values: form.values });
     },
   };

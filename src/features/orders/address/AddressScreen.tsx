@@ -1,11 +1,9 @@
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import { type ReactElement, useState } from 'react';
-import { object } from 'yup';
 
 import { type Address, type ShippingOptions, useAccount } from '@/api';
 import {
   Button,
-  haptics,
   navigateBack,
   type QueryResult,
   QueryState,
@@ -14,6 +12,7 @@ import {
   showToast,
   SkeletonRows,
   useDiscardGuard,
+  useRequestForm,
 } from '@/components';
 import { useTranslation } from '@/locales';
 
@@ -21,7 +20,7 @@ import { AddressFields } from './AddressFields';
 import {
   createAddressSchema,
   createAddressValues,
-  showAddressError,
+  getAddressError,
   toAddress,
 } from './addressValues';
 import { orderApi } from '../api';
@@ -40,37 +39,31 @@ interface AddressFormProps extends CommonProps {
 function AddressForm({ options, address, note, onSave }: AddressFormProps): ReactElement {
   const { t } = useTranslation();
   const accountName = useAccount()?.name;
-  const [submitError, setSubmitError] = useState<unknown>();
   const [initialValues] = useState({ address: createAddressValues(options, accountName, address) });
-  const formik = useFormik({
+  const { form, error } = useRequestForm({
     initialValues,
-    validationSchema: object({ address: createAddressSchema(t, options) }),
-    async onSubmit(values, { setFieldError }): Promise<void> {
-      setSubmitError(undefined);
-      try {
-        await onSave(toAddress(values.address, options));
-        showToast(t('orders.address.saved'));
-        guard.allowExit();
-        navigateBack();
-      } catch (error) {
-        haptics.error();
-        if (!showAddressError(t, error, setFieldError)) setSubmitError(error);
-      }
+    fieldSchemas: { address: createAddressSchema(t, options) },
+    async sendRequest(values): Promise<void> {
+      await onSave(toAddress(values.address, options));
+      showToast(t('orders.address.saved'));
+      guard.allowExit();
+      navigateBack();
     },
+    getFieldError: (refusal) => getAddressError(t, refusal),
   });
-  const guard = useDiscardGuard(formik.dirty);
+  const guard = useDiscardGuard(form.dirty);
 
   return (
-    <FormikProvider value={formik}>
+    <FormikProvider value={form}>
       <Screen
         title={t('orders.address.title')}
         footer={
           <>
-            <SubmitErrorBanner error={submitError} />
+            <SubmitErrorBanner error={error} />
             <Button
               label={t('orders.address.save')}
-              loading={formik.isSubmitting}
-              onPress={formik.submitForm}
+              loading={form.isSubmitting}
+              onPress={form.submitForm}
             />
           </>
         }

@@ -1,5 +1,4 @@
 import { getLocales } from 'expo-localization';
-import { type FormikHelpers } from 'formik';
 import { type AnyObjectSchema, lazy, type Lazy, object, string } from 'yup';
 
 import {
@@ -64,17 +63,15 @@ export function createAddressSchema(t: Translate, options: ShippingOptions): Laz
   });
 }
 
-/** Shows the server's refusal of an address beside its field. Returns whether `error` is one. */
-export function showAddressError(
+/** Returns the field and the message of the server's refusal of an address, if `error` is one. */
+export function getAddressError(
   t: Translate,
   error: unknown,
-  setFieldError: FormikHelpers<unknown>['setFieldError'],
-): boolean {
-  if (getErrorCode(error) !== 'address_invalid') return false;
+): { field: string; message: string } | undefined {
+  if (getErrorCode(error) !== 'address_invalid') return undefined;
   const { field, example } = getErrorDetails(error) as Record<string, string>;
   const message = example
     ? t('orders.address.postalCodeInvalid', { example })
     : t('errors.address_invalid');
-  setFieldError(`address.${field}`, message);
-  return true;
+  return { field: `address.${field}`, message };
 }

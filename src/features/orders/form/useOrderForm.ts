@@ -1,8 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-import { type FormikContextType, useFormik } from 'formik';
+import type { FormikContextType } from 'formik';
 import { useState } from 'react';
-import { KeyboardController } from 'react-native-keyboard-controller';
-import { object } from 'yup';
 
 import {
   getErrorMessage,
@@ -13,14 +11,14 @@ import {
   type StickerDesign,
   useAccount,
 } from '@/api';
-import { createTextSchema, haptics } from '@/components';
+import { createTextSchema, haptics, useRequestForm } from '@/components';
 import { useTranslation } from '@/locales';
 
 import {
   type AddressValues,
   createAddressSchema,
   createAddressValues,
-  showAddressError,
+  getAddressError,
   toAddress,
 } from '../address/addressValues';
 import { orderApi } from '../api';
@@ -66,7 +64,6 @@ export function useOrderForm({
   const [idempotencyKey] = useState(randomUUID);
   const [step, setStep] = useState<OrderForm['step']>('design');
   const [reviewedAddress, setReviewedAddress] = useState<string>();
-  const [submitError, setSubmitError] = useState<unknown>();
   const [initialValues] = useState<OrderValues>({
     template: options.artworks[0].template,
     background: options.palettes[0].background,
@@ -74,26 +71,25 @@ export function useOrderForm({
     address: createAddressValues(shippingOptions, accountName),
   });
 
-  const formik = useFormik({
+  const {
+    form: formik,
+    error: submitError,
+    setError: setSubmitError,
+  } = useRequestForm({
     initialValues,
-    validationSchema: object({
+    fieldSchemas: {
       label: createTextSchema(t, options.maxLabelLength),
       ...(step === 'address' && { address: createAddressSchema(t, shippingOptions) }),
-    }),
-    async onSubmit(values, { setTouched, setFieldError }) {
-      void KeyboardController.dismiss();
-      setSubmitError(undefined);
+    },
+    async sendRequest(values): Promise<void> {
       if (step === 'design') {
-        void setTouched({ label: true }, false);
+        void formik.setTouched({ label: true }, false);
         return setStep('address');
       }
-      const { data, error } = await checkAddress({
-        address: toAddress(values.address, shippingOptions),
-      });
-      if (data) return setReviewedAddress(data.formattedAddress);
-      haptics.error();
-      if (!showAddressError(t, error, setFieldError)) setSubmitError(error);
+      const address = toAddress(values.address, shippingOptions);
+      setReviewedAddress((await checkAddress({ address }).unwrap()).formattedAddress);
     },
+    getFieldError: (error) => getAddressError(t, error),
   });
 
   function closeReview(): void {
