@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useEntitlements } from '@/api';
-import { Panel, QueryState, Screen, Section, SkeletonRows, SwitchRow } from '@/components';
+import { Banner, Panel, QueryState, Screen, Section, SkeletonRows, SwitchRow } from '@/components';
 import { PushPermissionBanner, SirenWarning, TestAlertRow } from '@/features/notifications';
 import { useTranslation } from '@/locales';
+import { useIsOnline } from '@/store';
 
 import { AutoReplySection } from './AutoReplySection';
 import { CategorySection } from './CategorySection';
@@ -39,6 +40,7 @@ function EmergencySection({ preferences, onChange }: SectionProps): ReactElement
 export function PreferencesScreen(): ReactElement {
   const { t } = useTranslation();
   const entitlements = useEntitlements();
+  const isOnline = useIsOnline();
   const { query, saveUpdate } = usePreferences();
   return (
     <Screen title={t('preferences.title')} onRefresh={query.refetch}>
@@ -56,6 +58,9 @@ export function PreferencesScreen(): ReactElement {
           const section = { preferences, onChange: saveUpdate };
           return (
             <>
+              {!isOnline && (
+                <Banner tone="warning" icon="wifi-off" message={t('preferences.needsConnection')} />
+              )}
               <EmergencySection {...section} />
               {entitlements?.quietHours && <QuietHoursSection {...section} />}
               {entitlements && <AutoReplySection {...section} entitlements={entitlements} />}

@@ -88,6 +88,18 @@ test('days tapped in quick succession are all saved', async () => {
   await expectStored({ quietDays: [1, 2, 3, 4] });
 });
 
+test('offline, a banner says beforehand that the settings cannot be changed', async () => {
+  const { app } = await openPreferences('free');
+  await screen.findByRole('switch', { name: 'Siren' });
+  expect(screen.queryByText(/can’t be changed/)).toBeNull();
+
+  await app.goOffline();
+
+  expect(
+    screen.getByText('These settings can’t be changed while you’re offline.'),
+  ).toBeOnTheScreen();
+});
+
 test('a change made offline is undone with a message', async () => {
   const { app } = await openPreferences('free');
   await app.goOffline();
