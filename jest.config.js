@@ -39,8 +39,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/tests/support/globalSetup.ts',
   globalTeardown: '<rootDir>/tests/support/globalTeardown.ts',
-  // Screen tests use real timers, and one that outlives its screen would keep Jest running.
-  forceExit: true,
   // Each worker may start a server of its own, and PostgreSQL allows 100 connections by default.
   maxWorkers: Math.min(availableParallelism(), 3),
   // Each test file loads the whole app, so a worker is replaced before it exhausts its heap.

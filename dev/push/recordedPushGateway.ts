@@ -18,6 +18,15 @@ interface RecordedPush {
   data: PushData;
 }
 
+/** Resolves early when `signal` aborts, so that no timer outlives the polling. */
+function waitForNextPoll(signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    if (signal.aborted) return resolve();
+    const timer = setTimeout(resolve, POLLING_INTERVAL_MS);
+    signal.onabort = () => resolve(clearTimeout(timer));
+  });
+}
+
 async function presentPush({ title, body, sound, collapseId, data }: RecordedPush): Promise<void> {
   await scheduleNotificationAsync({
     identifier: collapseId,
@@ -52,7 +61,7 @@ export function createRecordedPushGateway(deviceGateway: PushGateway, apiUrl: st
       } catch {
         // The dev server is restarting, or the phone is offline.
       }
-      await new Promise((resolve) => setTimeout(resolve, POLLING_INTERVAL_MS));
+      await waitForNextPoll(signal);
     }
   }
 

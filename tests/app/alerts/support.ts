@@ -47,7 +47,10 @@ export function watchSockets() {
 }
 
 /** Answers the requests that match `pattern` with `respond`, and passes the others on. */
-export function interceptRequests(pattern: RegExp, respond: () => Promise<Response> | undefined) {
+export function interceptRequests(
+  pattern: RegExp,
+  respond: (request: Request) => Promise<Response> | undefined,
+) {
   const requests: string[] = [];
   const realFetch = fetch;
   const spy = jest.spyOn(globalThis, 'fetch').mockImplementation((input, init) => {
@@ -56,13 +59,18 @@ export function interceptRequests(pattern: RegExp, respond: () => Promise<Respon
       return realFetch(input, init);
     }
     requests.push((input as Request).url);
-    return respond() ?? realFetch(input, init);
+    return respond(input as Request) ?? realFetch(input, init);
   });
   return { requests, restore: () => spy.mockRestore() };
 }
 
 export const respondWith = (status: number) => async () => new Response('', { status });
-export const neverRespond = () => new Promise<Response>(() => {});
+/** Rejects on abort, as `fetch` does. Otherwise the request's timeout would outlive the test. */
+export const neverRespond = ({ signal }: Request) =>
+  new Promise<Response>((_resolve, reject) => {
+    if (signal.aborted) reject(signal.reason);
+    signal.addEventListener('abort', () => reject(signal.reason));
+  });
 export const passOn = () => undefined;
 
 afterEach(() => jest.restoreAllMocks());
