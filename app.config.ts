@@ -1,8 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidColorsNight,
+  withAndroidStyles,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.kerbnote';
 const BRAND_COLOUR = '#B5421A';
+const DARK_BRAND_COLOUR = '#FFA726';
 const CAMERA_PURPOSES = {
   en: 'Kerbnote uses the camera to read the QR code on a printed sticker.',
   es: 'Kerbnote usa la cámara para leer el código QR de una pegatina impresa.',
@@ -10,7 +17,9 @@ const CAMERA_PURPOSES = {
   fr: 'Kerbnote utilise l’appareil photo pour lire le code QR d’un autocollant imprimé.',
 };
 
-if (process.env.STORE_BUILD === '1' && !process.env.API_URL?.startsWith('https://')) {
+const isStoreBuild = process.env.STORE_BUILD === '1';
+
+if (isStoreBuild && !process.env.API_URL?.startsWith('https://')) {
   throw new Error('STORE_BUILD=1 requires an API_URL that starts with https://');
 }
 
@@ -23,6 +32,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BRAND_COLOUR,
   locales: Object.fromEntries(
     Object.entries(CAMERA_PURPOSES).map(([language, purpose]) => [
       language,
@@ -61,10 +71,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
-    [
-      `${__dirname}/modules/store-billing/app.plugin.js`,
-      { isStoreBuild: process.env.STORE_BUILD === '1' },
-    ],
+    [`${__dirname}/modules/store-billing/app.plugin.js`, { isStoreBuild }],
+    ['expo-dev-client', { addGeneratedScheme: !isStoreBuild }],
     ['expo-localization', { supportedLocales: ['en', 'es', 'de', 'fr'] }],
     [
       'expo-notifications',
@@ -89,7 +97,29 @@ const config: ExpoConfig = {
 };
 
 // expo-task-manager declares background fetch, but the app's one task runs only on Android.
-export default withInfoPlist(config, (iosConfig) => {
-  delete iosConfig.modResults.UIBackgroundModes;
-  return iosConfig;
-});
+const withoutBackgroundModes: ConfigPlugin = (expoConfig) =>
+  withInfoPlist(expoConfig, (plist) => {
+    delete plist.modResults.UIBackgroundModes;
+    return plist;
+  });
+
+// Android's time dialog and text selection take the theme's accent colour, which defaults to teal.
+const withAccentColour: ConfigPlugin = (expoConfig) => {
+  const { Colors, Styles } = AndroidConfig;
+  const nightConfig = withAndroidColorsNight(expoConfig, (colors) => {
+    const colour = { name: 'colorPrimary', value: DARK_BRAND_COLOUR };
+    colors.modResults = Colors.assignColorValue(colors.modResults, colour);
+    return colors;
+  });
+  return withAndroidStyles(nightConfig, (styles) => {
+    styles.modResults = Styles.assignStylesValue(styles.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    });
+    return styles;
+  });
+};
+
+export default withAccentColour(withoutBackgroundModes(config));
