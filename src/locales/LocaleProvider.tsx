@@ -1,4 +1,4 @@
-import { useLocales } from 'expo-localization';
+import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
 
 import { createFormatter, type Formatter } from './format';
@@ -17,11 +17,11 @@ interface Translation {
   format: Formatter;
 }
 
-function createTranslation(language: Language): Translation {
-  return { language, t: createTranslator(language), format: createFormatter(language) };
-}
-
-const LocaleContext = createContext(createTranslation('en'));
+const LocaleContext = createContext<Translation>({
+  language: 'en',
+  t: createTranslator('en'),
+  format: createFormatter('en'),
+});
 
 interface LocaleProviderProps {
   language: LanguageSetting;
@@ -29,12 +29,18 @@ interface LocaleProviderProps {
 }
 
 export function LocaleProvider({ language, children }: LocaleProviderProps): ReactElement {
-  const resolvedLanguage = resolveLanguage(language, useLocales());
+  const locales = useLocales();
+  const [calendar] = useCalendars();
   const translation = useMemo(() => {
+    const resolvedLanguage = resolveLanguage(language, locales);
     // Not an effect: children call the module-level `t` during this same render.
     activateLanguage(resolvedLanguage);
-    return createTranslation(resolvedLanguage);
-  }, [resolvedLanguage]);
+    return {
+      language: resolvedLanguage,
+      t: createTranslator(resolvedLanguage),
+      format: createFormatter(resolvedLanguage, { locales, calendar }),
+    };
+  }, [language, locales, calendar]);
   return <LocaleContext value={translation}>{children}</LocaleContext>;
 }
 

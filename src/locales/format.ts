@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { Calendar, Locale } from 'expo-localization';
 
 import { createTranslator, type Language } from './translate';
 
@@ -7,7 +8,8 @@ type DateInput = Date | string | number;
 type FormatDate = (value: DateInput) => string;
 
 export interface Formatter {
-  /** "14:32" */
+  uses24HourClock: boolean;
+  /** "14:32" or "2:32 pm" */
   time: FormatDate;
   /** "3 March 2027" */
   date: FormatDate;
@@ -27,11 +29,25 @@ export interface Formatter {
   number: (value: number) => string;
 }
 
-const LOCALE_TAGS: Record<Language, string> = { en: 'en-GB', es: 'es', de: 'de', fr: 'fr' };
-const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit' } as const;
+interface DeviceSettings {
+  locales?: Pick<Locale, 'languageCode' | 'languageTag'>[];
+  calendar?: Pick<Calendar, 'uses24hourClock'>;
+}
 
-export function createFormatter(language: Language): Formatter {
-  const localeTag = LOCALE_TAGS[language];
+/** For a language that the device does not list. */
+const DEFAULT_LOCALE_TAGS: Record<Language, string> = { en: 'en-GB', es: 'es', de: 'de', fr: 'fr' };
+
+/** Follows the device's regional form of `language`, and its choice of 12 or 24 hours. */
+export function createFormatter(
+  language: Language,
+  { locales, calendar }: DeviceSettings = {},
+): Formatter {
+  const deviceLocale = locales?.find(({ languageCode }) => languageCode === language);
+  const localeTag = deviceLocale?.languageTag ?? DEFAULT_LOCALE_TAGS[language];
+  const uses24HourClock = calendar?.uses24hourClock ?? true;
+  const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
   const t = createTranslator(language);
 
   function createDateFormat(options: Intl.DateTimeFormatOptions): FormatDate {
@@ -39,11 +55,12 @@ export function createFormatter(language: Language): Formatter {
     return (value) => dateFormat.format(new Date(value));
   }
 
-  const formatTime = createDateFormat(TIME_OPTIONS);
-  const formatDateTime = createDateFormat({ day: 'numeric', month: 'short', ...TIME_OPTIONS });
+  const formatTime = createDateFormat(timeOptions);
+  const formatDateTime = createDateFormat({ day: 'numeric', month: 'short', ...timeOptions });
   const formatDay = createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' });
 
   return {
+    uses24HourClock,
     time: formatTime,
     date: createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
     shortDate: createDateFormat({ day: 'numeric', month: 'short' }),

@@ -50,3 +50,20 @@ test.each([
 test('ISO weekday 7 is Sunday', () => {
   expect(createFormatter('es').weekday(7)).toBe('domingo');
 });
+
+const AMERICAN_PHONE = {
+  locales: [{ languageCode: 'en', languageTag: 'en-US' }],
+  calendar: { uses24hourClock: false },
+};
+
+test('dates follow the region of the phone', () => {
+  expect(createFormatter('en', AMERICAN_PHONE).date('2027-03-03T14:32:00Z')).toBe('March 3, 2027');
+});
+
+test('times follow the phone’s 12-hour clock', () => {
+  expect(createFormatter('en', AMERICAN_PHONE).time('2027-03-03T14:32:00Z')).toMatch(/^2:32\sPM$/);
+});
+
+test('a language that the phone does not list keeps its own date order', () => {
+  expect(createFormatter('de', AMERICAN_PHONE).date('2027-03-03T14:32:00Z')).toBe('3. März 2027');
+});
