@@ -22,7 +22,12 @@ export default {
 
   shipped: (context) => openGift(context, { address: ADDRESS }, true),
 
-  'opted-out': (context) => openGift(context, { address: ADDRESS, optedOut: true }),
+  'opted-out': (context) => openGift(context, { optedOut: true }),
+
+  async 'opt-out-confirmation'(context) {
+    await openGift(context, { address: ADDRESS });
+    await context.page.getByRole('switch').click();
+  },
 
   async 'address-incomplete'(context) {
     await openGift(context, {});

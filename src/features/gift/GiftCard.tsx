@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import type { Gift } from '@/api';
-import { Badge, GradientCard, Text } from '@/components';
+import { Badge, Decoration, GradientCard, Text } from '@/components';
 import { useTranslation } from '@/locales';
 import { fixedColors, gradients, spacing } from '@/theme';
 
@@ -40,9 +40,11 @@ export function GiftCard({ gift }: { gift: Gift }): ReactElement {
           <Badge tone="onCard" label={t(`gift.status.${gift.status}`)} />
           <Text variant="heading">{t('gift.headline')}</Text>
         </View>
-        <View aria-hidden style={styles.drawing}>
-          <ScentDrawing color={gradient.stops[0]} />
-        </View>
+        <Decoration>
+          <View aria-hidden style={styles.drawing}>
+            <ScentDrawing color={gradient.stops[0]} />
+          </View>
+        </Decoration>
       </View>
       <Text>{t(`gift.summary.${summary}`)}</Text>
     </GradientCard>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { getErrorMessage, type Gift, useUpdateGiftMutation } from '@/api';
+import type { Gift } from '@/api';
 import {
   Button,
   LinkRow,
@@ -11,15 +11,14 @@ import {
   Row,
   Screen,
   Section,
-  showToast,
   SkeletonCard,
   SkeletonRows,
-  SwitchRow,
 } from '@/components';
 import { ShipmentTimeline } from '@/features/orders';
 import { useTranslation } from '@/locales';
 
 import { GiftCard } from './GiftCard';
+import { SubscriptionRow } from './SubscriptionRow';
 import { useGift } from './useGift';
 
 const TILE_ICONS = ['leaf', 'flower-outline', 'fruit-citrus', 'truck-delivery-outline'] as const;
@@ -30,13 +29,7 @@ function openAddressForm(): void {
 
 function GiftDetail({ gift }: { gift: Gift }): ReactElement {
   const { t, format } = useTranslation();
-  const [updateGift, { isLoading }] = useUpdateGiftMutation();
   const [latestShipment, ...earlierShipments] = gift.shipments;
-
-  async function setSubscribed(isSubscribed: boolean): Promise<void> {
-    const { error } = await updateGift({ giftUpdate: { optedOut: !isSubscribed } });
-    if (error) showToast(getErrorMessage(error), 'error');
-  }
 
   return (
     <>
@@ -49,14 +42,7 @@ function GiftDetail({ gift }: { gift: Gift }): ReactElement {
         />
       )}
       <Panel>
-        <SwitchRow
-          icon="gift-outline"
-          label={t('gift.subscribe')}
-          description={t('gift.subscribeNote')}
-          checked={gift.status !== 'opted_out'}
-          loading={isLoading}
-          onChange={setSubscribed}
-        />
+        <SubscriptionRow gift={gift} />
         {gift.address && (
           <LinkRow
             icon="map-marker-outline"

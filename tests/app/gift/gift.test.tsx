@@ -29,9 +29,20 @@ test('the switch opts out', async () => {
   await renderApp({ account, path: '/account/gift' });
 
   await press('Send me the gift', 'switch');
+  await press('Stop the gift');
 
   await screen.findByText('Opted out');
   expect(screen.getByRole('switch', { name: 'Send me the gift' })).not.toBeChecked();
+});
+
+test('cancelling the opt-out keeps the address', async () => {
+  const { account } = await createSubscriber();
+  await renderApp({ account, path: '/account/gift' });
+
+  await press('Send me the gift', 'switch');
+  await press('Cancel');
+
+  expect((await account.request('GET', '/gift')).address).toMatchObject(ADDRESS);
 });
 
 test('a shipped gift shows its tracking number', async () => {
