@@ -5,6 +5,7 @@ import { type ColorName, sizes, spacing, useTheme } from '@/theme';
 
 import { ScalePressable } from './ScalePressable';
 import { Icon, type IconName } from '../primitives/Icon';
+import { Decoration } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text';
@@ -58,13 +59,15 @@ export function Button({
     >
       {/* The hidden label keeps the button's size while the spinner shows. */}
       <View style={[styles.content, loading && styles.hidden]}>
-        {icon && <Icon name={icon} size={20} color={foreground} />}
+        {icon && (
+          <Decoration>
+            <Icon name={icon} size={20} color={foreground} />
+          </Decoration>
+        )}
         <Text
           variant={compact ? 'label' : 'bodyMedium'}
           color={foreground}
           align="center"
-          // Buttons sit in a fixed footer, which must leave room for the content.
-          maxFontSizeMultiplier={1.6}
           style={styles.label}
         >
           {label}

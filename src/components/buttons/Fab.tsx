@@ -10,6 +10,7 @@ import { ScalePressable } from './ScalePressable';
 import { Overlay } from '../overlays/Overlay';
 import { Icon, type IconName } from '../primitives/Icon';
 import { IconDisc } from '../primitives/IconDisc';
+import { FixedArea } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 export interface FabAction {
@@ -53,9 +54,11 @@ function FabActionButton({ icon, label, onPress }: FabAction): ReactElement {
       onPress={onPress}
       style={[styles.action, { backgroundColor: colors.surface }]}
     >
-      <Text variant="bodyMedium" style={styles.actionLabel}>
-        {label}
-      </Text>
+      <FixedArea>
+        <Text variant="bodyMedium" style={styles.actionLabel}>
+          {label}
+        </Text>
+      </FixedArea>
       <IconDisc icon={icon} />
     </ScalePressable>
   );

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { shadows, sizes, spacing, useTheme } from '@/theme';
 
 import { ScalePressable } from './ScalePressable';
 import { haptics } from '../feedback/haptics';
 import { Text } from '../primitives/Text';
+
+/** iOS has a trait only for 'tabbar', a value that Android rejects. */
+const TRACK_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -18,10 +21,15 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { colors } = useTheme();
-  const selectedStyle = { backgroundColor: colors.surface, boxShadow: shadows.control };
+  const { colors, isDark } = useTheme();
+  // The selected segment is the lighter one in both appearances.
+  const trackColor = isDark ? colors.surface : colors.fill;
+  const selectedStyle = {
+    backgroundColor: isDark ? colors.border : colors.surface,
+    boxShadow: shadows.control,
+  };
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: colors.fill }]}>
+    <View accessibilityRole={TRACK_ROLE} style={[styles.track, { backgroundColor: trackColor }]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -9,6 +9,7 @@ import { Illustration, type IllustrationProps } from './Illustration';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { Badge } from '../feedback/Badge';
 import { Panel } from '../panels/Panel';
+import { Decoration } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 interface EmptyCardProps extends Omit<IllustrationProps, 'children'> {
@@ -42,7 +43,9 @@ export function EmptyCard({
             {title}
           </Text>
         </View>
-        <Illustration {...illustration}>{artwork}</Illustration>
+        <Decoration>
+          <Illustration {...illustration}>{artwork}</Illustration>
+        </Decoration>
       </View>
       <View style={[styles.bottom, { backgroundColor: colors.fill }]}>
         <Text>{message}</Text>

@@ -8,6 +8,7 @@ import { Button, type ButtonProps } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { Panel } from '../panels/Panel';
 import { Icon, type IconName } from '../primitives/Icon';
+import { Decoration } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 type BannerTone = 'info' | 'success' | 'warning' | 'error';
@@ -46,9 +47,11 @@ export function Banner({
 
   return (
     <Panel style={styles.banner}>
-      <View style={action && styles.topIcon}>
-        <Icon name={icon} color={TONES[tone].color} />
-      </View>
+      <Decoration>
+        <View style={[styles.icon, Boolean(action ?? title) && styles.topIcon]}>
+          <Icon name={icon} color={TONES[tone].color} />
+        </View>
+      </Decoration>
       <View style={[styles.body, !onDismiss && styles.bodyWithoutDismiss]}>
         <View accessible role={isError ? 'alert' : undefined}>
           {title && <Text variant="bodyMedium">{title}</Text>}
@@ -72,8 +75,9 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
+  icon: { paddingRight: spacing.md },
   topIcon: { alignSelf: 'flex-start', paddingTop: spacing.md },
-  body: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md },
+  body: { flex: 1, paddingVertical: spacing.md },
   bodyWithoutDismiss: { paddingRight: spacing.md },
   action: { alignSelf: 'flex-start', marginLeft: -spacing.lg, marginBottom: -spacing.sm },
 });

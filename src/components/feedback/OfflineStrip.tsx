@@ -33,7 +33,9 @@ export function OfflineStrip(): ReactElement | null {
 
   if (!isVisible) return null;
   return (
-    <View style={[styles.strip, { backgroundColor: isOnline ? colors.success : colors.text }]}>
+    <View
+      style={[styles.strip, { backgroundColor: isOnline ? colors.success : colors.textSecondary }]}
+    >
       <Icon name={isOnline ? 'wifi' : 'wifi-off'} size={14} color="inverse" />
       <Text variant="badge" color="inverse">
         {label}

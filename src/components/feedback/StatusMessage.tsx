@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from '../buttons/Button';
 import { Panel } from '../panels/Panel';
 import type { IconName } from '../primitives/Icon';
 import { IconDisc } from '../primitives/IconDisc';
+import { useHasLargeText } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 interface StatusMessageProps {
@@ -27,10 +28,11 @@ export function StatusMessage({
   action,
   children,
 }: StatusMessageProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, hasLargeText && styles.narrowPadding]}>
       <View style={styles.summary}>
-        <IconDisc icon={icon} size={72} color={iconColor} />
+        <IconDisc icon={icon} size={hasLargeText ? 44 : 72} color={iconColor} />
         <Text variant="heading" role="heading" align="center" style={styles.title}>
           {title}
         </Text>
@@ -48,6 +50,7 @@ export function StatusMessage({
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.md, padding: spacing.xl },
+  narrowPadding: { padding: spacing.md },
   summary: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
   title: { alignSelf: 'stretch', marginTop: spacing.sm },
   message: { alignSelf: 'stretch' },

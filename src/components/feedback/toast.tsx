@@ -10,6 +10,7 @@ import { motion, radii, shadows, sizes, spacing, useTheme } from '@/theme';
 
 import { haptics } from './haptics';
 import { Icon, type IconName } from '../primitives/Icon';
+import { FixedArea } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 type ToastTone = 'success' | 'error' | 'info';
@@ -63,7 +64,11 @@ function ToastCard({ type, text1, isVisible, onPress }: ToastConfigParams<unknow
 }
 
 function renderToast(params: ToastConfigParams<unknown>): ReactElement | null {
-  return params.text1 ? <ToastCard {...params} /> : null;
+  return params.text1 ? (
+    <FixedArea>
+      <ToastCard {...params} />
+    </FixedArea>
+  ) : null;
 }
 
 const toastConfig = { success: renderToast, error: renderToast, info: renderToast };

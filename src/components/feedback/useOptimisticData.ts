@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { getErrorMessage } from '@/api';
+import { useTranslation } from '@/locales';
 
 import type { QueryResult } from './QueryState';
 import { showToast } from './toast';
@@ -18,6 +19,7 @@ interface OptimisticData<Data> {
  * where the refetch after one request would overwrite the changes still waiting behind it.
  */
 export function useOptimisticData<Data>(query: QueryResult<Data>): OptimisticData<Data> {
+  const { t } = useTranslation();
   const [changes, setChanges] = useState<Change<Data>[]>([]);
   const queue = useRef<Promise<unknown>>(Promise.resolve());
 
@@ -25,7 +27,9 @@ export function useOptimisticData<Data>(query: QueryResult<Data>): OptimisticDat
     setChanges((current) => [...current, change]);
     queue.current = queue.current
       .then(sendRequest)
-      .then(query.refetch, (error) => showToast(getErrorMessage(error), 'error'))
+      .then(query.refetch, (error) =>
+        showToast(`${t('common.notSaved')} ${getErrorMessage(error)}`, 'error'),
+      )
       // refetch throws once the screen has closed.
       .catch(() => {})
       .then(() => setChanges((current) => current.slice(1)));

@@ -5,6 +5,7 @@ import { spacing } from '@/theme';
 
 import { PanelRow, type PanelRowProps } from '../panels/Panel';
 import { Icon, type IconName } from '../primitives/Icon';
+import { Decoration } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 export interface FieldFrameProps extends PanelRowProps {
@@ -44,6 +45,8 @@ export function FieldFrame({
       <View style={styles.body}>
         <View style={styles.line}>
           <Text
+            // The input or the row carries the same label.
+            aria-hidden
             variant="secondary"
             color={isFocused && !error ? 'primary' : noteColor}
             style={styles.text}
@@ -55,7 +58,13 @@ export function FieldFrame({
         {children}
         {note && (
           <View style={styles.line}>
-            {noteIcon && <Icon name={noteIcon} size={16} color={noteColor} />}
+            {noteIcon && (
+              <Decoration>
+                <View style={styles.noteIcon}>
+                  <Icon name={noteIcon} size={16} color={noteColor} />
+                </View>
+              </Decoration>
+            )}
             <Text variant="secondary" color={noteColor} style={styles.text}>
               {note}
             </Text>
@@ -70,5 +79,6 @@ export function FieldFrame({
 const styles = StyleSheet.create({
   body: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  noteIcon: { alignSelf: 'flex-start', paddingTop: 2 },
   text: { flex: 1, paddingRight: spacing.xs },
 });

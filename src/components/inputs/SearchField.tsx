@@ -8,6 +8,7 @@ import { BaseInput } from './BaseInput';
 import { IconButton } from '../buttons/IconButton';
 import { Panel } from '../panels/Panel';
 import { Icon } from '../primitives/Icon';
+import { useHasLargeText } from '../primitives/largeText';
 
 const DEBOUNCE_DELAY = 250;
 const MAX_SEARCH_LENGTH = 100;
@@ -22,6 +23,7 @@ export interface SearchFieldProps {
 
 export function SearchField({ label, onSearch, initialText = '' }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const [text, setText] = useState(initialText);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -39,7 +41,7 @@ export function SearchField({ label, onSearch, initialText = '' }: SearchFieldPr
       <BaseInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? t('common.search') : label}
         value={text}
         onChangeText={updateText}
         maxLength={MAX_SEARCH_LENGTH}

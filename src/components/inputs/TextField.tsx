@@ -11,7 +11,11 @@ import { BaseInput, type BaseInputProps } from './BaseInput';
 import { FieldFrame } from './FieldFrame';
 import { useFocusOnRefusal } from './useFocusOnRefusal';
 import { IconButton } from '../buttons/IconButton';
+import { useHasLargeText } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
+
+/** A placeholder cannot wrap, so with large text a longer one would be cut off. */
+const MAX_LARGE_PLACEHOLDER_LENGTH = 10;
 
 interface TextFieldProps extends Omit<BaseInputProps, 'ref'> {
   /** The Formik field. */
@@ -33,6 +37,7 @@ export function TextField({
   limit,
   isPublic,
   trailing,
+  placeholder = '',
   onChangeText,
   style,
   ...props
@@ -44,6 +49,8 @@ export function TextField({
   const input = useRef<TextInput>(null);
   const error = meta.touched ? meta.error : undefined;
   const note = hint ?? (isPublic ? t('common.field.public') : undefined);
+  const isPlaceholderHidden =
+    useHasLargeText() && placeholder.length > MAX_LARGE_PLACEHOLDER_LENGTH;
   const length = countCharacters(value.trim());
 
   useFocusOnRefusal(name, input);
@@ -83,6 +90,7 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error ?? note}
         value={value}
+        placeholder={isPlaceholderHidden ? undefined : placeholder}
         submitBehavior={props.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
         onChangeText={(text) => {
           void helpers.setValue(text);

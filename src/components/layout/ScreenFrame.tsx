@@ -8,6 +8,7 @@ import { sizes, spacing, useTheme } from '@/theme';
 
 import { Header, type HeaderProps } from './Header';
 import { OfflineStrip } from '../feedback/OfflineStrip';
+import { FixedArea } from '../primitives/largeText';
 
 export interface ScreenFrameProps extends Partial<HeaderProps> {
   /** Fixed below the header: search, chips, a segmented control. */
@@ -37,9 +38,11 @@ export function ScreenFrame({
   const background = { backgroundColor: colors.background };
   return (
     <View style={[styles.fill, background, { paddingTop: insets.top }]}>
-      <OfflineStrip />
-      {title !== undefined && <Header title={title} {...header} />}
-      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      <FixedArea>
+        <OfflineStrip />
+        {title !== undefined && <Header title={title} {...header} />}
+        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      </FixedArea>
       <View style={styles.fill}>{children}</View>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }} onLayout={onFooterLayout}>
@@ -48,7 +51,7 @@ export function ScreenFrame({
             style={styles.fade}
           />
           <View style={[styles.footer, background, { paddingBottom: insets.bottom + spacing.md }]}>
-            {footer}
+            <FixedArea>{footer}</FixedArea>
           </View>
         </KeyboardStickyView>
       )}

@@ -6,9 +6,11 @@ import { useTranslation } from '@/locales';
 import { motion, radii, spacing, useTheme } from '@/theme';
 
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { Button } from '../buttons/Button';
 import type { IconName } from '../primitives/Icon';
 import { IconDisc } from '../primitives/IconDisc';
+import { Decoration } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 interface ConfirmDialogProps {
@@ -52,26 +54,29 @@ export function ConfirmDialog({
           entering={FadeInDown.duration(motion.overlayDuration)}
           style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
         >
+          {/* The buttons scroll too, so that no part of a warning is hidden above them. */}
           <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
-            <IconDisc icon={icon} size={52} color={destructive ? 'error' : 'icon'} />
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
+            <Decoration>
+              <IconDisc icon={icon} size={52} color={destructive ? 'error' : 'icon'} />
+            </Decoration>
+            <OverlayTitle>{title}</OverlayTitle>
             <Text color="textSecondary">{message}</Text>
             {children}
+            <View style={styles.buttons}>
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'destructive' : 'primary'}
+                loading={loading}
+                onPress={onConfirm}
+              />
+              <Button
+                label={cancelLabel ?? t('common.cancel')}
+                variant="secondary"
+                disabled={loading}
+                onPress={onCancel}
+              />
+            </View>
           </ScrollView>
-          <Button
-            label={confirmLabel}
-            variant={destructive ? 'destructive' : 'primary'}
-            loading={loading}
-            onPress={onConfirm}
-          />
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant="secondary"
-            disabled={loading}
-            onPress={onCancel}
-          />
         </Animated.View>
       </View>
     </Overlay>
@@ -81,13 +86,13 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   dialog: {
-    width: '88%',
-    maxWidth: 400,
+    width: '92%',
+    maxWidth: 344,
     maxHeight: '85%',
-    gap: spacing.sm,
-    padding: spacing.xl,
+    overflow: 'hidden',
     borderWidth: 1,
     borderRadius: radii.sheet,
   },
-  content: { gap: spacing.md, paddingBottom: spacing.lg },
+  content: { gap: spacing.md, padding: spacing.xl },
+  buttons: { gap: spacing.sm, paddingTop: spacing.md },
 });

@@ -11,6 +11,7 @@ import { useTranslation } from '@/locales';
 import { radii, spacing, useTheme } from '@/theme';
 
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { DiscardDialog } from './useDiscardGuard';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../primitives/Text';
@@ -34,19 +35,17 @@ export function SheetHeader({
 }: Pick<SheetProps, 'title' | 'description' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.titleRow}>
-      <View style={styles.title}>
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
-        {description && <Text variant="secondary">{description}</Text>}
+    <View>
+      <View style={styles.titleRow}>
+        <OverlayTitle style={styles.title}>{title}</OverlayTitle>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          onPress={onClose}
+          style={styles.closeButton}
+        />
       </View>
-      <IconButton
-        icon="close"
-        label={t('common.close')}
-        onPress={onClose}
-        style={styles.closeButton}
-      />
+      {description && <Text variant="secondary">{description}</Text>}
     </View>
   );
 }

@@ -5,8 +5,8 @@ import { spacing, useTheme } from '@/theme';
 
 import { PanelRow, type PanelRowProps } from './Panel';
 import { Badge } from '../feedback/Badge';
-import { useHasLargeText } from '../layout/useHasLargeText';
 import { Icon, type IconName } from '../primitives/Icon';
+import { Decoration, useHasLargeText } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 export interface RowProps extends Omit<PanelRowProps, 'children'> {
@@ -15,6 +15,8 @@ export interface RowProps extends Omit<PanelRowProps, 'children'> {
   icon?: IconName;
   /** Replaces `icon`, for example with a CategoryIcon. */
   leading?: ReactNode;
+  /** Keeps `leading` with large text, which otherwise takes its space. */
+  keepsLeading?: boolean;
   /** Secondary text at the end. */
   value?: string;
   /** A neutral badge at the end, such as a tier name. */
@@ -37,6 +39,7 @@ export function Row({
   description,
   icon,
   leading,
+  keepsLeading,
   value,
   badge,
   accessory,
@@ -53,7 +56,7 @@ export function Row({
   const color = destructive ? 'error' : undefined;
   return (
     <PanelRow aria-busy={loading} disabled={disabled || loading} {...props}>
-      {leading ?? (icon && !hasLargeText && <Icon name={icon} color={color} />)}
+      {(keepsLeading || !hasLargeText) && (leading ?? (icon && <Icon name={icon} color={color} />))}
       <View style={styles.body}>
         <View style={[styles.labels, hasLargeText && styles.wideLabels]}>
           <Text variant={LABEL_VARIANTS[emphasis ?? 'regular']} color={color}>
@@ -76,7 +79,16 @@ export function Row({
 }
 
 export function LinkRow(props: RowProps): ReactElement {
-  return <Row trailing={<Icon name="chevron-right" />} {...props} />;
+  return (
+    <Row
+      trailing={
+        <Decoration>
+          <Icon name="chevron-right" />
+        </Decoration>
+      }
+      {...props}
+    />
+  );
 }
 
 /** Shows an editable value, such as a time, in a pill. */

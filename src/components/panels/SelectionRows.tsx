@@ -7,6 +7,7 @@ import { fixedColors, motion, radii, shadows, useTheme } from '@/theme';
 import { Row, type RowProps } from './Row';
 import { haptics } from '../feedback/haptics';
 import { Icon } from '../primitives/Icon';
+import { useHasLargeText } from '../primitives/largeText';
 
 const TRACK_WIDTH = 50;
 const TRACK_PADDING = 3;
@@ -35,7 +36,6 @@ function SelectionRow({ checked, onChange, ...props }: SelectionRowProps): React
   return (
     <Row
       aria-label={props.label}
-      accessibilityHint={props.description}
       aria-checked={checked}
       onPress={() => {
         haptics.select();
@@ -47,8 +47,10 @@ function SelectionRow({ checked, onChange, ...props }: SelectionRowProps): React
 }
 
 export function SwitchRow(props: SelectionRowProps): ReactElement {
+  const indicator = <SwitchIndicator isOn={props.checked} />;
+  const placement = useHasLargeText() ? { accessory: indicator } : { trailing: indicator };
   return (
-    <SelectionRow role="switch" trailing={<SwitchIndicator isOn={props.checked} />} {...props} />
+    <SelectionRow role="switch" accessibilityHint={props.description} {...placement} {...props} />
   );
 }
 
@@ -65,6 +67,8 @@ export function CheckRow({
   return (
     <SelectionRow
       role={role}
+      // The label replaces the row's texts, and a hint can be switched off.
+      aria-valuetext={[props.description, props.badge].filter(Boolean).join(', ') || undefined}
       trailing={<Icon name={icon} size={24} color={props.checked ? 'primary' : 'control'} />}
       {...props}
     />

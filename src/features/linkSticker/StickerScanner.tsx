@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Banner, Button, IconButton, ScreenFrame, Text } from '@/components';
+import { Banner, Button, FixedArea, IconButton, ScreenFrame, Text } from '@/components';
 import { useTranslation } from '@/locales';
 import { useServices } from '@/services';
 import { useIsInForeground } from '@/store';
@@ -39,6 +39,10 @@ export function StickerScanner({
   const { outcome, handleCode } = useScanHandler();
   const isChecking = outcome?.type === 'checking';
 
+  useEffect(() => {
+    if (isChecking) AccessibilityInfo.announceForAccessibility(t('linkSticker.scan.checking'));
+  }, [isChecking, t]);
+
   const torchButton = (
     <IconButton
       role="switch"
@@ -58,7 +62,7 @@ export function StickerScanner({
         actions={hasTorch && torchButton}
         footer={
           <>
-            <Text color="textSecondary" align="center" aria-live="polite">
+            <Text color="textSecondary" align="center">
               {t(isChecking ? 'linkSticker.scan.checking' : 'linkSticker.scan.hint')}
             </Text>
             <Button
@@ -82,12 +86,14 @@ export function StickerScanner({
             <ActivityIndicator size="large" color={fixedColors.white} style={styles.spinner} />
           )}
           <View style={styles.message}>
-            {outcome?.type === 'foreign' && (
-              <Banner tone="error" message={t('linkSticker.scan.foreign')} />
-            )}
-            {outcome?.type === 'refused' && (
-              <RefusalBanner error={outcome.error} onRetry={outcome.retry} />
-            )}
+            <FixedArea>
+              {outcome?.type === 'foreign' && (
+                <Banner tone="error" message={t('linkSticker.scan.foreign')} />
+              )}
+              {outcome?.type === 'refused' && (
+                <RefusalBanner error={outcome.error} onRetry={outcome.retry} />
+              )}
+            </FixedArea>
           </View>
         </View>
       </ScreenFrame>

@@ -69,6 +69,7 @@ function VehicleThemes({ vehicle, vehicleQuery, frame }: VehicleScreenProps): Re
                   <CheckRow
                     key={theme.id}
                     role="radio"
+                    keepsLeading
                     leading={<Swatch theme={theme} />}
                     label={t(`pageTheme.names.${theme.name}`)}
                     checked={theme.id === selectedId}

@@ -11,6 +11,7 @@ import {
   ScalePressable,
   SkeletonTile,
   Text,
+  useHasLargeText,
 } from '@/components';
 import { useTranslation } from '@/locales';
 import type { StorePlan } from '@/services/billing/types';
@@ -78,6 +79,7 @@ function PlanTile({ tier, price, isCurrent, isSelected, onPress }: PlanTileProps
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { icon, gradient } = PLAN_STYLES[tier];
+  const hasLargeText = useHasLargeText();
   const name = t(`common.tier.${tier}`);
   return (
     <ScalePressable
@@ -86,7 +88,11 @@ function PlanTile({ tier, price, isCurrent, isSelected, onPress }: PlanTileProps
       aria-checked={isSelected}
       pressScale={motion.cardPressScale}
       onPress={onPress}
-      style={[styles.cell, { borderColor: isSelected ? colors.primary : colors.background }]}
+      style={[
+        styles.cell,
+        hasLargeText && styles.wideCell,
+        { borderColor: isSelected ? colors.primary : colors.background },
+      ]}
     >
       <GradientCard gradient={gradient} style={styles.tile}>
         <View style={styles.top}>
@@ -129,13 +135,12 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, margin: -RING_WIDTH - RING_GAP },
   cell: {
     flexGrow: 1,
-    // Two to a row, unless large text needs the whole row.
-    minWidth: '49%',
-    maxWidth: '100%',
+    width: '48%',
     padding: RING_GAP,
     borderWidth: RING_WIDTH,
     borderRadius: radii.card + RING_WIDTH + RING_GAP,
   },
+  wideCell: { width: '100%' },
   tile: { flexGrow: 1, minHeight: TILE_HEIGHT, padding: spacing.md },
   top: {
     flexDirection: 'row',

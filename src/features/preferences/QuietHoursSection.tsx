@@ -93,7 +93,8 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row' },
   day: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget - 2 * DAY_MARGIN,
+    width: sizes.touchTarget - 2 * DAY_MARGIN,
+    minWidth: 0,
     maxWidth: sizes.button,
     marginHorizontal: DAY_MARGIN,
   },

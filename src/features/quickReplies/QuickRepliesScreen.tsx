@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useGetAccountQuery } from '@/api';
-import { LockedFeature, QueryState, Screen, SkeletonRows } from '@/components';
+import { LockedFeature, QueryState, Screen } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { ILLUSTRATION } from './illustration';
 import { ReplyEditor } from './ReplyEditor';
+import { ReplyListSkeleton } from './ReplyList';
 import { MAX_REPLY_COUNT } from './useQuickReplies';
 
 export function QuickRepliesScreen(): ReactElement {
@@ -14,7 +15,7 @@ export function QuickRepliesScreen(): ReactElement {
   if (accountQuery.data?.entitlements.customReplies) return <ReplyEditor />;
   return (
     <Screen title={t('quickReplies.title')}>
-      <QueryState query={accountQuery} skeleton={<SkeletonRows leadingSize={22} />}>
+      <QueryState query={accountQuery} skeleton={<ReplyListSkeleton />}>
         {() => (
           <LockedFeature
             {...ILLUSTRATION}

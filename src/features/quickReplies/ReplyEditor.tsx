@@ -15,12 +15,11 @@ import {
   Screen,
   ScreenFrame,
   showResultToast,
-  SkeletonRows,
 } from '@/components';
 import { useTranslation } from '@/locales';
 
 import { ILLUSTRATION } from './illustration';
-import { ReplyList } from './ReplyList';
+import { ReplyList, ReplyListSkeleton } from './ReplyList';
 import { ReplyTextSheet } from './ReplyTextSheet';
 import { MAX_REPLY_COUNT, useQuickReplies } from './useQuickReplies';
 
@@ -98,7 +97,7 @@ export function ReplyEditor(): ReactElement {
         </ScreenFrame>
       ) : (
         <Screen title={t('quickReplies.title')} onRefresh={query.refetch}>
-          <QueryState query={query} skeleton={<SkeletonRows leadingSize={22} />}>
+          <QueryState query={query} skeleton={<ReplyListSkeleton />}>
             {() => (
               <EmptyCard
                 {...ILLUSTRATION}

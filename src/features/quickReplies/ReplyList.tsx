@@ -9,8 +9,10 @@ import {
   haptics,
   Icon,
   Panel,
+  PanelRow,
   Row,
   SectionTitle,
+  Skeleton,
   Text,
   useContentPadding,
   useRefreshControl,
@@ -43,6 +45,26 @@ function ReplyCard({ text, onPress }: { text: string; onPress: () => void }): Re
         />
       </Panel>
     </View>
+  );
+}
+
+export function ReplyListSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton width={96} height={14} />
+      <View>
+        {[60, 45, 70, 50].map((percentage) => (
+          <View key={percentage} style={styles.card}>
+            <Panel>
+              <PanelRow>
+                <Skeleton width={22} height={10} />
+                <Skeleton width={`${percentage}%`} height={14} />
+              </PanelRow>
+            </Panel>
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 

@@ -21,7 +21,7 @@ test('unblocking the only blocked scanner shows the empty state', async () => {
   await renderApp({ account, path: '/account/blocked' });
   await screen.findByText('Bad parking');
 
-  await press('Unblock');
+  await press(/^Unblock: /);
 
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
 });

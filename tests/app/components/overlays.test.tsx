@@ -1,6 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { press, renderApp, server } from '../../support';
 
@@ -35,4 +35,15 @@ test('an overlay does not cover a screen that opens above its own', async () => 
   await waitFor(() =>
     expect(screen.queryByRole('button', { name: 'Link printed sticker' })).toBeNull(),
   );
+});
+
+test('a dialog moves the screen reader to its title', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/account' });
+  await press('Sign out');
+  const title = await screen.findByRole('heading', { name: 'Sign out?' });
+
+  fireEvent(title, 'layout');
+
+  const [target, eventType] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+  expect([target.props.children, eventType]).toEqual(['Sign out?', 'focus']);
 });

@@ -46,6 +46,9 @@ function BlockRow({ block }: { block: Block }): ReactElement {
   const { t, format } = useTranslation();
   const [deleteBlock, { isLoading }] = useDeleteBlockMutation();
 
+  const category = t(`common.category.${block.category}`);
+  const description = `${block.vehicleNickname} · ${format.shortDate(block.createdAt)}`;
+
   async function unblockScanner(): Promise<void> {
     const { error } = await deleteBlock({ blockId: block.id });
     showResultToast(error, t('account.blocked.unblocked'));
@@ -54,12 +57,13 @@ function BlockRow({ block }: { block: Block }): ReactElement {
   return (
     <Row
       leading={<CategoryIcon category={block.category} />}
-      label={t(`common.category.${block.category}`)}
-      description={`${block.vehicleNickname} · ${format.shortDate(block.createdAt)}`}
+      label={category}
+      description={description}
       emphasis="medium"
       accessory={
         <Button
           label={t('account.blocked.unblock')}
+          accessibilityLabel={`${t('account.blocked.unblock')}: ${category}, ${description}`}
           variant="secondary"
           compact
           loading={isLoading}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Account } from '@/api';
-import { GradientCard, Icon, IconDisc, ScalePressable, Text } from '@/components';
+import { Decoration, GradientCard, Icon, IconDisc, ScalePressable, Text } from '@/components';
 import { useTranslation } from '@/locales';
 import { fixedColors, gradients, motion, spacing } from '@/theme';
 
@@ -18,7 +18,14 @@ export function ProfileCard({ account }: { account: Account }): ReactElement {
       onPress={() => router.push('/account/profile')}
     >
       <GradientCard gradient={gradients.orange} style={styles.card}>
-        <IconDisc icon="account" size={56} color={fixedColors.ink} background={fixedColors.white} />
+        <Decoration>
+          <IconDisc
+            icon="account"
+            size={56}
+            color={fixedColors.ink}
+            background={fixedColors.white}
+          />
+        </Decoration>
         <View style={styles.identity}>
           <Text variant="heading" numberOfLines={2}>
             {account.name}

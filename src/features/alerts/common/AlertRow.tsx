@@ -52,6 +52,7 @@ function AlertRowContent({ alert, detail, timeFormat = 'dateTime' }: AlertRowPro
       description={facts.join(' · ')}
       aria-label={[label, ...facts, statusLabel, ...badges.map((badge) => badge.label)].join(', ')}
       emphasis={status === 'new' ? 'bold' : 'medium'}
+      keepsLeading
       leading={<CategoryIcon category={alert.category} />}
       accessory={<Badge label={statusLabel} tone={status === 'new' ? 'primary' : 'neutral'} />}
       onPress={() => router.push(`/alerts/${alert.id}`)}

@@ -21,7 +21,16 @@ interface VehicleChipProps {
 function SelectedVehicleChip({ vehicleId, onPress }: VehicleChipProps): ReactElement {
   const { t } = useTranslation();
   const label = useVehicle(vehicleId).data?.nickname ?? t('alerts.inbox.oneVehicle');
-  return <Chip icon="car" label={label} dropdown selected onPress={onPress} />;
+  return (
+    <Chip
+      icon="car"
+      label={label}
+      accessibilityHint={t('alerts.inbox.chooseVehicle')}
+      dropdown
+      selected
+      onPress={onPress}
+    />
+  );
 }
 
 interface InboxFiltersProps {

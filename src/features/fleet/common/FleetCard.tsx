@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GradientCard, IconDisc, Text } from '@/components';
+import { Decoration, GradientCard, IconDisc, Text } from '@/components';
 import { fixedColors, gradients, spacing } from '@/theme';
 
 export function FleetCard({ name, detail }: { name: string; detail: string }): ReactElement {
   return (
     <GradientCard accessible gradient={gradients.teal} style={styles.card}>
-      <IconDisc icon="van-utility" color={gradients.teal.stops[0]} background={fixedColors.white} />
+      <Decoration>
+        <IconDisc
+          icon="van-utility"
+          color={gradients.teal.stops[0]}
+          background={fixedColors.white}
+        />
+      </Decoration>
       <View style={styles.labels}>
         <Text variant="heading">{name}</Text>
         <Text variant="secondary">{detail}</Text>

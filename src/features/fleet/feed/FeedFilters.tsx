@@ -45,6 +45,7 @@ export function FeedFilters({ fleet, filter, onChange }: FeedFiltersProps): Reac
             key={name}
             dropdown
             label={valueLabels[name] ?? t(`fleet.filter.${name}`)}
+            accessibilityHint={filter[name] && t(`fleet.filter.${name}`)}
             selected={filter[name] !== undefined}
             onPress={() => setPicker(name)}
           />

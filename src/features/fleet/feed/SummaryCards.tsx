@@ -9,6 +9,7 @@ import {
   ScalePressable,
   SkeletonTile,
   Text,
+  useHasLargeText,
 } from '@/components';
 import { useTranslation } from '@/locales';
 import { type GradientName, gradients, motion, spacing } from '@/theme';
@@ -29,11 +30,12 @@ interface CountCardProps {
 }
 
 function CountCard({ count, label, detail, icon, colour, onPress }: CountCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <ScalePressable
       aria-label={`${count} ${label}, ${detail}`}
       pressScale={motion.cardPressScale}
-      style={styles.cell}
+      style={hasLargeText ? styles.wideCell : styles.cell}
       onPress={onPress}
     >
       <GradientCard gradient={gradients[colour]} style={styles.card}>
@@ -102,9 +104,9 @@ export function SummaryCards({
 }
 
 const styles = StyleSheet.create({
-  // Large text stacks the cards.
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  cell: { flexGrow: 1, flexShrink: 1, minWidth: '47%' },
+  cell: { flex: 1 },
+  wideCell: { width: '100%' },
   card: { flexGrow: 1, minHeight: CARD_HEIGHT, padding: spacing.lg, gap: 0 },
   countRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -20,23 +20,24 @@ const COLUMNS = Object.keys(COLUMN_ICONS) as (keyof typeof COLUMN_ICONS)[];
 function ExampleTable(): ReactElement {
   const { t } = useTranslation();
   const van = t('fleet.import.exampleNickname');
-  const rows = [
-    COLUMNS.map((column) => t(`fleet.import.column.${column}`)),
-    [`${van} 1`, 'AB12 CDE', t('vehicles.colour.white'), 'dana@…'],
-    [`${van} 2`, 'KX70 VAN', t('vehicles.colour.blue'), ''],
-  ];
+  const examples = {
+    nickname: [`${van} 1`, `${van} 2`],
+    plate: ['AB12 CDE', 'KX70 VAN'],
+    colour: [t('vehicles.colour.white'), t('vehicles.colour.blue')],
+    driverEmail: ['dana@…'],
+  };
   return (
     <View aria-hidden style={styles.table}>
-      {rows.map((cells, rowIndex) => (
-        <View key={rowIndex} style={[styles.tableRow, rowIndex === 0 && styles.headerRow]}>
-          {cells.map((cell, index) => (
+      {COLUMNS.map((column) => (
+        <View key={column} style={[styles.column, column === 'driverEmail' && styles.lastColumn]}>
+          {[t(`fleet.import.column.${column}`), ...examples[column]].map((cell, index) => (
             <Text
               key={index}
               variant="badge"
               color={fixedColors.ink}
               numberOfLines={1}
               allowFontScaling={false}
-              style={[styles.cell, index === COLUMNS.length - 1 && styles.lastCell]}
+              style={[styles.cell, index === 0 && styles.headerCell]}
             >
               {cell}
             </Text>
@@ -87,9 +88,14 @@ export function ImportGuide({ fleet }: FleetProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
-  table: { overflow: 'hidden', borderRadius: radii.tile, backgroundColor: fixedColors.white },
-  tableRow: { flexDirection: 'row', gap: spacing.xs, padding: spacing.sm },
-  headerRow: { backgroundColor: gradients.white.stops[1] },
-  cell: { flex: 1 },
-  lastCell: { flex: 1.2 },
+  table: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: radii.tile,
+    backgroundColor: fixedColors.white,
+  },
+  column: { flexGrow: 1 },
+  lastColumn: { flexShrink: 1 },
+  cell: { paddingVertical: spacing.sm, paddingLeft: spacing.sm },
+  headerCell: { backgroundColor: gradients.white.stops[1] },
 });

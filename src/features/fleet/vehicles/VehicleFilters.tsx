@@ -78,6 +78,7 @@ export function VehicleFilters({
         <Chip
           dropdown
           label={filter.driver ? getPersonName(filter.driver) : t('fleet.filter.driver')}
+          accessibilityHint={filter.driver && t('fleet.filter.driver')}
           selected={filter.driver !== undefined}
           onPress={() => setIsPickingDriver(true)}
         />

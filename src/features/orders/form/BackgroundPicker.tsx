@@ -28,7 +28,7 @@ export function BackgroundPicker({ palettes }: { palettes: StickerPalette[] }): 
               }}
               style={[
                 styles.swatch,
-                { backgroundColor: colours.background, borderColor: colors.border },
+                { backgroundColor: colours.background, borderColor: colors.control },
               ]}
             >
               {background === value && <Icon name="check-bold" color={colours.onBackground} />}

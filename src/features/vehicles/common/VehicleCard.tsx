@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Vehicle } from '@/api';
-import { Badge, GradientCard, Icon, IconDisc, QrTile, Text } from '@/components';
+import { Badge, Decoration, GradientCard, Icon, IconDisc, QrTile, Text } from '@/components';
 import { type Translate, useTranslation } from '@/locales';
 import { fixedColors, getVehicleGradient, type Gradient, radii, spacing } from '@/theme';
 
@@ -63,12 +63,14 @@ export function VehicleCardFrame({
   return (
     <GradientCard gradient={gradient} style={styles.card}>
       <View style={styles.header}>
-        <IconDisc
-          icon={isPaused ? 'pause' : 'car-side'}
-          size={40}
-          color={gradient.stops[0]}
-          background={gradient.foreground}
-        />
+        <Decoration>
+          <IconDisc
+            icon={isPaused ? 'pause' : 'car-side'}
+            size={40}
+            color={gradient.stops[0]}
+            background={gradient.foreground}
+          />
+        </Decoration>
         <View style={styles.titles}>
           <View style={styles.grow}>
             <Text variant="heading">{vehicle.nickname}</Text>
