@@ -13,10 +13,13 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 // The test phone is British, like the time zone that jest.config.js sets.
 jest.mock('expo-localization', () => {
   const { getCalendars, getLocales } = jest.requireActual('expo-localization');
+  const { useState } = jest.requireActual('react');
   const locales = [{ ...getLocales()[0], languageTag: 'en-GB', regionCode: 'GB' }];
   const calendars = [{ ...getCalendars()[0], timeZone: 'Europe/London' }];
   const mocks = { getLocales: jest.fn(() => locales), getCalendars: jest.fn(() => calendars) };
-  return { ...mocks, useLocales: mocks.getLocales, useCalendars: mocks.getCalendars };
+  // As on Android, a mounted hook does not learn of a new time zone.
+  const useCalendars = () => useState(() => [{ ...mocks.getCalendars()[0] }])[0];
+  return { ...mocks, useLocales: mocks.getLocales, useCalendars };
 });
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));

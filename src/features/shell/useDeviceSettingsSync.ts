@@ -1,4 +1,4 @@
-import { useCalendars } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 
 import {
@@ -8,13 +8,13 @@ import {
   useUpdatePreferencesMutation,
 } from '@/api';
 import { useTranslation } from '@/locales';
-import { useIsOnline } from '@/store';
+import { useIsInForeground, useIsOnline } from '@/store';
 
 /** Keeps the language of pushes and mail, and the time zone of quiet hours, those of this phone. */
 export function useDeviceSettingsSync(): void {
   const isOnline = useIsOnline();
+  const isInForeground = useIsInForeground();
   const { language } = useTranslation();
-  const timezone = useCalendars()[0].timeZone;
   const storedLanguage = useGetAccountQuery().data?.language;
   const storedTimezone = useGetPreferencesQuery().data?.timezone;
   const [updateAccount] = useUpdateAccountMutation();
@@ -26,9 +26,12 @@ export function useDeviceSettingsSync(): void {
     }
   }, [isOnline, language, storedLanguage, updateAccount]);
 
+  // Android sends `useCalendars` no event for a new time zone, so it is read on each return.
   useEffect(() => {
-    if (isOnline && timezone && storedTimezone && storedTimezone !== timezone) {
+    if (!isOnline || !isInForeground) return;
+    const timezone = getCalendars()[0].timeZone;
+    if (timezone && storedTimezone && storedTimezone !== timezone) {
       void updatePreferences({ preferencesUpdate: { timezone } });
     }
-  }, [isOnline, timezone, storedTimezone, updatePreferences]);
+  }, [isInForeground, isOnline, storedTimezone, updatePreferences]);
 }
