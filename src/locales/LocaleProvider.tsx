@@ -1,4 +1,4 @@
-import { useCalendars, useLocales } from 'expo-localization';
+import { useLocales } from 'expo-localization';
 import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
 
 import { createFormatter, type Formatter } from './format';
@@ -10,6 +10,7 @@ import {
   resolveLanguage,
   type Translate,
 } from './translate';
+import { useDeviceCalendar } from './useDeviceCalendar';
 
 interface Translation {
   language: Language;
@@ -30,7 +31,7 @@ interface LocaleProviderProps {
 
 export function LocaleProvider({ language, children }: LocaleProviderProps): ReactElement {
   const locales = useLocales();
-  const [calendar] = useCalendars();
+  const calendar = useDeviceCalendar();
   const translation = useMemo(() => {
     const resolvedLanguage = resolveLanguage(language, locales);
     // Not an effect: children call the module-level `t` during this same render.

@@ -8,7 +8,6 @@ type DateInput = Date | string | number;
 type FormatDate = (value: DateInput) => string;
 
 export interface Formatter {
-  uses24HourClock: boolean;
   /** "14:32" or "2:32 pm" */
   time: FormatDate;
   /** "3 March 2027" */
@@ -60,7 +59,6 @@ export function createFormatter(
   const formatDay = createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' });
 
   return {
-    uses24HourClock,
     time: formatTime,
     date: createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
     shortDate: createDateFormat({ day: 'numeric', month: 'short' }),

@@ -10,7 +10,7 @@ import { OverlayTitle } from './OverlayTitle';
 import { Button } from '../buttons/Button';
 import type { IconName } from '../primitives/Icon';
 import { IconDisc } from '../primitives/IconDisc';
-import { Decoration } from '../primitives/largeText';
+import { Decoration, FixedArea } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 interface ConfirmDialogProps {
@@ -54,29 +54,28 @@ export function ConfirmDialog({
           entering={FadeInDown.duration(motion.overlayDuration)}
           style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
         >
-          {/* The buttons scroll too, so that no part of a warning is hidden above them. */}
-          <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
-            <Decoration>
-              <IconDisc icon={icon} size={52} color={destructive ? 'error' : 'icon'} />
-            </Decoration>
-            <OverlayTitle>{title}</OverlayTitle>
-            <Text color="textSecondary">{message}</Text>
-            {children}
-            <View style={styles.buttons}>
-              <Button
-                label={confirmLabel}
-                variant={destructive ? 'destructive' : 'primary'}
-                loading={loading}
-                onPress={onConfirm}
-              />
-              <Button
-                label={cancelLabel ?? t('common.cancel')}
-                variant="secondary"
-                disabled={loading}
-                onPress={onCancel}
-              />
-            </View>
-          </ScrollView>
+          <FixedArea>
+            <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
+              <Decoration>
+                <IconDisc icon={icon} size={52} color={destructive ? 'error' : 'icon'} />
+              </Decoration>
+              <OverlayTitle>{title}</OverlayTitle>
+              <Text color="textSecondary">{message}</Text>
+              {children}
+            </ScrollView>
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'destructive' : 'primary'}
+              loading={loading}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="secondary"
+              disabled={loading}
+              onPress={onCancel}
+            />
+          </FixedArea>
         </Animated.View>
       </View>
     </Overlay>
@@ -89,10 +88,10 @@ const styles = StyleSheet.create({
     width: '92%',
     maxWidth: 344,
     maxHeight: '85%',
-    overflow: 'hidden',
+    gap: spacing.sm,
+    padding: spacing.xl,
     borderWidth: 1,
     borderRadius: radii.sheet,
   },
-  content: { gap: spacing.md, padding: spacing.xl },
-  buttons: { gap: spacing.sm, paddingTop: spacing.md },
+  content: { gap: spacing.md, paddingBottom: spacing.lg },
 });

@@ -147,6 +147,6 @@ const styles = StyleSheet.create({
   handleBar: { width: 36, height: 4, borderRadius: radii.pill },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   closeButton: { alignSelf: 'flex-start' },
 });

@@ -11,6 +11,7 @@ export function NewVehicleScreen(): ReactElement {
   return (
     <VehicleForm
       title={t('linkSticker.choose.newVehicle')}
+      connectionMessage={t('linkSticker.needsConnection')}
       onSave={(vehicle) => linkSticker({ vehicle })}
       onSaved={showLinkedVehicle}
     />

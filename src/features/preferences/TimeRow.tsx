@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Button, type IconName, Sheet, ValueRow } from '@/components';
 import { useTranslation } from '@/locales';
 import { useServices } from '@/services';
+import { parseWallClockTime } from '@/utils/wallClock';
 
 interface TimeRowProps {
   icon: IconName;
@@ -14,7 +15,7 @@ interface TimeRowProps {
 }
 
 export function TimeRow({ icon, label, pickerTitle, value, onChange }: TimeRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, format } = useTranslation();
   const { timePicker } = useServices();
   const [draft, setDraft] = useState<string>();
   return (
@@ -22,7 +23,7 @@ export function TimeRow({ icon, label, pickerTitle, value, onChange }: TimeRowPr
       <ValueRow
         icon={icon}
         label={label}
-        value={value}
+        value={format.time(parseWallClockTime(value))}
         onPress={() =>
           timePicker.presentation === 'dialog' ? timePicker.open(value, onChange) : setDraft(value)
         }

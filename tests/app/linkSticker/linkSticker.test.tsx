@@ -223,6 +223,19 @@ test('a sticker can be linked to a new vehicle', async () => {
   expect(screen.getByText('Camper')).toBeOnTheScreen();
 });
 
+test('offline, linking to a new vehicle needs a connection', async () => {
+  const sticker = await createSticker(server);
+  const app = await openLinkSticker(await server.createAccount());
+  await showToCamera(sticker.qrUrl);
+  await press('New vehicle');
+  await fillField('Nickname', 'Camper');
+  await app.goOffline();
+
+  await press('Save and get code');
+
+  expect(await screen.findByText('Linking a sticker needs a connection.')).toBeOnTheScreen();
+});
+
 test('a new vehicle past the limit is refused with a link to Plans', async () => {
   const { account, sticker } = await createOwner();
 

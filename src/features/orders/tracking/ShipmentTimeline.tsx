@@ -68,7 +68,7 @@ export function ShipmentTimeline({
           icon="barcode"
           label={trackingNumber}
           description={[t('orders.detail.tracking'), shipment.carrier].filter(Boolean).join(' · ')}
-          trailing={
+          accessory={
             <IconButton
               variant="plain"
               icon="content-copy"

@@ -6,6 +6,7 @@ import {
   getErrorCode,
   getErrorDetails,
   getErrorMessage,
+  isConnectionError,
   type Vehicle,
   type VehicleCreate,
 } from '@/api';
@@ -38,11 +39,18 @@ function VehicleLimitBanner({ limit, tone }: VehicleLimitBannerProps): ReactElem
   );
 }
 
-function SaveErrorBanner({ error }: { error: unknown }): ReactNode {
+function SaveErrorBanner({
+  error,
+  connectionMessage,
+}: {
+  error: unknown;
+  connectionMessage?: string;
+}): ReactNode {
   if (getErrorCode(error) === 'vehicle_limit_reached') {
     return <VehicleLimitBanner tone="error" limit={Number(getErrorDetails(error).vehicleLimit)} />;
   }
-  return <Banner tone="error" message={getErrorMessage(error)} />;
+  const message = isConnectionError(error) ? connectionMessage : undefined;
+  return <Banner tone="error" message={message ?? getErrorMessage(error)} />;
 }
 
 interface VehicleFormProps {
@@ -51,6 +59,8 @@ interface VehicleFormProps {
   vehicle?: Vehicle;
   /** Warns before any typing that the plan has no room for another vehicle. */
   reachedLimit?: number;
+  /** Replaces the general text for a request that got no answer. */
+  connectionMessage?: string;
   onSave: (input: VehicleCreate) => Promise<Vehicle>;
   onSaved: (vehicle: Vehicle) => void;
 }
@@ -59,6 +69,7 @@ export function VehicleForm({
   title,
   vehicle,
   reachedLimit,
+  connectionMessage,
   onSave,
   onSaved,
 }: VehicleFormProps): ReactElement {
@@ -80,7 +91,9 @@ export function VehicleForm({
         title={title}
         footer={
           <>
-            {saveError !== undefined && <SaveErrorBanner error={saveError} />}
+            {saveError !== undefined && (
+              <SaveErrorBanner error={saveError} connectionMessage={connectionMessage} />
+            )}
             <Button
               label={t(vehicle ? 'common.save' : 'vehicles.form.create')}
               loading={formik.isSubmitting}
