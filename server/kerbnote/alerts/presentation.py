@@ -1,15 +1,14 @@
 from datetime import datetime
 
 from kerbnote.alerts import schemas
+from kerbnote.alerts.enums import ReplyPreset
 from kerbnote.alerts.models import Alert
 from kerbnote.alerts.reminders import get_reminder_progress
 from kerbnote.core.i18n import Language, translate
 
 
-def get_reply_text(alert: Alert, language: Language) -> str | None:
-    if alert.reply_preset:
-        return translate(language, f"alerts.reply.{alert.reply_preset}")
-    return alert.reply_text
+def get_reply_text(preset: ReplyPreset | None, text: str | None, language: Language) -> str | None:
+    return translate(language, f"alerts.reply.{preset}") if preset else text
 
 
 def get_auto_reply_text(alert: Alert, language: Language) -> str | None:
@@ -38,7 +37,7 @@ def present_alert(
         auto_replied=auto_reply_text is not None,
         auto_reply_text=auto_reply_text,
         reply_preset=alert.reply_preset,
-        reply_text=get_reply_text(alert, language),
+        reply_text=get_reply_text(alert.reply_preset, alert.reply_text, language),
         acknowledged_at=alert.acknowledged_at,
         replied_at=alert.replied_at,
         resolved_at=alert.resolved_at,

@@ -9,6 +9,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Row, Select, select, tuple_
 
+from kerbnote.alerts.enums import AlertCategory, AlertStatus
 from kerbnote.alerts.inbox import NEWEST_FIRST
 from kerbnote.alerts.models import Alert
 from kerbnote.alerts.presentation import get_reply_text
@@ -32,13 +33,17 @@ from kerbnote.vehicles.models import Vehicle, match_owned_vehicles
 
 ExportRow = Row[*tuple[Any, ...]]
 
-BATCH_SIZE = 500
+BATCH_SIZE = 1000
 EXPORT_THROTTLE = Throttle("fleet_exports", max_attempts=60)
 
 _VEHICLE_COLUMNS = ("nickname", "plate", "colour", "driver_email")
 _ALERT_COLUMNS = (
     *("time", "nickname", "plate", "category", "status", "driver"),
     *("acknowledged", "resolved", "reply"),
+)
+_ALERT_FIELDS = (
+    *(Alert.created_at, Alert.id, Vehicle.nickname, Vehicle.plate, Alert.category, Alert.status),
+    *(DRIVER_NAME, Alert.acknowledged_at, Alert.resolved_at, Alert.reply_preset, Alert.reply_text),
 )
 
 
@@ -76,7 +81,7 @@ async def export_alerts(
     language = scope.user.language
     timezone = ZoneInfo((await uow.session.get_one(Preferences, scope.user.id)).timezone)
     statement = (
-        select(Alert.created_at, Alert.id, Alert, Vehicle.nickname, Vehicle.plate, DRIVER_NAME)
+        select(*_ALERT_FIELDS)
         .join(Vehicle, Vehicle.id == Alert.vehicle_id)
         .where(Alert.owner_id == scope.owner.id, ~Alert.is_hidden, ~Alert.is_test)
         .order_by(*NEWEST_FIRST)
@@ -84,21 +89,25 @@ async def export_alerts(
     if day_count:
         statement = statement.where(Alert.created_at >= uow.now - timedelta(days=day_count))
 
+    categories = {item: translate(language, f"alerts.category.{item}") for item in AlertCategory}
+    statuses = {item: translate(language, f"fleet.status.{item}") for item in AlertStatus}
+
     def format_time(time: datetime | None) -> str | None:
-        return f"{time.astimezone(timezone):%Y-%m-%d %H:%M:%S}" if time else None
+        if time is None:
+            return None
+        return time.astimezone(timezone).replace(tzinfo=None).isoformat(" ", "seconds")
 
     def format_row(row: ExportRow) -> CsvRow:
-        alert: Alert = row.Alert
         return (
-            format_time(alert.created_at),
+            format_time(row.created_at),
             row.nickname,
             row.plate,
-            translate(language, f"alerts.category.{alert.category}"),
-            translate(language, f"fleet.status.{alert.status}"),
+            categories[row.category],
+            statuses[row.status],
             row.driver_name,
-            format_time(alert.acknowledged_at),
-            format_time(alert.resolved_at),
-            get_reply_text(alert, language),
+            format_time(row.acknowledged_at),
+            format_time(row.resolved_at),
+            get_reply_text(row.reply_preset, row.reply_text, language),
         )
 
     header = [

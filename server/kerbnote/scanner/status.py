@@ -51,7 +51,7 @@ async def find_status(runtime: Runtime, alert_id: UUID, language: Language) -> S
         return None
     alert: Alert = row.Alert
     seen_at = alert.acknowledged_at or alert.replied_at
-    reply = get_reply_text(alert, language)
+    reply = get_reply_text(alert.reply_preset, alert.reply_text, language)
     progress = Progress(
         version=hashlib.blake2s(f"{seen_at} {reply}".encode(), digest_size=8).hexdigest(),
         seen_at=seen_at,
