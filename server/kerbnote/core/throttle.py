@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import bindparam, case, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -29,6 +29,22 @@ class Throttle:
     window: timedelta = timedelta(hours=1)
 
 
+_has_expired = ThrottleCounter.expires_at <= bindparam("now")
+_new_expiry = bindparam("new_expiry", type_=ThrottleCounter.expires_at.type)
+_COUNT_ATTEMPT = (
+    insert(ThrottleCounter)
+    .values(key_hash=bindparam("key"), attempt_count=1, expires_at=_new_expiry)
+    .on_conflict_do_update(
+        index_elements=[ThrottleCounter.key_hash],
+        set_={
+            "attempt_count": case((_has_expired, 1), else_=ThrottleCounter.attempt_count + 1),
+            "expires_at": case((_has_expired, _new_expiry), else_=ThrottleCounter.expires_at),
+        },
+    )
+    .returning(ThrottleCounter.attempt_count, ThrottleCounter.expires_at)
+)
+
+
 async def consume_attempt(uow: UnitOfWork, throttle: Throttle, *key: object) -> None:
     """Count one attempt for `key`, and raise `RateLimitError` past the limit.
 
@@ -40,20 +56,13 @@ async def consume_attempt(uow: UnitOfWork, throttle: Throttle, *key: object) -> 
 
 async def count_attempt(uow: UnitOfWork, throttle: Throttle, *key: object) -> None:
     """Like `consume_attempt` without the commit, so a rollback leaves the attempt uncounted."""
-    has_expired = ThrottleCounter.expires_at <= uow.now
-    new_expiry = uow.now + throttle.window
-    result = await uow.session.execute(
-        insert(ThrottleCounter)
-        .values(key_hash=_hash_key(uow, throttle, key), attempt_count=1, expires_at=new_expiry)
-        .on_conflict_do_update(
-            index_elements=[ThrottleCounter.key_hash],
-            set_={
-                "attempt_count": case((has_expired, 1), else_=ThrottleCounter.attempt_count + 1),
-                "expires_at": case((has_expired, new_expiry), else_=ThrottleCounter.expires_at),
-            },
-        )
-        .returning(ThrottleCounter.attempt_count, ThrottleCounter.expires_at)
-    )
+    parameters = {
+        "key": _hash_key(uow, throttle, key),
+        "now": uow.now,
+        "new_expiry": uow.now + throttle.window,
+    }
+    connection = await uow.session.connection()
+    result = await connection.execute(_COUNT_ATTEMPT, parameters)
     attempt_count, expires_at = result.one()
     if attempt_count > throttle.max_attempts:
         raise RateLimitError(throttle.name, math.ceil((expires_at - uow.now).total_seconds()))

@@ -5,7 +5,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import select, union
+from sqlalchemy import bindparam, select, union
 
 from kerbnote.access.roles import AccessRole
 from kerbnote.accounts.models import User
@@ -16,6 +16,23 @@ from kerbnote.core.runtime import UnitOfWork
 from kerbnote.fleet.models import Fleet
 from kerbnote.memberships.models import Membership, MembershipRole, MembershipStatus
 from kerbnote.tiers.entitlements import Feature, has_feature, require_feature
+
+_is_manager = (
+    (Membership.user_id == bindparam("user_id"))
+    & (Membership.role == MembershipRole.MANAGER)
+    & (Membership.status == MembershipStatus.ACTIVE)
+)
+_owner_ids = union(
+    select(Fleet.owner_id).where(Fleet.owner_id == bindparam("user_id")).correlate(None),
+    select(Membership.owner_id).where(_is_manager).correlate(None),
+)
+_SELECT_SCOPES = (
+    select(Fleet, User, Membership)
+    .join(User, User.id == Fleet.owner_id)
+    .outerjoin(Membership, (Membership.owner_id == Fleet.owner_id) & _is_manager)
+    .where(Fleet.owner_id.in_(_owner_ids))
+    .order_by(Membership.accepted_at.nulls_first(), Fleet.id)
+)
 
 
 @dataclass(frozen=True)
@@ -41,22 +58,7 @@ class FleetScope:
 
 async def list_fleet_scopes(uow: UnitOfWork, *, user: User) -> list[FleetScope]:
     """List the user's own fleet, then those that the user manages, whatever their tier."""
-    is_manager = (
-        (Membership.user_id == user.id)
-        & (Membership.role == MembershipRole.MANAGER)
-        & (Membership.status == MembershipStatus.ACTIVE)
-    )
-    owner_ids = union(
-        select(Fleet.owner_id).where(Fleet.owner_id == user.id).correlate(None),
-        select(Membership.owner_id).where(is_manager).correlate(None),
-    )
-    rows = await uow.session.execute(
-        select(Fleet, User, Membership)
-        .join(User, User.id == Fleet.owner_id)
-        .outerjoin(Membership, (Membership.owner_id == Fleet.owner_id) & is_manager)
-        .where(Fleet.owner_id.in_(owner_ids))
-        .order_by(Membership.accepted_at.nulls_first(), Fleet.id)
-    )
+    rows = await uow.session.execute(_SELECT_SCOPES, {"user_id": user.id})
     return [FleetScope(fleet, owner, user, membership) for fleet, owner, membership in rows]
 
 

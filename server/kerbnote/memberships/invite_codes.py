@@ -26,9 +26,11 @@ async def mail_invite_codes(
     role: MembershipRole,
     memberships: Sequence[Membership],
 ) -> None:
-    fleet_name = await uow.session.scalar(select(Fleet.name).where(Fleet.owner_id == owner.id))
-    names_fleet = fleet_name is not None and role is not MembershipRole.RECIPIENT
-    sender_name = f"{inviter.name} ({fleet_name})" if names_fleet else inviter.name
+    sender_name = inviter.name
+    if role is not MembershipRole.RECIPIENT and (
+        fleet_name := await uow.session.scalar(select(Fleet.name).filter_by(owner_id=owner.id))
+    ):
+        sender_name += f" ({fleet_name})"
     emails = literal([membership.email for membership in memberships], ARRAY(Text))
     accounts = await uow.session.execute(
         select(User.email, User.language).where(User.email == any_(emails))

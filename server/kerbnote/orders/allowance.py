@@ -4,7 +4,6 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import func, select
 
-from kerbnote.billing.queries import find_payment_id
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.orders.models import StickerOrder
 from kerbnote.orders.schemas import Allowance
@@ -15,7 +14,9 @@ STICKERS_PER_VEHICLE = 2
 ALLOWANCE_WINDOW = timedelta(days=365)
 
 
-async def calculate_allowance(uow: UnitOfWork, *, vehicle: Vehicle) -> Allowance:
+async def calculate_allowance(
+    uow: UnitOfWork, *, vehicle: Vehicle, payment_id: str | None
+) -> Allowance:
     """Return what remains for the active `vehicle`, under its own limit and its account's.
 
     The account's limit also counts orders for deleted vehicles and other accounts' orders under the
@@ -28,7 +29,7 @@ async def calculate_allowance(uow: UnitOfWork, *, vehicle: Vehicle) -> Allowance
         STICKERS_PER_VEHICLE * max(active_count.scalar_one(), 1), uow.settings.sticker_order_cap
     )
     is_counted = StickerOrder.user_id == vehicle.owner_id
-    if payment_id := await find_payment_id(uow, user_id=vehicle.owner_id):
+    if payment_id:
         is_counted |= StickerOrder.payment_id == payment_id
     result = await uow.session.execute(
         select(StickerOrder.vehicle_id, StickerOrder.created_at)

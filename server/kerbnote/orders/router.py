@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from kerbnote.auth.dependencies import CurrentUser
+from kerbnote.billing.queries import find_payment_id
 from kerbnote.codes.service import get_own_code
 from kerbnote.core.dependencies import RequestUnitOfWork
 from kerbnote.core.i18n import Language
@@ -23,11 +24,12 @@ async def get_order_options(
     """Every template with the vehicle's code and captions in `language`, and what is left."""
     vehicle = await service.get_owned_vehicle(uow, user=user, vehicle_id=vehicle_id)
     service.require_orderable(user, vehicle)
+    payment_id = await find_payment_id(uow, user_id=user.id)
     return presentation.present_options(
         uow.settings,
         code=await get_own_code(uow, vehicle_id=vehicle.id),
         language=language,
-        allowance=await calculate_allowance(uow, vehicle=vehicle),
+        allowance=await calculate_allowance(uow, vehicle=vehicle, payment_id=payment_id),
     )
 
 

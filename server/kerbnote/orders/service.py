@@ -63,7 +63,8 @@ async def create_order(uow: UnitOfWork, *, user: User, fields: OrderCreate) -> S
 
     require_orderable(user, vehicle)
     check_label(user, fields.design.label)
-    allowance = await calculate_allowance(uow, vehicle=vehicle)
+    payment_id = await find_payment_id(uow, user_id=user.id)
+    allowance = await calculate_allowance(uow, vehicle=vehicle, payment_id=payment_id)
     if not allowance.remaining_count:
         raise ApiError(
             ErrorCode.STICKER_LIMIT_REACHED,
@@ -76,7 +77,7 @@ async def create_order(uow: UnitOfWork, *, user: User, fields: OrderCreate) -> S
         vehicle=vehicle,
         code=await get_own_code(uow, vehicle_id=vehicle.id),
         address=await accept_address(uow, user_id=user.id, address=fields.address),
-        payment_id=await find_payment_id(uow, user_id=user.id),
+        payment_id=payment_id,
         created_at=uow.now,
         **fields.design.model_dump(),
     )

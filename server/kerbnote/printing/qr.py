@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 
 import segno
 from reportlab.pdfgen.canvas import Canvas
@@ -28,6 +29,8 @@ class QrCode:
         return "".join(f"{left} {top} {width} 1 re\n" for left, top, width in self.dark_runs)
 
 
+# An order's preview, PDF and response each draw the same code.
+@lru_cache(maxsize=64)
 def encode_qr_code(url: str) -> QrCode:
     matrix = segno.make_qr(url, error="m", mask=MASK_PATTERN).matrix
     return QrCode(

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from functools import lru_cache
 
 from kerbnote.core.i18n import Language
 from kerbnote.printing.outlines import TextArc, TextBlock
@@ -26,7 +27,7 @@ class TextSlot:
     paint: Paint
 
     def create_layer(self, text: str) -> Layer:
-        return Layer(self.layout.trace(text), self.paint)
+        return Layer(_trace_text(self.layout, text), self.paint)
 
 
 @dataclass(frozen=True, slots=True)
@@ -53,3 +54,9 @@ class Template:
             -BLEED_MM, -BLEED_MM, self.width + 2 * BLEED_MM, self.height + 2 * BLEED_MM
         )
         return Layer(path, Paint.BACKGROUND)
+
+
+# An order's preview, PDF and response each draw the same label and short code.
+@lru_cache(maxsize=256)
+def _trace_text(layout: TextBlock | TextArc, text: str) -> str:
+    return layout.trace(text)
