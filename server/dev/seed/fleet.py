@@ -69,6 +69,7 @@ async def _add_member(uow: UnitOfWork, owner: User, user: User, role: Membership
     membership = Membership(
         owner_id=owner.id,
         user_id=user.id,
+        member_name=user.name,
         email=user.email,
         role=role,
         status=MembershipStatus.ACTIVE,

@@ -22,6 +22,7 @@ async def seed_recipients(uow: UnitOfWork) -> None:
     active = Membership(
         owner_id=owner.id,
         user_id=member.id,
+        member_name=member.name,
         role=role,
         email=member.email,
         status=MembershipStatus.ACTIVE,

@@ -1,4 +1,4 @@
-"""Keeps an account's new name out of the public texts that it has already stored."""
+"""Changes an account's name, and keeps it out of the public texts that are already stored."""
 
 from typing import Any
 
@@ -9,6 +9,7 @@ from kerbnote.accounts.models import User
 from kerbnote.core.errors import ApiError, ErrorCode
 from kerbnote.core.public_text import contains_name
 from kerbnote.core.runtime import UnitOfWork
+from kerbnote.memberships.models import Membership
 from kerbnote.orders.models import StickerOrder
 from kerbnote.preferences.models import Preferences
 from kerbnote.quick_replies.models import QuickReply
@@ -21,7 +22,7 @@ _TextSource = tuple[InstrumentedAttribute[Any], ColumnElement[bool], Feature | N
 
 
 async def rename_account(uow: UnitOfWork, *, user: User, name: str) -> None:
-    """Refuse a `name` that one of the locked user's public texts contains.
+    """Rename the locked user, unless one of their public texts contains `name`.
 
     A text above the user's tier cannot be edited, and an upgrade would show it, so it is erased.
     """
@@ -40,6 +41,9 @@ async def rename_account(uow: UnitOfWork, *, user: User, name: str) -> None:
         erasure = update(model).values({column: None}) if column.nullable else delete(model)
         await uow.session.execute(erasure.where(is_owned, column.in_(texts)))
     user.name = name
+    await uow.session.execute(
+        update(Membership).filter_by(user_id=user.id).values(member_name=name)
+    )
 
 
 def _list_text_sources(user: User) -> list[_TextSource]:

@@ -1,6 +1,9 @@
 """Lists alerts, newest first."""
 
+from datetime import datetime
 from functools import cache
+from itertools import product
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -19,8 +22,9 @@ from kerbnote.access.queries import select_shared_vehicles
 from kerbnote.access.service import find_vehicle_grant
 from kerbnote.accounts.models import User
 from kerbnote.alerts import schemas
-from kerbnote.alerts.enums import AlertStatus
+from kerbnote.alerts.enums import AlertCategory, AlertStatus
 from kerbnote.alerts.models import Alert
+from kerbnote.alerts.pair_scans import select_per_pair
 from kerbnote.alerts.presentation import present_alert
 from kerbnote.alerts.unread import select_user_unread_count
 from kerbnote.core.database import inline_enum
@@ -70,7 +74,12 @@ def _build_page_query(
     status: AlertStatus | None, *, has_vehicle: bool, has_cursor: bool
 ) -> Select[Alert, str]:
     row_limit = bindparam("row_limit", type_=Integer)
-    candidates = select(Alert.id).where(~Alert.is_hidden).order_by(*NEWEST_FIRST).limit(row_limit)
+    candidates = (
+        select(Alert.id, Alert.created_at)
+        .where(~Alert.is_hidden)
+        .order_by(*NEWEST_FIRST)
+        .limit(row_limit)
+    )
     if status:
         candidates = candidates.where(Alert.status == inline_enum(status))
     if has_cursor:
@@ -80,27 +89,33 @@ def _build_page_query(
         )
         candidates = candidates.where(tuple_(Alert.created_at, Alert.id) < cursor)
 
-    alert_ids: Select[UUID] | CompoundSelect[UUID]
+    matches: Select[UUID, datetime] | CompoundSelect[*tuple[Any, ...]]
     if has_vehicle:
-        alert_ids = candidates.where(
+        matches = candidates.where(
             Alert.vehicle_id == bindparam("vehicle_id"), Alert.created_at >= bindparam("since")
         )
     else:
-        # Each branch reads at most one page from an index.
+        # Planned for the average owner, one scan by owner would read and sort a fleet's alerts.
+        pairs = list(product([status] if status else AlertStatus, AlertCategory))
         shared = select_shared_vehicles(_USER_ID)
         shared_page = candidates.where(
             Alert.vehicle_id == shared.c.vehicle_id, Alert.created_at >= shared.c.since
         ).lateral()
-        alert_ids = union_all(
-            candidates.where(Alert.owner_id == _USER_ID),
-            select(shared_page.c.id).select_from(shared).join(shared_page, true()),
+        matches = union_all(
+            select_per_pair(candidates, _USER_ID, pairs, row_limit),
+            select(shared_page).select_from(shared).join(shared_page, true()),
         )
 
-    page_ids = alert_ids.subquery()
+    columns = matches.subquery().c
+    page_ids = (
+        select(columns.id)
+        .order_by(columns.created_at.desc(), columns.id.desc())
+        .limit(row_limit)
+        .subquery()
+    )
     return (
         select(Alert, Vehicle.nickname)
         .join(page_ids, page_ids.c.id == Alert.id)
         .join(Vehicle, Vehicle.id == Alert.vehicle_id)
         .order_by(*NEWEST_FIRST)
-        .limit(row_limit)
     )

@@ -8,23 +8,19 @@ from uuid import UUID
 
 from sqlalchemy import (
     Select,
-    TableValuedAlias,
-    Text,
     func,
-    literal,
     literal_column,
     select,
     true,
     tuple_,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 
 from kerbnote.access.queries import NO_START
-from kerbnote.accounts.models import User
 from kerbnote.alerts.enums import OPEN_STATUSES, AlertCategory, AlertStatus
 from kerbnote.alerts.inbox import NEWEST_FIRST
 from kerbnote.alerts.models import Alert
+from kerbnote.alerts.pair_scans import StatusAndCategory, select_per_pair, unnest_pairs
 from kerbnote.alerts.presentation import present_alert
 from kerbnote.core.pagination import (
     POSITION_PATTERN,
@@ -51,16 +47,13 @@ _WAS_DRIVER_ASSIGNED = (
     & (VehicleAssignment.assigned_at <= Alert.created_at)
 )
 DRIVER_NAME = (
-    select(User.name)
-    .join(Membership, Membership.user_id == User.id)
+    select(Membership.member_name)
     .join(VehicleAssignment, VehicleAssignment.membership_id == Membership.id)
     .where(_WAS_DRIVER_ASSIGNED, Membership.accepted_at <= Alert.created_at)
     .scalar_subquery()
     .label("driver_name")
 )
 """The name of the driver who got the enclosing query's `Alert`, if still its vehicle's driver."""
-
-StatusAndCategory = tuple[AlertStatus, AlertCategory]
 
 
 @dataclass(frozen=True)
@@ -87,7 +80,7 @@ def is_open_emergency(status: AlertStatus, category: AlertCategory) -> bool:
 
 def select_open_alert_count(owner_id: UUID, categories: Sequence[AlertCategory]) -> Select[int]:
     pairs = list(product(OPEN_STATUSES, categories))
-    alerts = _select_per_pair(select(Alert.id), owner_id, pairs, MAX_OPEN_ALERT_COUNT)
+    alerts = select_per_pair(select(Alert.id), owner_id, pairs, MAX_OPEN_ALERT_COUNT)
     return select(func.count()).select_from(alerts.limit(MAX_OPEN_ALERT_COUNT).subquery())
 
 
@@ -154,7 +147,7 @@ def _select_segment(
     if position:
         alerts = alerts.where(tuple_(Alert.created_at, Alert.id) < position)
     if feed_filter.vehicle_id is None and feed_filter.driver_id is None:
-        return _select_per_pair(alerts, scope.owner.id, pairs, limit)
+        return select_per_pair(alerts, scope.owner.id, pairs, limit)
 
     vehicles = select(Vehicle.id, NO_START.label("since"))
     if feed_filter.driver_id:
@@ -169,32 +162,9 @@ def _select_segment(
     vehicle_alerts = (
         alerts.where(Alert.vehicle_id == vehicle.c.id, Alert.created_at >= vehicle.c.since)
         .where(
-            ~Alert.is_hidden, tuple_(Alert.status, Alert.category).in_(select(_unnest_pairs(pairs)))
+            ~Alert.is_hidden, tuple_(Alert.status, Alert.category).in_(select(unnest_pairs(pairs)))
         )
         .limit(limit)
         .lateral()
     )
     return select(vehicle_alerts).join_from(vehicle, vehicle_alerts, true())
-
-
-def _select_per_pair(
-    alerts: Select[*tuple[Any, ...]], owner_id: UUID, pairs: list[StatusAndCategory], limit: int
-) -> Select[*tuple[Any, ...]]:
-    """Read up to `limit` rows for each pair from `ix_alerts_fleet_feed`.
-
-    One short index scan a pair costs the same whether a filter matches every alert or none.
-    """
-    pair = _unnest_pairs(pairs)
-    pair_alerts = (
-        alerts.where(Alert.owner_id == owner_id, ~Alert.is_hidden)
-        .where(Alert.status == pair.c.status, Alert.category == pair.c.category)
-        .limit(limit)
-        .lateral()
-    )
-    return select(pair_alerts).join_from(pair, pair_alerts, true())
-
-
-def _unnest_pairs(pairs: list[StatusAndCategory]) -> TableValuedAlias:
-    statuses = literal([status for status, _ in pairs], ARRAY(Text))
-    categories = literal([category for _, category in pairs], ARRAY(Text))
-    return func.unnest(statuses, categories).table_valued("status", "category").render_derived()

@@ -5,9 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, select, tuple_
 
-from kerbnote.accounts.models import User
+from kerbnote.core.database import inline_enum
 from kerbnote.core.pagination import split_page
 from kerbnote.core.runtime import UnitOfWork
+from kerbnote.core.search import match_search
 from kerbnote.fleet import schemas
 from kerbnote.fleet.scope import FleetScope
 from kerbnote.memberships.invites import is_invite_expired
@@ -16,10 +17,10 @@ from kerbnote.memberships.service import IS_CURRENT, get_membership
 
 FLEET_ROLES = (MembershipRole.DRIVER, MembershipRole.MANAGER)
 
-# Managers first, then by name.
+# Managers first, then by name, as in `ix_memberships_sort_key`.
 _SORT_KEY = (
-    Membership.role != MembershipRole.MANAGER,
-    func.lower(func.coalesce(User.name, Membership.email)),
+    Membership.role != inline_enum(MembershipRole.MANAGER),
+    func.lower(func.coalesce(Membership.member_name, Membership.email)),
     Membership.id,
 )
 _VEHICLE_COUNT = (
@@ -31,17 +32,12 @@ def match_fleet_members(owner_id: UUID) -> ColumnElement[bool]:
     return (Membership.owner_id == owner_id) & Membership.role.in_(FLEET_ROLES) & IS_CURRENT
 
 
-def match_member_search(search: str) -> ColumnElement[bool]:
-    """Match a `Membership` that is joined to its `User`, if it has one."""
-    return Membership.email.icontains(search, autoescape=True) | User.name.icontains(
-        search, autoescape=True
-    )
-
-
-def describe_person(membership: Membership, name: str | None, now: datetime) -> schemas.FleetPerson:
+def describe_person(membership: Membership, now: datetime) -> schemas.FleetPerson:
     is_expired = is_invite_expired(membership, now)
     status = schemas.FleetMemberStatus("expired" if is_expired else membership.status)
-    return schemas.FleetPerson(id=membership.id, email=membership.email, name=name, status=status)
+    return schemas.FleetPerson(
+        id=membership.id, email=membership.email, name=membership.member_name, status=status
+    )
 
 
 async def get_fleet_membership(uow: UnitOfWork, scope: FleetScope, member_id: UUID) -> Membership:
@@ -71,11 +67,10 @@ async def list_members(
     if role:
         statement = statement.where(Membership.role == role)
     if search:
-        statement = statement.where(match_member_search(search))
+        statement = statement.where(match_search(Membership.search_text, search))
     if cursor:
         previous_key = (
             select(*_SORT_KEY)
-            .outerjoin_from(Membership, User, User.id == Membership.user_id)
             .where(Membership.id == cursor, Membership.owner_id == scope.owner.id)
             .correlate(None)
         )
@@ -85,23 +80,19 @@ async def list_members(
     return schemas.FleetMemberPage(items=items, next_cursor=next_cursor)
 
 
-def _select_members(scope: FleetScope) -> Select[Membership, str, int]:
-    return (
-        select(Membership, User.name, _VEHICLE_COUNT)
-        .outerjoin(User, User.id == Membership.user_id)
-        .where(match_fleet_members(scope.owner.id))
-    )
+def _select_members(scope: FleetScope) -> Select[Membership, int]:
+    return select(Membership, _VEHICLE_COUNT).where(match_fleet_members(scope.owner.id))
 
 
 async def _load_members(
-    uow: UnitOfWork, statement: Select[Membership, str, int]
+    uow: UnitOfWork, statement: Select[Membership, int]
 ) -> list[schemas.FleetMember]:
     return [
         schemas.FleetMember(
-            **dict(describe_person(membership, name, uow.now)),
+            **dict(describe_person(membership, uow.now)),
             role=membership.role,
             vehicle_count=vehicle_count,
             created_at=membership.created_at,
         )
-        for membership, name, vehicle_count in await uow.session.execute(statement)
+        for membership, vehicle_count in await uow.session.execute(statement)
     ]

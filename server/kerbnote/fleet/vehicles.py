@@ -5,15 +5,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, or_, select, tuple_
 
 from kerbnote.access.queries import NO_START
-from kerbnote.accounts.models import User
 from kerbnote.alerts.unread import select_vehicle_unread_count
 from kerbnote.codes.models import Code
 from kerbnote.codes.tokens import SHORT_CODE_LENGTH, normalize_short_code
 from kerbnote.core.database import inline_enum
 from kerbnote.core.pagination import decode_cursor, split_page
 from kerbnote.core.runtime import UnitOfWork
+from kerbnote.core.search import match_search
 from kerbnote.fleet import schemas
-from kerbnote.fleet.members import describe_person, match_member_search
+from kerbnote.fleet.members import describe_person
 from kerbnote.fleet.scope import FleetScope
 from kerbnote.memberships.models import Membership, MembershipRole, VehicleAssignment
 from kerbnote.vehicles.models import Vehicle, match_owned_vehicles
@@ -23,6 +23,7 @@ OLDEST_FIRST = (Vehicle.created_at, Vehicle.id)
 IS_DRIVER_ASSIGNMENT = VehicleAssignment.role == inline_enum(MembershipRole.DRIVER)
 IS_VEHICLE_DRIVER = (VehicleAssignment.vehicle_id == Vehicle.id) & IS_DRIVER_ASSIGNMENT
 HAS_DRIVER = exists().where(IS_VEHICLE_DRIVER).correlate(Vehicle)
+_UNREAD_COUNT = select_vehicle_unread_count(since=NO_START)
 
 
 async def list_vehicles(
@@ -48,11 +49,10 @@ async def list_vehicles(
     page = select(Vehicle.id).where(*conditions).order_by(*OLDEST_FIRST).limit(limit + 1).subquery()
 
     rows = await uow.session.execute(
-        select(Vehicle, select_vehicle_unread_count(since=NO_START), Membership, User.name)
+        select(Vehicle, _UNREAD_COUNT, Membership)
         .join_from(page, Vehicle, Vehicle.id == page.c.id)
         .outerjoin(VehicleAssignment, IS_VEHICLE_DRIVER)
         .outerjoin(Membership, Membership.id == VehicleAssignment.membership_id)
-        .outerjoin(User, User.id == Membership.user_id)
         .order_by(*OLDEST_FIRST)
     )
     vehicles = [
@@ -61,11 +61,11 @@ async def list_vehicles(
             nickname=vehicle.nickname,
             plate=vehicle.plate,
             colour=vehicle.colour,
-            driver=describe_person(driver, driver_name, uow.now) if driver else None,
+            driver=describe_person(driver, uow.now) if driver else None,
             unread_count=unread_count,
             created_at=vehicle.created_at,
         )
-        for vehicle, unread_count, driver, driver_name in rows
+        for vehicle, unread_count, driver in rows
     ]
     items, next_cursor = split_page(vehicles, limit)
     return schemas.FleetVehiclePage(items=items, next_cursor=next_cursor)
@@ -76,9 +76,8 @@ def _match_search(scope: FleetScope, search: str) -> ColumnElement[bool]:
     driven_ids = (
         select(VehicleAssignment.vehicle_id)
         .join(Membership, Membership.id == VehicleAssignment.membership_id)
-        .outerjoin(User, User.id == Membership.user_id)
         .where(Membership.owner_id == scope.owner.id, IS_DRIVER_ASSIGNMENT)
-        .where(match_member_search(search))
+        .where(match_search(Membership.search_text, search))
     )
     matches = [match_vehicle_search(search), Vehicle.id.in_(driven_ids)]
     if len(short_code := normalize_short_code(search)) == SHORT_CODE_LENGTH:

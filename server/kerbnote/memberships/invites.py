@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text, any_, func, literal, select
+from sqlalchemy import Text, any_, false, func, literal, select, true, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from kerbnote.access.roles import REQUIRED_FEATURES
@@ -13,7 +13,7 @@ from kerbnote.accounts.models import User
 from kerbnote.codes.tokens import normalize_short_code
 from kerbnote.core.errors import ApiError, ErrorCode
 from kerbnote.core.runtime import UnitOfWork
-from kerbnote.core.throttle import Throttle, consume_attempt
+from kerbnote.core.throttle import Throttle, consume_attempt, count_attempt
 from kerbnote.memberships.invite_codes import INVITE_LIFETIME, hash_invite_code, mail_invite_codes
 from kerbnote.memberships.models import Membership, MembershipRole, MembershipStatus
 from kerbnote.memberships.service import (
@@ -99,7 +99,7 @@ async def accept_invite(uow: UnitOfWork, *, user: User, code: str) -> Membership
             ErrorCode.ALREADY_MEMBER, f"account is already this owner's role={membership.role}"
         )
 
-    membership.user_id = user.id
+    membership.user_id, membership.member_name = user.id, user.name
     membership.status = MembershipStatus.ACTIVE
     membership.accepted_at = uow.now
     membership.invite_code_hash = membership.invite_expires_at = None
@@ -120,15 +120,19 @@ async def find_membership_ids(
     An account's address counts only once confirmed, since a member can change it to any other.
     """
     addresses = any_(literal(list(emails), ARRAY(Text)))
-    result = await uow.session.execute(
-        select(Membership.id, Membership.email, User.email.label("account_email"))
-        .outerjoin(User, (User.id == Membership.user_id) & User.email_confirmed_at.is_not(None))
-        .where(Membership.owner_id == owner.id, Membership.role == role, IS_CURRENT)
-        .where((Membership.email == addresses) | (User.email == addresses))
+    is_current = (Membership.owner_id == owner.id) & (Membership.role == role) & IS_CURRENT
+    # A branch for each kind of address, because an OR across the join would read the whole fleet.
+    rows = await uow.session.execute(
+        union_all(
+            select(User.email, Membership.id, false().label("is_invited_address"))
+            .join(Membership, Membership.user_id == User.id)
+            .where(is_current, User.email == addresses, User.email_confirmed_at.is_not(None)),
+            select(Membership.email, Membership.id, true()).where(
+                is_current, Membership.email == addresses
+            ),
+        ).order_by("is_invited_address")
     )
-    rows = result.all()
-    ids = {row.account_email: row.id for row in rows} | {row.email: row.id for row in rows}
-    return {email: ids[email] for email in emails if email in ids}
+    return {row.email: row.id for row in rows}
 
 
 def is_invite_expired(membership: Membership, now: datetime) -> bool:
@@ -136,7 +140,7 @@ def is_invite_expired(membership: Membership, now: datetime) -> bool:
 
 
 async def _consume_invite_attempt(uow: UnitOfWork, *, inviter: User, email: str) -> None:
-    await consume_attempt(uow, INVITER_THROTTLE, inviter.id)
+    await count_attempt(uow, INVITER_THROTTLE, inviter.id)
     await consume_attempt(uow, ADDRESS_THROTTLE, inviter.id, email)
 
 

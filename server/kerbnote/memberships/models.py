@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kerbnote.core.database import Base
+from kerbnote.core.search import create_search_column
 
 
 class MembershipRole(StrEnum):
@@ -34,6 +35,13 @@ class Membership(Base):
             postgresql_where=text("status <> 'removed'"),
         ),
         Index(None, "owner_id", "role"),
+        Index(
+            "ix_memberships_sort_key",
+            "owner_id",
+            text("(role <> 'manager')"),
+            text("lower(coalesce(member_name, email))"),
+            "id",
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -43,6 +51,9 @@ class Membership(Base):
     user_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
+    # Repeats that user's name, so that a fleet's people are sorted and searched without a join.
+    member_name: Mapped[str | None]
+    search_text: Mapped[str] = create_search_column("member_name", "email")
     status: Mapped[MembershipStatus] = mapped_column(default=MembershipStatus.INVITED)
     invite_code_hash: Mapped[bytes | None] = mapped_column(unique=True)
     invite_expires_at: Mapped[datetime | None]

@@ -16,26 +16,25 @@ from kerbnote.tiers.entitlements import Feature, require_feature
 
 
 async def list_recipients(uow: UnitOfWork, *, owner: User) -> list[Recipient]:
-    result = await uow.session.execute(
-        select(Membership, User.name)
-        .outerjoin(User, User.id == Membership.user_id)
+    result = await uow.session.scalars(
+        select(Membership)
         .where(Membership.owner_id == owner.id, Membership.role == MembershipRole.RECIPIENT)
         .where(IS_CURRENT)
         .order_by(Membership.created_at, Membership.email)
     )
-    rows = result.all()
-    vehicles = await list_shared_vehicles(uow, membership_ids=[row.Membership.id for row in rows])
+    memberships = result.all()
+    vehicles = await list_shared_vehicles(uow, membership_ids=[item.id for item in memberships])
     return [
         Recipient(
             id=membership.id,
             email=membership.email,
-            name=name,
+            name=membership.member_name,
             status=membership.status,
             invite_expires_at=membership.invite_expires_at,
             invite_expired=is_invite_expired(membership, uow.now),
             vehicles=vehicles[membership.id],
         )
-        for membership, name in rows
+        for membership in memberships
     ]
 
 

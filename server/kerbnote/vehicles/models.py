@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kerbnote.core.database import Base
+from kerbnote.core.search import create_search_column
 
 DEFAULT_THEME_ID = 0
 THEME_COUNT = 6
@@ -45,6 +46,7 @@ class Vehicle(Base):
     active: Mapped[bool] = mapped_column(default=True)
     created_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
+    search_text: Mapped[str] = create_search_column("nickname", "translate(plate, ' -', '')")
 
 
 def match_owned_vehicles(owner_id: UUID) -> ColumnElement[bool]:

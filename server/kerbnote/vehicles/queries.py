@@ -8,8 +8,6 @@ from sqlalchemy import (
     FromClause,
     Row,
     Select,
-    Text,
-    func,
     or_,
     select,
     tuple_,
@@ -31,18 +29,15 @@ from kerbnote.codes.tokens import build_qr_url
 from kerbnote.core.errors import NotFoundError
 from kerbnote.core.pagination import decode_cursor, split_page
 from kerbnote.core.runtime import UnitOfWork
+from kerbnote.core.search import match_search
 from kerbnote.vehicles import schemas
 from kerbnote.vehicles.models import Vehicle
 
 
 def match_vehicle_search(search: str) -> ColumnElement[bool]:
     """Match a part of the nickname, or of the plate whatever its spacing."""
-    compact_plate = func.translate(Vehicle.plate, " -", "", type_=Text)
     compact_search = search.replace(" ", "").replace("-", "") or search
-    return or_(
-        Vehicle.nickname.icontains(search, autoescape=True),
-        compact_plate.icontains(compact_search, autoescape=True),
-    )
+    return or_(*(match_search(Vehicle.search_text, text) for text in {search, compact_search}))
 
 
 async def list_vehicles(

@@ -150,3 +150,19 @@ async def test_import_query_count_is_independent_of_the_row_count(harness, owner
         query_counts.append(len(statements))
 
     assert query_counts[0] == query_counts[1]
+
+
+async def test_lists_follow_a_members_new_name(owner, vehicle, driver):
+    await assign_driver(owner, [vehicle], driver.membership_id)
+
+    await driver.patch_json("/account", name="Émile Roux")
+
+    [member] = await list_items(owner, "members", search="ROUX")
+    [item] = await list_items(owner, "vehicles", search="roux")
+    assert (member["name"], item["driver"]["name"]) == ("Émile Roux", "Émile Roux")
+
+
+async def test_search_finds_a_backslash(owner, vehicle):
+    await owner.create_vehicle("North\\South")
+
+    assert await list_nicknames(owner, search="\\") == ["North\\South"]

@@ -60,6 +60,7 @@ class Account(Client):
         super().__init__(app)
         self.token = session["token"]
         self.id = UUID(session["user"]["id"])
+        self.name = session["user"]["name"]
         self.email = session["user"]["email"]
         self.headers["Authorization"] = f"Bearer {self.token}"
 
@@ -129,6 +130,7 @@ class Harness:
             membership = Membership(
                 owner_id=owner.id,
                 user_id=member.id,
+                member_name=member.name,
                 email=member.email,
                 role=MembershipRole(role),
                 status=MembershipStatus.ACTIVE,
