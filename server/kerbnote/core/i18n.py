@@ -8,6 +8,7 @@ from importlib.resources import files
 from typing import Any
 
 from babel import Locale
+from babel.numbers import format_decimal
 
 
 class Language(StrEnum):
@@ -41,7 +42,9 @@ def translate(language: Language, key: str, /, **params: object) -> str:
     catalog = load_catalog(language)
     count = params.get("count")
     if isinstance(count, int) and f"{key}.other" in catalog:
-        key += ".one" if get_locale(language).plural_form(count) == "one" else ".other"
+        locale = get_locale(language)
+        key += ".one" if locale.plural_form(count) == "one" else ".other"
+        params["count"] = format_decimal(count, locale=locale)
     return catalog[key].format_map(params)
 
 

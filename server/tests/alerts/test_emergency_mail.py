@@ -111,3 +111,17 @@ async def test_emergency_of_a_blocked_scanner_is_not_mailed(harness, owner, vehi
     await harness.send_alert(vehicle, "emergency", scanner=scanner)
 
     assert await list_recipients_after(harness, minutes=3) == []
+
+
+async def test_each_reader_gets_their_own_language_and_time_zone(harness, owner, vehicle):
+    recipient = await harness.add_member(owner, "recipient", [vehicle])
+    await confirm_email(harness, recipient)
+    await recipient.patch_json("/account", language="de")
+    await recipient.patch_json("/preferences", timezone="Europe/Berlin")
+    fail_pushes(harness)
+
+    await harness.send_alert(vehicle, "emergency")
+    await harness.advance_clock(seconds=5)
+
+    assert "11/01/2027, 12:00" in (await harness.list_mail(owner.email))[-1].text
+    assert "11.01.27, 13:00" in (await harness.list_mail(recipient.email))[-1].text

@@ -187,3 +187,16 @@ async def test_refused_submission_does_not_affect_those_arriving_with_it(harness
     responses = await asyncio.gather(*(harness.create_scanner().submit_alert(v) for v in vehicles))
 
     assert [response.status_code for response in responses] == [303, 404, 303, 404, 303]
+
+
+async def test_repeated_flag_follows_the_cookie_across_networks_and_midnight(
+    harness, owner, vehicle
+):
+    cookies = harness.create_scanner().cookies
+    for _ in range(3):
+        harness.skip_time(hours=5)
+        scanner = harness.create_scanner()
+        scanner.cookies = cookies
+        await harness.send_alert(vehicle, scanner=scanner)
+
+    assert [alert["repeatedFlag"] for alert in await owner.list_alerts()] == [True, False, False]

@@ -26,3 +26,16 @@ def test_braces_in_a_parameter_stay_text():
     title = translate(Language.EN, "alerts.push.title", category="Emergency", nickname="{0.x}")
 
     assert title == "Emergency · {0.x}"
+
+
+@pytest.mark.parametrize(
+    ("language", "count", "expected"),
+    [
+        (Language.EN, 4999, "4,999 vehicles are"),
+        (Language.DE, 4999, "4.999 Fahrzeuge sind"),
+        (Language.EN, 0, "0 vehicles are"),
+        (Language.FR, 0, "0 véhicule est"),
+    ],
+)
+def test_count_follows_the_languages_digits_and_plural_rule(language, count, expected):
+    assert translate(language, "tiers.vehicles_paused.body", count=count).startswith(expected)

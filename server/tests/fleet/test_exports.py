@@ -160,3 +160,18 @@ async def test_code_sheet_adds_the_short_code_to_a_label_with_unprintable_charac
 
 async def test_code_sheet_refuses_an_empty_fleet(owner):
     assert (await owner.post("/fleet/codes", json={})).json()["code"] == "code_count_out_of_range"
+
+
+async def test_code_sheet_is_in_the_managers_language(manager, vehicle):
+    await manager.patch_json("/account", language="de")
+
+    text = (await download_pdf(manager))[0].get_textpage().get_text_range()
+
+    assert "Seite 1 von 1" in text
+
+
+async def test_alert_export_is_in_the_managers_language(harness, manager, vehicle):
+    await manager.patch_json("/account", language="de")
+    await harness.send_alert(vehicle, "flat_tyre")
+
+    assert ",Reifen platt,Neu," in (await download_lines(manager, "alerts"))[1]

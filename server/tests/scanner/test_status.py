@@ -181,3 +181,23 @@ async def test_poll_past_a_limit_returns_429(
     assert (response.status_code, response.headers["retry-after"]) == (429, "3")
     await owner.post_json(f"/alerts/{alert.id}/acknowledge")
     await asyncio.gather(*polls)
+
+
+async def test_status_does_not_reveal_quiet_hours(harness, owner, vehicle):
+    pages = []
+    for quiet_end in ("11:30", "13:00"):
+        await owner.patch_json("/preferences", quietStart="11:00", quietEnd=quiet_end)
+        browser = harness.create_scanner()
+        page = await browser.send((await browser.submit_alert(vehicle)).next_request)
+        pages.append(re.sub(r"/status/[\w.-]+", "", page.text))
+
+    assert len(await harness.list_pushes()) == 1
+    assert pages[0] == pages[1]
+
+
+async def test_age_is_in_the_scanners_language(harness, scanner, alert):
+    harness.skip_time(minutes=5)
+
+    response = await scanner.get(alert.path, headers={"Accept-Language": "de"})
+
+    assert "vor 5 Minuten" in read_text(response)

@@ -113,3 +113,14 @@ async def test_upgrade_restores_the_recipient(harness, owner, vehicle):
     await harness.set_tier(owner, "ultimate")
 
     assert await list_active_flags(recipient) == [True]
+
+
+async def test_driver_is_told_and_gets_no_more_alerts(harness, owner, vehicle):
+    await harness.set_tier(owner, "business")
+    driver = await harness.add_member(owner, "driver", [vehicle])
+
+    await harness.set_tier(owner, "ultimate")
+    await harness.send_alert(vehicle)
+
+    titles = [push.title for push in await harness.list_pushes(driver)]
+    assert titles == ["Some alerts have stopped"]

@@ -165,3 +165,15 @@ async def test_search_matches_nickname_or_plate(harness, search, expected):
     page = await owner.get_json("/vehicles", search=search)
 
     assert [item["nickname"] for item in page["items"]] == expected
+
+
+@pytest.mark.parametrize(
+    ("note", "code"),
+    [("Ring 07700 900123", "public_text_has_phone"), ("a" * 81, "validation_failed")],
+)
+async def test_unacceptable_emergency_note_is_refused(harness, note, code):
+    owner = await harness.create_account(tier="ultimate")
+
+    response = await owner.post("/vehicles", json={"nickname": "Van", "emergencyNote": note})
+
+    assert (response.status_code, response.json()["code"]) == (422, code)
