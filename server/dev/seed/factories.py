@@ -10,6 +10,7 @@ from kerbnote.alerts.enums import AlertCategory, AlertStatus
 from kerbnote.alerts.models import Alert
 from kerbnote.auth.passwords import hash_password
 from kerbnote.core.runtime import UnitOfWork
+from kerbnote.memberships.models import Membership, MembershipRole, MembershipStatus
 from kerbnote.preferences.models import Preferences
 from kerbnote.scanner.models import ScanEvent
 from kerbnote.tiers.entitlements import Tier
@@ -83,3 +84,20 @@ def add_alert(
     )
     uow.session.add_all([alert, scan])
     return alert
+
+
+async def add_member(uow: UnitOfWork, owner: User, user: User, role: MembershipRole) -> Membership:
+    joined_at = uow.now - timedelta(days=14)
+    membership = Membership(
+        owner_id=owner.id,
+        user_id=user.id,
+        member_name=user.name,
+        email=user.email,
+        role=role,
+        status=MembershipStatus.ACTIVE,
+        created_at=joined_at,
+        accepted_at=joined_at,
+    )
+    uow.session.add(membership)
+    await uow.session.flush()
+    return membership

@@ -2,16 +2,13 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from dev.seed.factories import add_alert, add_user, add_vehicle
-from kerbnote.accounts.models import User
+from dev.seed.factories import add_alert, add_member, add_user, add_vehicle
 from kerbnote.alerts.enums import AlertCategory, AlertStatus
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.fleet.models import Fleet
 from kerbnote.memberships.invites import invite_members
 from kerbnote.memberships.models import (
-    Membership,
     MembershipRole,
-    MembershipStatus,
     VehicleAssignment,
 )
 from kerbnote.tiers.entitlements import Tier
@@ -40,9 +37,9 @@ async def seed_fleet(uow: UnitOfWork) -> None:
     driver = await add_user(uow, "driver", "Dana Okafor")
     second_driver = await add_user(uow, "driver2", "Luis Ortega")
     await add_vehicle(uow, driver, "My Corsa", colour="purple")
-    await _add_member(uow, owner, manager, MembershipRole.MANAGER)
-    driver_id = (await _add_member(uow, owner, driver, MembershipRole.DRIVER)).id
-    second_driver_id = (await _add_member(uow, owner, second_driver, MembershipRole.DRIVER)).id
+    await add_member(uow, owner, manager, MembershipRole.MANAGER)
+    driver_id = (await add_member(uow, owner, driver, MembershipRole.DRIVER)).id
+    second_driver_id = (await add_member(uow, owner, second_driver, MembershipRole.DRIVER)).id
     invited_ids = await invite_members(
         uow, owner=owner, inviter=owner, role=MembershipRole.DRIVER, emails=["mei@example.com"]
     )
@@ -62,20 +59,3 @@ async def seed_fleet(uow: UnitOfWork) -> None:
     add_alert(uow, vans[0], AlertCategory.BAD_PARKING, timedelta(minutes=6))
     add_alert(uow, vans[6], AlertCategory.DOOR_OPEN, timedelta(hours=2), AlertStatus.ACKNOWLEDGED)
     add_alert(uow, vans[2], AlertCategory.FLAT_TYRE, timedelta(hours=26), AlertStatus.RESOLVED)
-
-
-async def _add_member(uow: UnitOfWork, owner: User, user: User, role: MembershipRole) -> Membership:
-    joined_at = uow.now - timedelta(days=14)
-    membership = Membership(
-        owner_id=owner.id,
-        user_id=user.id,
-        member_name=user.name,
-        email=user.email,
-        role=role,
-        status=MembershipStatus.ACTIVE,
-        created_at=joined_at,
-        accepted_at=joined_at,
-    )
-    uow.session.add(membership)
-    await uow.session.flush()
-    return membership

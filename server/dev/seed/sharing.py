@@ -1,13 +1,11 @@
 from sqlalchemy import select
 
 from dev.billing import grant_tier
-from dev.seed.factories import add_user, add_vehicle, get_user
+from dev.seed.factories import add_member, add_user, add_vehicle, get_user
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.memberships.invites import invite_members
 from kerbnote.memberships.models import (
-    Membership,
     MembershipRole,
-    MembershipStatus,
     VehicleAssignment,
 )
 from kerbnote.tiers.entitlements import Tier
@@ -19,17 +17,7 @@ async def seed_recipients(uow: UnitOfWork) -> None:
     owner = await get_user(uow, "ultimate")
     member = await add_user(uow, "recipient", "Sam Taylor")
     role = MembershipRole.RECIPIENT
-    active = Membership(
-        owner_id=owner.id,
-        user_id=member.id,
-        member_name=member.name,
-        role=role,
-        email=member.email,
-        status=MembershipStatus.ACTIVE,
-        created_at=uow.now,
-        accepted_at=uow.now,
-    )
-    uow.session.add(active)
+    active = await add_member(uow, owner, member, role)
     invited_ids = await invite_members(
         uow, owner=owner, inviter=owner, role=role, emails=["robin@example.com"]
     )

@@ -1,10 +1,8 @@
-"""The fleet's files: vehicles and alerts as streamed CSV, and the PDF of codes."""
+"""The fleet's vehicles and alerts as streamed CSV."""
 
-import asyncio
-from collections.abc import AsyncIterator, Callable, Collection
+from collections.abc import AsyncIterator, Callable
 from datetime import datetime, timedelta
 from typing import Any
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Row, Select, select, tuple_
@@ -13,18 +11,12 @@ from kerbnote.alerts.enums import AlertCategory, AlertStatus
 from kerbnote.alerts.inbox import NEWEST_FIRST
 from kerbnote.alerts.models import Alert
 from kerbnote.alerts.presentation import get_reply_text
-from kerbnote.codes.models import IS_CURRENT_OWN_CODE, Code
-from kerbnote.codes.tokens import build_qr_url, format_short_code
 from kerbnote.core.csv_export import CsvRow, format_csv, format_csv_rows
-from kerbnote.core.database import match_any_id
-from kerbnote.core.errors import ApiError, ErrorCode, NotFoundError
 from kerbnote.core.i18n import translate
 from kerbnote.core.pagination import Cursor
 from kerbnote.core.runtime import Runtime, UnitOfWork
 from kerbnote.core.throttle import Throttle, consume_attempt
-from kerbnote.fleet.code_sheet import CodeCard, render_code_sheet
 from kerbnote.fleet.feed import DRIVER_NAME
-from kerbnote.fleet.schemas import MAX_SELECTION_SIZE
 from kerbnote.fleet.scope import FleetScope
 from kerbnote.fleet.vehicles import IS_VEHICLE_DRIVER, OLDEST_FIRST
 from kerbnote.memberships.models import Membership, VehicleAssignment
@@ -117,44 +109,6 @@ async def export_alerts(
     sort_key = tuple_(Alert.created_at, Alert.id)
     return _stream_csv(
         uow.runtime, header, statement, lambda position: sort_key < position, format_row
-    )
-
-
-async def export_codes(
-    uow: UnitOfWork, scope: FleetScope, *, vehicle_ids: Collection[UUID] | None
-) -> bytes:
-    """Return a PDF with the codes of `vehicle_ids`, or with None of the whole fleet."""
-    await consume_attempt(uow, EXPORT_THROTTLE, scope.user.id)
-    statement = (
-        select(Vehicle.id, Vehicle.nickname, Vehicle.plate, Code.qr_token, Code.short_code)
-        .join(Code, (Code.vehicle_id == Vehicle.id) & IS_CURRENT_OWN_CODE)
-        .where(match_owned_vehicles(scope.owner.id))
-        .order_by(*OLDEST_FIRST)
-        .limit(MAX_SELECTION_SIZE + 1)
-    )
-    if vehicle_ids:
-        statement = statement.where(match_any_id(Vehicle.id, vehicle_ids))
-    rows = (await uow.session.execute(statement)).all()
-    if unknown_ids := set(vehicle_ids or ()) - {row.id for row in rows}:
-        raise NotFoundError("vehicle", unknown_ids.pop())
-    if not 0 < len(rows) <= MAX_SELECTION_SIZE:
-        raise ApiError(
-            ErrorCode.CODE_COUNT_OUT_OF_RANGE,
-            f"a PDF holds from 1 to max_code_count={MAX_SELECTION_SIZE} codes",
-            {"limit": MAX_SELECTION_SIZE},
-        )
-    cards = [
-        CodeCard(
-            row.nickname,
-            row.plate,
-            build_qr_url(uow.settings, row.qr_token),
-            format_short_code(row.short_code),
-        )
-        for row in rows
-    ]
-    await uow.commit()
-    return await asyncio.to_thread(
-        render_code_sheet, cards, fleet_name=scope.name, language=scope.user.language
     )
 
 

@@ -7,6 +7,7 @@ from fastapi.responses import Response, StreamingResponse
 
 from kerbnote.core.dependencies import RequestUnitOfWork
 from kerbnote.fleet import exports
+from kerbnote.fleet.code_export import export_codes
 from kerbnote.fleet.imports.parser import MAX_FILE_BYTES
 from kerbnote.fleet.imports.schemas import ImportReport
 from kerbnote.fleet.imports.service import import_vehicles
@@ -67,5 +68,5 @@ async def export_fleet_alerts(
 async def export_fleet_codes(
     body: CodeSheetRequest, scope: CurrentFleet, uow: RequestUnitOfWork
 ) -> Response:
-    content = await exports.export_codes(uow, scope, vehicle_ids=body.vehicle_ids)
+    content = await export_codes(uow, scope, vehicle_ids=body.vehicle_ids)
     return Response(content, media_type=PDF_TYPE, headers=_build_download_headers("codes.pdf"))

@@ -11,7 +11,7 @@ from kerbnote.core.runtime import UnitOfWork
 from kerbnote.core.search import match_search
 from kerbnote.fleet import schemas
 from kerbnote.fleet.scope import FleetScope
-from kerbnote.memberships.invites import is_invite_expired
+from kerbnote.memberships.invite_codes import is_invite_expired
 from kerbnote.memberships.models import Membership, MembershipRole, VehicleAssignment
 from kerbnote.memberships.service import IS_CURRENT, get_membership
 

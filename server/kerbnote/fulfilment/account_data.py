@@ -12,7 +12,7 @@ from kerbnote.orders.models import StickerOrder
 from kerbnote.orders.schemas import StickerDesign
 from kerbnote.orders.vehicle_changes import cancel_orders
 from kerbnote.shipping.addresses import erase_last_address, find_last_address
-from kerbnote.shipping.lifecycle import lock_unshipped, mark_cancelled
+from kerbnote.shipping.lifecycle import lock_unshipped_shipments, mark_cancelled
 from kerbnote.shipping.schemas import Address, CancellationReason, Shipment
 
 
@@ -56,7 +56,7 @@ async def erase_fulfilment_data(uow: UnitOfWork, user: User) -> None:
     reason = CancellationReason.ACCOUNT_DELETED
     await uow.session.execute(delete(GiftPreferences).filter_by(user_id=user.id))
     await cancel_orders(uow, StickerOrder.user_id == user.id, reason)
-    for gift in await lock_unshipped(uow, GiftShipment, GiftShipment.user_id == user.id):
+    for gift in await lock_unshipped_shipments(uow, GiftShipment, GiftShipment.user_id == user.id):
         await mark_cancelled(uow, gift, reason)
 
     erased_values = {"address": None, "tracking_number": None}

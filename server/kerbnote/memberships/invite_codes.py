@@ -1,7 +1,7 @@
 """Generates invite codes and mails them. Only a keyed hash of each code is kept."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import Text, any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -60,3 +60,7 @@ async def mail_invite_codes(
 
 def hash_invite_code(uow: UnitOfWork, code: str) -> bytes:
     return compute_secret_digest(uow.settings, "invite_code", code)
+
+
+def is_invite_expired(membership: Membership, now: datetime) -> bool:
+    return membership.invite_expires_at is not None and membership.invite_expires_at <= now

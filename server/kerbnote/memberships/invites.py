@@ -1,7 +1,6 @@
-"""The one invite mechanism for recipients, drivers and managers."""
+"""Sends the invites of recipients, drivers and managers."""
 
 from collections.abc import Collection, Sequence
-from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import Text, any_, false, func, literal, select, true, union_all
@@ -10,18 +9,16 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from kerbnote.access.roles import REQUIRED_FEATURES
 from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
-from kerbnote.codes.tokens import normalize_short_code
 from kerbnote.core.errors import ApiError, ErrorCode
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.core.throttle import Throttle, consume_attempt, count_attempt
-from kerbnote.memberships.invite_codes import INVITE_LIFETIME, hash_invite_code, mail_invite_codes
+from kerbnote.memberships.invite_codes import mail_invite_codes
 from kerbnote.memberships.models import Membership, MembershipRole, MembershipStatus
 from kerbnote.memberships.service import (
     IS_CURRENT,
     get_membership,
     publish_membership_change,
 )
-from kerbnote.push.notices import send_notice
 from kerbnote.tiers.entitlements import require_feature
 
 # Pending invites count. Drivers and managers are unlimited.
@@ -29,7 +26,6 @@ MAX_RECIPIENT_COUNT = 4
 
 INVITER_THROTTLE = Throttle("invites_per_account", max_attempts=300)
 ADDRESS_THROTTLE = Throttle("invites_per_address", max_attempts=5)
-ACCEPT_THROTTLE = Throttle("invite_code_attempts", max_attempts=10, window=timedelta(minutes=15))
 
 
 async def invite_member(
@@ -78,40 +74,6 @@ async def resend_invite(
     await mail_invite_codes(uow, owner, inviter, membership.role, [membership])
 
 
-async def accept_invite(uow: UnitOfWork, *, user: User, code: str) -> Membership:
-    """Activate the membership that `code` was mailed for, whatever the user's own address."""
-    await consume_attempt(uow, ACCEPT_THROTTLE, user.id)
-    membership = await _lock_invite(uow, code, user)
-    if is_invite_expired(membership, uow.now):
-        raise ApiError(ErrorCode.INVITE_EXPIRED, f"code is older than {INVITE_LIFETIME.days} days")
-    if membership.owner_id == user.id:
-        raise ApiError(ErrorCode.INVITE_TO_SELF, "code belongs to an invite from this account")
-    existing_id = await uow.session.scalar(
-        select(Membership.id).where(
-            Membership.owner_id == membership.owner_id,
-            Membership.role == membership.role,
-            Membership.user_id == user.id,
-            IS_CURRENT,
-        )
-    )
-    if existing_id:
-        raise ApiError(
-            ErrorCode.ALREADY_MEMBER, f"account is already this owner's role={membership.role}"
-        )
-
-    membership.user_id, membership.member_name = user.id, user.name
-    membership.status = MembershipStatus.ACTIVE
-    membership.accepted_at = uow.now
-    membership.invite_code_hash = membership.invite_expires_at = None
-    await publish_membership_change(uow, owner_id=membership.owner_id, member_id=user.id)
-    # A fleet's hundreds of acceptances show in its console instead.
-    if membership.role is MembershipRole.RECIPIENT:
-        await send_notice(
-            uow, [membership.owner_id], "memberships.accepted", "/recipients", name=user.name
-        )
-    return membership
-
-
 async def find_membership_ids(
     uow: UnitOfWork, *, owner: User, role: MembershipRole, emails: Collection[str]
 ) -> dict[str, UUID]:
@@ -135,10 +97,6 @@ async def find_membership_ids(
     return {row.email: row.id for row in rows}
 
 
-def is_invite_expired(membership: Membership, now: datetime) -> bool:
-    return membership.invite_expires_at is not None and membership.invite_expires_at <= now
-
-
 async def _consume_invite_attempt(uow: UnitOfWork, *, inviter: User, email: str) -> None:
     await count_attempt(uow, INVITER_THROTTLE, inviter.id)
     await consume_attempt(uow, ADDRESS_THROTTLE, inviter.id, email)
@@ -148,19 +106,6 @@ async def _lock_entitled_owner(uow: UnitOfWork, owner: User, role: MembershipRol
     owner = await lock_user(uow, owner.id)
     require_feature(owner.tier, REQUIRED_FEATURES[role])
     return owner
-
-
-async def _lock_invite(uow: UnitOfWork, code: str, invitee: User) -> Membership:
-    has_code = Membership.invite_code_hash == hash_invite_code(uow, normalize_short_code(code))
-    if owner_id := await uow.session.scalar(select(Membership.owner_id).where(has_code)):
-        # In ID order, since two accounts may accept each other's invites at once.
-        for user_id in sorted({owner_id, invitee.id}):
-            await lock_user(uow, user_id)
-    # Read under the owner's lock: a concurrent request may have used the code.
-    membership = await uow.session.scalar(select(Membership).where(has_code, IS_CURRENT))
-    if membership is None:
-        raise ApiError(ErrorCode.INVITE_CODE_INVALID, "code is unknown, used or replaced")
-    return membership
 
 
 async def _check_recipient_limit(uow: UnitOfWork, owner: User) -> None:

@@ -6,7 +6,7 @@ from fastapi.responses import HTMLResponse
 from kerbnote.auth.dependencies import CurrentUser
 from kerbnote.codes.tokens import format_short_code, normalize_short_code
 from kerbnote.core.dependencies import RequestUnitOfWork
-from kerbnote.memberships import invites, queries, service
+from kerbnote.memberships import acceptance, queries, service
 from kerbnote.memberships.invite_codes import INVITE_CODE_LENGTH
 from kerbnote.memberships.schemas import InviteAcceptance, Membership, MembershipPage
 from kerbnote.scanner.rendering import render_page
@@ -29,7 +29,7 @@ async def leave_membership(membership_id: UUID, user: CurrentUser, uow: RequestU
 async def accept_invite(
     body: InviteAcceptance, user: CurrentUser, uow: RequestUnitOfWork
 ) -> Membership:
-    accepted = await invites.accept_invite(uow, user=user, code=body.code)
+    accepted = await acceptance.accept_invite(uow, user=user, code=body.code)
     memberships = await queries.list_memberships(uow, user=user)
     return next(membership for membership in memberships if membership.id == accepted.id)
 

@@ -14,7 +14,7 @@ STICKERS_PER_VEHICLE = 2
 ALLOWANCE_WINDOW = timedelta(days=365)
 
 
-async def calculate_allowance(
+async def compute_allowance(
     uow: UnitOfWork, *, vehicle: Vehicle, payment_id: str | None
 ) -> Allowance:
     """Return what remains for the active `vehicle`, under its own limit and its account's.

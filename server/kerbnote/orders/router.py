@@ -10,7 +10,7 @@ from kerbnote.core.dependencies import RequestUnitOfWork
 from kerbnote.core.i18n import Language
 from kerbnote.core.pagination import DEFAULT_PAGE_SIZE, CursorParameter, PageSize
 from kerbnote.orders import presentation, service
-from kerbnote.orders.allowance import calculate_allowance
+from kerbnote.orders.allowance import compute_allowance
 from kerbnote.orders.schemas import Label, LabelPreview, Order, OrderCreate, OrderOptions, OrderPage
 from kerbnote.shipping.schemas import Address
 
@@ -29,7 +29,7 @@ async def get_order_options(
         uow.settings,
         code=await get_own_code(uow, vehicle_id=vehicle.id),
         language=language,
-        allowance=await calculate_allowance(uow, vehicle=vehicle, payment_id=payment_id),
+        allowance=await compute_allowance(uow, vehicle=vehicle, payment_id=payment_id),
     )
 
 

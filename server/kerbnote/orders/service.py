@@ -12,7 +12,7 @@ from kerbnote.core.pagination import select_newest_page, split_page
 from kerbnote.core.public_text import check_public_text
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.core.throttle import Throttle, consume_attempt
-from kerbnote.orders.allowance import calculate_allowance
+from kerbnote.orders.allowance import compute_allowance
 from kerbnote.orders.fulfilment import FulfilmentNotice, notify_fulfilment
 from kerbnote.orders.models import StickerOrder
 from kerbnote.orders.schemas import OrderCreate
@@ -64,7 +64,7 @@ async def create_order(uow: UnitOfWork, *, user: User, fields: OrderCreate) -> S
     require_orderable(user, vehicle)
     check_label(user, fields.design.label)
     payment_id = await find_payment_id(uow, user_id=user.id)
-    allowance = await calculate_allowance(uow, vehicle=vehicle, payment_id=payment_id)
+    allowance = await compute_allowance(uow, vehicle=vehicle, payment_id=payment_id)
     if not allowance.remaining_count:
         raise ApiError(
             ErrorCode.STICKER_LIMIT_REACHED,

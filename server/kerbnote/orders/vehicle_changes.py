@@ -8,7 +8,7 @@ from kerbnote.codes.models import Code
 from kerbnote.core.runtime import UnitOfWork
 from kerbnote.orders.fulfilment import FulfilmentNotice, notify_fulfilment
 from kerbnote.orders.models import StickerOrder
-from kerbnote.shipping.lifecycle import lock_unshipped, mark_cancelled
+from kerbnote.shipping.lifecycle import lock_unshipped_shipments, mark_cancelled
 from kerbnote.shipping.models import UNSHIPPED_STATUSES
 from kerbnote.shipping.schemas import CancellationReason, ShipmentStatus
 
@@ -36,7 +36,7 @@ async def count_shipped_stickers(uow: UnitOfWork, *, vehicle_id: UUID) -> int:
 
 
 async def move_orders_to_code(uow: UnitOfWork, *, code: Code) -> None:
-    for order in await lock_unshipped(
+    for order in await lock_unshipped_shipments(
         uow, StickerOrder, StickerOrder.vehicle_id == code.vehicle_id
     ):
         order.code = code
@@ -53,6 +53,6 @@ async def cancel_orders(
     uow: UnitOfWork, condition: ColumnElement[bool], reason: CancellationReason
 ) -> None:
     """Cancel the unshipped orders that match `condition`."""
-    for order in await lock_unshipped(uow, StickerOrder, condition):
+    for order in await lock_unshipped_shipments(uow, StickerOrder, condition):
         await mark_cancelled(uow, order, reason)
         await notify_fulfilment(uow, order, FulfilmentNotice.CANCELLED)

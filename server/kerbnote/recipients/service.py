@@ -7,7 +7,8 @@ from kerbnote.access.service import require_owned_vehicles
 from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
 from kerbnote.core.runtime import UnitOfWork
-from kerbnote.memberships.invites import invite_member, is_invite_expired
+from kerbnote.memberships.invite_codes import is_invite_expired
+from kerbnote.memberships.invites import invite_member
 from kerbnote.memberships.models import Membership, MembershipRole, VehicleAssignment
 from kerbnote.memberships.queries import list_shared_vehicles
 from kerbnote.memberships.service import IS_CURRENT, get_membership, publish_membership_change

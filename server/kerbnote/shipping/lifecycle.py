@@ -12,7 +12,7 @@ from kerbnote.shipping.models import UNSHIPPED_STATUSES, Shipment, ShipmentT
 from kerbnote.shipping.schemas import CancellationReason, ShipmentStatus
 
 
-async def lock_unshipped(
+async def lock_unshipped_shipments(
     uow: UnitOfWork, model: type[ShipmentT], condition: ColumnElement[bool]
 ) -> list[ShipmentT]:
     statement = select(model).where(condition, model.status.in_(UNSHIPPED_STATUSES))
