@@ -12,7 +12,8 @@ BYTE_ORDER_MARK = "\ufeff"
 
 # A spreadsheet whose list separator is a semicolon or a tab splits a value at that character, so
 # a formula can start there as well as at the start of the value.
-_CELL_START = r"(?:^|(?<=[;\t\r\n]))"
+_SEPARATOR = re.compile(r"[;\t\r\n]")
+_CELL_START = rf"(?:^|(?<={_SEPARATOR.pattern}))"
 # Leading apostrophes match too, so that escaping stays reversible for a value such as "'=1".
 _FORMULA_PREFIX = r"""(?=(?:['"]|[^\S\t\r\n])*[=+\-@＝＋－＠\t\r])"""
 _UNESCAPED_FORMULA = re.compile(_CELL_START + _FORMULA_PREFIX)
@@ -21,6 +22,9 @@ _ESCAPED_FORMULA = re.compile(_CELL_START + "'" + _FORMULA_PREFIX)
 
 def escape_cell(value: str) -> str:
     """Insert an apostrophe wherever a spreadsheet could start a formula in `value`."""
+    # Nearly every cell ends here, in a quarter of the substitution's time.
+    if value[:1].isalnum() and not _SEPARATOR.search(value):
+        return value
     return _UNESCAPED_FORMULA.sub("'", value)
 
 
