@@ -11,7 +11,7 @@ import { Text } from '../primitives/Text';
 
 const MIN_TITLE_SIZE = 20;
 /** The average glyph width of Roboto Bold, in ems, with a margin. */
-const GLYPH_WIDTH = 0.56;
+const GLYPH_WIDTH = 0.6;
 
 /** Goes back, or home when a link or a notification opened this screen first. */
 export function navigateBack(): void {

@@ -151,7 +151,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '52%', minWidth: 140 },
   wideLabels: { flexBasis: '100%' },
   details: { alignItems: 'flex-start', gap: spacing.xs, paddingTop: spacing.xs },
   value: { flexShrink: 1 },

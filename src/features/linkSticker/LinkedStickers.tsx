@@ -37,7 +37,7 @@ export function LinkedStickers({ vehicleId }: { vehicleId: string }): ReactEleme
               accessory={
                 <Button
                   compact
-                  variant="text"
+                  variant="secondary"
                   label={t('linkSticker.list.revoke')}
                   accessibilityLabel={t('linkSticker.list.revokeLabel', { code })}
                   onPress={() => setTarget(sticker)}

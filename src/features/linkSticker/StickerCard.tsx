@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GradientCard, Icon, type IconName, Text } from '@/components';
+import { GradientCard, Icon, type IconName, Text, useHasLargeText } from '@/components';
 import { fixedColors, gradients, radii, spacing } from '@/theme';
 
 interface StickerCardProps {
@@ -12,6 +12,7 @@ interface StickerCardProps {
 
 /** A pre-printed sticker in miniature, with its short code where the real one has it. */
 export function StickerCard({ icon, caption, shortCode }: StickerCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <GradientCard gradient={gradients.orange} style={styles.card}>
       <View style={styles.tile}>
@@ -20,7 +21,7 @@ export function StickerCard({ icon, caption, shortCode }: StickerCardProps): Rea
           {shortCode}
         </Text>
       </View>
-      <View style={styles.caption}>
+      <View style={[styles.caption, hasLargeText && styles.wideCaption]}>
         {icon && <Icon name={icon} size={28} />}
         <Text variant="bodyMedium">{caption}</Text>
       </View>
@@ -38,6 +39,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: fixedColors.white,
   },
-  // Moves below the tile when large text or a narrow screen leaves less than this.
-  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: spacing.xs },
+  caption: { flexGrow: 1, flexBasis: 120, gap: spacing.xs },
+  wideCaption: { flexBasis: '100%' },
 });

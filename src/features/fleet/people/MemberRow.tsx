@@ -39,7 +39,7 @@ export function MemberRow({
       ? t('recipients.vehicleCount', { count: member.vehicleCount })
       : t('fleet.role.manager'),
     leading: <PersonDisc person={member} isManager={!isDriver} />,
-    accessory: !isActive && <PendingBadge person={member} />,
+    children: !isActive && <PendingBadge person={member} />,
   } as const;
 
   async function handleResend(): Promise<void> {
