@@ -59,7 +59,7 @@ time,
 }
 h1 {
   margin-bottom: 4px;
-  font-size: min(1.875rem, 12vw);
+  font-size: min(1.875rem, 11vw);
   line-height: 1.25;
 }
 h1 span {

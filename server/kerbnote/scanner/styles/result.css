@@ -14,8 +14,10 @@ ul.card {
 }
 .card li {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 12px;
+  align-content: center;
+  column-gap: 12px;
   min-height: 56px;
 }
 .card li + li {

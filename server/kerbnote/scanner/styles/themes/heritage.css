@@ -7,7 +7,7 @@ header {
   border-bottom: 4px double var(--border);
 }
 h1 {
-  font-size: 2.125rem;
+  font-size: min(2.125rem, 12vw);
   font-style: italic;
   font-weight: 400;
 }

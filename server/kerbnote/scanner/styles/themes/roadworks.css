@@ -19,7 +19,7 @@ label,
   text-transform: uppercase;
 }
 h1 {
-  font-size: 2.25rem;
+  font-size: min(2.25rem, 12vw);
   line-height: 1.1;
 }
 .card,
