@@ -7,7 +7,7 @@ from typing import NamedTuple
 from kerbnote.alerts import emergency_mail, expiry, reminders
 from kerbnote.billing import recheck
 from kerbnote.core.runtime import Runtime
-from kerbnote.gifts import scheduling
+from kerbnote.gifts import erasure, scheduling
 from kerbnote.privacy import retention
 
 
@@ -23,4 +23,5 @@ JOBS = (
     Job(retention.delete_expired_data, retention.JOB_INTERVAL),
     Job(recheck.recheck_subscriptions, recheck.JOB_INTERVAL),
     Job(scheduling.schedule_gifts, scheduling.JOB_INTERVAL),
+    Job(erasure.erase_remaining_gift_addresses, scheduling.JOB_INTERVAL),
 )

@@ -1630,7 +1630,7 @@ export type Address = {
 };
 export type ShipmentStatus = "paid" | "printing" | "shipped" | "cancelled";
 export type CancellationReason =
-  "customer" | "operator" | "vehicle_deleted" | "account_deleted";
+  "customer" | "operator" | "refunded" | "vehicle_deleted" | "account_deleted";
 export type StickerTemplate = "classic" | "street" | "badge" | "strip";
 export type StickerBackground =
   | "orange"

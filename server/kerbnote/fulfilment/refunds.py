@@ -13,6 +13,6 @@ async def cancel_refunded_shipments(uow: UnitOfWork, *, payment_id: str) -> None
     )
     gifts = await lock_unshipped_shipments(uow, GiftShipment, GiftShipment.payment_id == payment_id)
     for shipment in (*orders, *gifts):
-        await mark_cancelled(uow, shipment, CancellationReason.OPERATOR, body_name="refunded")
+        await mark_cancelled(uow, shipment, CancellationReason.REFUNDED)
     for order in orders:
         await notify_fulfilment(uow, order, FulfilmentNotice.CANCELLED)

@@ -4,6 +4,7 @@ from sqlalchemy.dialects.postgresql import insert
 from kerbnote.accounts.locking import lock_user
 from kerbnote.accounts.models import User
 from kerbnote.core.runtime import UnitOfWork
+from kerbnote.gifts.erasure import erase_gift_addresses
 from kerbnote.gifts.models import GiftPreferences, GiftShipment
 from kerbnote.gifts.scheduling import create_due_gifts
 from kerbnote.gifts.schemas import Gift, GiftStatus, GiftUpdate
@@ -70,12 +71,10 @@ async def _stop_gifts(uow: UnitOfWork, preferences: GiftPreferences) -> None:
             cancellation_reason=CancellationReason.CUSTOMER,
         )
     )
-    await uow.session.execute(
-        update_shipments.where(GiftShipment.status != ShipmentStatus.PRINTING).values(address=None)
-    )
     if preferences.address == await find_last_address(uow, user_id=preferences.user_id):
         await erase_last_address(uow, user_id=preferences.user_id)
     preferences.address = None
+    await erase_gift_addresses(uow, GiftShipment.user_id == preferences.user_id)
 
 
 async def _resume_gifts(uow: UnitOfWork, preferences: GiftPreferences) -> None:

@@ -49,17 +49,14 @@ async def mark_shipped(
         await notify_customer(uow, shipment)
 
 
-async def mark_cancelled(
-    uow: UnitOfWork, shipment: Shipment, reason: CancellationReason, *, body_name: str | None = None
-) -> None:
-    """`body_name` selects the text of the customer's mail, and defaults to `reason`."""
+async def mark_cancelled(uow: UnitOfWork, shipment: Shipment, reason: CancellationReason) -> None:
     if shipment.status is ShipmentStatus.CANCELLED:
         return
     require_status(shipment, *UNSHIPPED_STATUSES)
     shipment.status, shipment.cancelled_at = ShipmentStatus.CANCELLED, uow.now
     shipment.cancellation_reason = reason
     if reason is not CancellationReason.ACCOUNT_DELETED:
-        await notify_customer(uow, shipment, body_name or reason)
+        await notify_customer(uow, shipment, reason)
 
 
 async def notify_customer(uow: UnitOfWork, shipment: Shipment, body_name: str = "body") -> None:

@@ -27,6 +27,7 @@ class ShipmentStatus(StrEnum):
 class CancellationReason(StrEnum):
     CUSTOMER = auto()
     OPERATOR = auto()
+    REFUNDED = auto()
     VEHICLE_DELETED = auto()
     ACCOUNT_DELETED = auto()
 

@@ -14,9 +14,9 @@ from tests.support.stickers import ADDRESS
 
 @pytest.fixture
 def delete_after_authentication(harness, monkeypatch):
-    """Return a function that arms the deletion. Its result gets the rows left by the deletion."""
+    """Return a function that schedules the deletion. Its result gets the rows left by the deletion."""
 
-    def arm_deletion():
+    def schedule_deletion():
         rows_after_deletion = set()
 
         async def authenticate_and_delete(uow, token):
@@ -31,7 +31,7 @@ def delete_after_authentication(harness, monkeypatch):
         monkeypatch.setattr(dependencies, "authenticate_token", authenticate_and_delete)
         return rows_after_deletion
 
-    return arm_deletion
+    return schedule_deletion
 
 
 async def test_every_write_answers_401_or_changes_nothing(harness, delete_after_authentication):

@@ -78,6 +78,16 @@ async def test_unreadable_google_order_does_not_keep_the_tier(
     assert await get_tier(owner) == "free"
 
 
+async def test_refunded_order_has_the_refund_as_its_reason(harness, owner, app_store, apple_order):
+    app_store.set_subscription("1000", expires_at=PERIOD_END, status=APPLE_REVOKED)
+
+    await harness.advance_clock(days=1)
+
+    assert (await owner.get_json(f"/orders/{apple_order['id']}"))[
+        "cancellationReason"
+    ] == "refunded"
+
+
 async def test_refund_leaves_a_shipped_order(harness, app_store, apple_order):
     await mark_shipment(harness, apple_order, "shipped")
     app_store.set_subscription("1000", expires_at=PERIOD_END, status=APPLE_REVOKED)

@@ -134,6 +134,25 @@ async def test_opting_out_keeps_the_address_of_a_gift_being_packed(harness, owne
     assert gift["address"] == ADDRESS
 
 
+async def test_gift_packed_at_opt_out_loses_its_address_after_shipping(harness, owner, shipment):
+    await mark_shipment(harness, shipment, "printing", GiftShipment)
+    await owner.patch_json("/gift", optedOut=True)
+    await mark_shipment(harness, shipment, "shipped", GiftShipment)
+
+    await harness.advance_clock(hours=1)
+
+    assert (await harness.execute(GiftShipment.__table__.select())).one().address is None
+
+
+async def test_shipped_gift_keeps_its_address_without_an_opt_out(harness, shipment):
+    await mark_shipment(harness, shipment, "shipped", GiftShipment)
+
+    await harness.advance_clock(hours=1)
+
+    gift = (await harness.execute(GiftShipment.__table__.select())).one()
+    assert gift.address.line1 == ADDRESS["line1"]
+
+
 async def test_export_lists_a_gift_whose_address_is_erased(owner, shipment):
     await owner.patch_json("/gift", optedOut=True)
 
