@@ -28,6 +28,7 @@ const PERSISTED_TAGS = [
 export const PERSISTED_FLEET_TAG = { type: 'fleet', id: 'persisted' } as const;
 
 const selectAccountQuery = api.endpoints.getAccount.select();
+const selectFleetsQuery = api.endpoints.listFleets.select();
 
 function getTags({ provided }: ApiState, cacheKey: string): readonly Tag[] {
   return provided.keys[cacheKey as keyof typeof provided.keys] ?? [];
@@ -37,12 +38,21 @@ function hasPersistedTag(state: ApiState, cacheKey: string): boolean {
   return getTags(state, cacheKey).some((tag) => PERSISTED_TAGS.includes(tag.type));
 }
 
-/** False once the account has left its fleets, so that their alerts leave the phone too. */
+/** Whether the account still manages `fleetId`, or without it any fleet, as far as the cache shows. */
+function managesFleet(state: ApiState, fleetId: string | undefined): boolean {
+  const fleetRole = selectAccountQuery({ api: state }).data?.fleetRole;
+  if (fleetRole === null || fleetRole === 'driver') return false;
+  const fleets = selectFleetsQuery({ api: state }).data?.items;
+  return !fleetId || !fleets || fleets.some(({ id }) => id === fleetId);
+}
+
+/** False once the account has left the fleet, so that its alerts leave the phone too. */
 function isPersistedFleetResponse(state: ApiState, cacheKey: string): boolean {
   const { type, id } = PERSISTED_FLEET_TAG;
+  const args = state.queries[cacheKey]?.originalArgs as { fleetId?: string } | undefined;
   return (
     getTags(state, cacheKey).some((tag) => tag.type === type && tag.id === id) &&
-    selectAccountQuery({ api: state }).data?.fleetId !== null
+    managesFleet(state, args?.fleetId)
   );
 }
 

@@ -67,3 +67,12 @@ test('a removed manager’s phone drops the stored feed', async () => {
 
   await waitFor(async () => expect(await readStorage(app)).not.toContain('flat_tyre'));
 });
+
+test('a removed manager who has a fleet of their own drops the other fleet’s stored feed', async () => {
+  const { app, manager, owner } = await openManagerFeed();
+  await manager.request('POST', '/billing/verify', { billingProvider: 'dev', receipt: 'business' });
+
+  await owner.request('DELETE', `/fleet/members/${manager.memberId}`);
+
+  await waitFor(async () => expect(await readStorage(app)).not.toContain('flat_tyre'));
+});
