@@ -2,6 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Calendar, Locale } from 'expo-localization';
 
+import { parseWallClockTime, WALL_CLOCK_ZONE } from '@/utils/wallClock';
+
 import { createTranslator, type Language } from './translate';
 
 type DateInput = Date | string | number;
@@ -10,6 +12,8 @@ type FormatDate = (value: DateInput) => string;
 export interface Formatter {
   /** "14:32" or "2:32 pm" */
   time: FormatDate;
+  /** Like `time`, for a stored "HH:mm" that belongs to no zone. */
+  wallClockTime: (value: string) => string;
   /** "3 March 2027" */
   date: FormatDate;
   /** "3 Mar" */
@@ -36,6 +40,11 @@ interface DeviceSettings {
 /** For a language that the device does not list. */
 const DEFAULT_LOCALE_TAGS: Record<Language, string> = { en: 'en-GB', es: 'es', de: 'de', fr: 'fr' };
 
+/** Spanish and French write days and months in lower case, except at the start of a heading. */
+function capitalize(text: string): string {
+  return text[0].toUpperCase() + text.slice(1);
+}
+
 /** Follows the device's regional form of `language`, and its choice of 12 or 24 hours. */
 export function createFormatter(
   language: Language,
@@ -56,18 +65,21 @@ export function createFormatter(
 
   const formatTime = createDateFormat(timeOptions);
   const formatDateTime = createDateFormat({ day: 'numeric', month: 'short', ...timeOptions });
+  const formatMonth = createDateFormat({ month: 'long', year: 'numeric' });
   const formatDay = createDateFormat({ weekday: 'long', day: 'numeric', month: 'long' });
 
   return {
     time: formatTime,
+    wallClockTime: (value) =>
+      createDateFormat({ ...timeOptions, timeZone: WALL_CLOCK_ZONE })(parseWallClockTime(value)),
     date: createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' }),
     shortDate: createDateFormat({ day: 'numeric', month: 'short' }),
     dateTime: formatDateTime,
-    month: createDateFormat({ month: 'long', year: 'numeric' }),
+    month: (value) => capitalize(formatMonth(value)),
     day: (value, now = new Date()) => {
       const dayCount = differenceInCalendarDays(now, value);
       if (dayCount === 0) return t('common.time.today');
-      return dayCount === 1 ? t('common.time.yesterday') : formatDay(value);
+      return dayCount === 1 ? t('common.time.yesterday') : capitalize(formatDay(value));
     },
     relative: (value, now = new Date()) => {
       const minuteCount = differenceInMinutes(now, value);
@@ -77,7 +89,9 @@ export function createFormatter(
     },
     // 1 January 2024 was a Monday.
     weekday: (isoWeekday, width = 'long') =>
-      createDateFormat({ weekday: width })(new Date(2024, 0, isoWeekday)),
+      createDateFormat({ weekday: width, timeZone: WALL_CLOCK_ZONE })(
+        Date.UTC(2024, 0, isoWeekday),
+      ),
     number: (value) => value.toLocaleString(localeTag),
   };
 }

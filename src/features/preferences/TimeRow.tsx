@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { Button, type IconName, Sheet, ValueRow } from '@/components';
 import { useTranslation } from '@/locales';
 import { useServices } from '@/services';
-import { parseWallClockTime } from '@/utils/wallClock';
 
 interface TimeRowProps {
   icon: IconName;
@@ -23,7 +22,7 @@ export function TimeRow({ icon, label, pickerTitle, value, onChange }: TimeRowPr
       <ValueRow
         icon={icon}
         label={label}
-        value={format.time(parseWallClockTime(value))}
+        value={format.wallClockTime(value)}
         onPress={() =>
           timePicker.presentation === 'dialog' ? timePicker.open(value, onChange) : setDraft(value)
         }

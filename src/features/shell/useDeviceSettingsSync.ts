@@ -1,4 +1,3 @@
-import { getCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 
 import {
@@ -7,13 +6,13 @@ import {
   useUpdateAccountMutation,
   useUpdatePreferencesMutation,
 } from '@/api';
-import { useTranslation } from '@/locales';
-import { useIsInForeground, useIsOnline } from '@/store';
+import { useDeviceCalendar, useTranslation } from '@/locales';
+import { useIsOnline } from '@/store';
 
 /** Keeps the language of pushes and mail, and the time zone of quiet hours, those of this phone. */
 export function useDeviceSettingsSync(): void {
   const isOnline = useIsOnline();
-  const isInForeground = useIsInForeground();
+  const timezone = useDeviceCalendar().timeZone;
   const { language } = useTranslation();
   const storedLanguage = useGetAccountQuery().data?.language;
   const storedTimezone = useGetPreferencesQuery().data?.timezone;
@@ -26,12 +25,9 @@ export function useDeviceSettingsSync(): void {
     }
   }, [isOnline, language, storedLanguage, updateAccount]);
 
-  // Android sends `useCalendars` no event for a new time zone, so it is read on each return.
   useEffect(() => {
-    if (!isOnline || !isInForeground) return;
-    const timezone = getCalendars()[0].timeZone;
-    if (timezone && storedTimezone && storedTimezone !== timezone) {
+    if (isOnline && timezone && storedTimezone && storedTimezone !== timezone) {
       void updatePreferences({ preferencesUpdate: { timezone } });
     }
-  }, [isInForeground, isOnline, storedTimezone, updatePreferences]);
+  }, [isOnline, storedTimezone, timezone, updatePreferences]);
 }

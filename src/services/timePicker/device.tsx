@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/theme';
-import { formatWallClockTime, parseWallClockTime } from '@/utils/wallClock';
+import { parseWallClockTime, serializeWallClockTime, WALL_CLOCK_ZONE } from '@/utils/wallClock';
 
 import type { TimePicker, TimeWheelProps } from './types';
 
@@ -14,9 +14,10 @@ function TimeWheel({ label, value, onChange }: TimeWheelProps): ReactElement {
       accessibilityLabel={label}
       mode="time"
       display="spinner"
+      timeZoneName={WALL_CLOCK_ZONE}
       themeVariant={isDark ? 'dark' : 'light'}
       value={parseWallClockTime(value)}
-      onValueChange={(_event, date) => onChange(formatWallClockTime(date))}
+      onValueChange={(_event, date) => onChange(serializeWallClockTime(date))}
       style={styles.wheel}
     />
   );
@@ -25,8 +26,9 @@ function TimeWheel({ label, value, onChange }: TimeWheelProps): ReactElement {
 function openTimeDialog(value: string, onChange: (value: string) => void): void {
   DateTimePickerAndroid.open({
     mode: 'time',
+    timeZoneName: WALL_CLOCK_ZONE,
     value: parseWallClockTime(value),
-    onValueChange: (_event, date) => onChange(formatWallClockTime(date)),
+    onValueChange: (_event, date) => onChange(serializeWallClockTime(date)),
   });
 }
 

@@ -32,7 +32,7 @@ const NOW = new Date(2027, 2, 3, 14, 32);
 
 test.each([
   [new Date(2027, 2, 3, 14, 33), 'just now'],
-  [new Date(2027, 2, 3, 14, 14), '18 min ago'],
+  [new Date(2027, 2, 3, 14, 14), '18\u00a0min ago'],
   [new Date(2027, 2, 3, 9, 5), '09:05'],
   [new Date(2027, 2, 1, 9, 5), '1 Mar, 09:05'],
 ])('the relative time of %s is "%s"', (date, expected) => {
@@ -66,4 +66,8 @@ test('times follow the phone’s 12-hour clock', () => {
 
 test('a language that the phone does not list keeps its own date order', () => {
   expect(createFormatter('de', AMERICAN_PHONE).date('2027-03-03T14:32:00Z')).toBe('3. März 2027');
+});
+
+test('a Spanish day heading starts with a capital', () => {
+  expect(createFormatter('es').day('2027-01-06T12:00:00Z', NOW)).toBe('Miércoles, 6 de enero');
 });

@@ -15,12 +15,17 @@ function showPicker(value: string, onChange: (value: string) => void) {
   if (deviceTimePicker.presentation === 'dialog') {
     deviceTimePicker.open(value, onChange);
     const [options] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall!;
-    return { date: options.value, pick: (date: Date) => options.onValueChange!({} as never, date) };
+    return {
+      date: options.value,
+      zone: options.timeZoneName,
+      pick: (date: Date) => options.onValueChange!({} as never, date),
+    };
   }
   render(<deviceTimePicker.Wheel label="From" value={value} onChange={onChange} />);
   const wheel = screen.getByLabelText('From');
   return {
     date: wheel.props.value as Date,
+    zone: wheel.props.timeZoneName,
     pick: (date: Date) => fireEvent(wheel, 'valueChange', {}, date),
   };
 }
@@ -29,16 +34,16 @@ test('Android uses its dialog and iOS its wheel', () => {
   expect(deviceTimePicker.presentation).toBe(Platform.OS === 'android' ? 'dialog' : 'inline');
 });
 
-test('the picker opens at the local wall-clock time', () => {
-  const { date } = showPicker('01:30', jest.fn());
+test('the picker opens at the wall-clock time in UTC, whatever the phone’s zone', () => {
+  const { date, zone } = showPicker('01:30', jest.fn());
 
-  expect([date.getHours(), date.getMinutes()]).toEqual([1, 30]);
+  expect([date.getUTCHours(), date.getUTCMinutes(), zone]).toEqual([1, 30, 'UTC']);
 });
 
 test('a picked time is reported as HH:mm', () => {
   const onChange = jest.fn();
 
-  showPicker('22:00', onChange).pick(new Date(2024, 6, 1, 7, 5));
+  showPicker('22:00', onChange).pick(new Date('2024-07-01T07:05:00Z'));
 
   expect(onChange).toHaveBeenCalledWith('07:05');
 });
