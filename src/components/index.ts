@@ -31,6 +31,7 @@ export { ListScreen, QueryList } from './layout/ListScreen';
 export { Screen } from './layout/Screen';
 export { ScreenFrame, useContentPadding } from './layout/ScreenFrame';
 export { useBackHandler } from './layout/useBackHandler';
+export { useIsShortWindow } from './layout/useIsShortWindow';
 export { type PagedList, usePagedList } from './layout/usePagedList';
 export { useRefreshControl } from './layout/useRefreshControl';
 export { ActionSheet } from './overlays/ActionSheet';

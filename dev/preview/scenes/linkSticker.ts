@@ -82,7 +82,7 @@ export default {
 
   async linked(context) {
     await linkSticker(context);
-    await context.page.getByText(context.t('linkSticker.list.add')).scrollIntoViewIfNeeded();
+    await context.page.getByText(context.t('linkSticker.list.add')).hover();
   },
 
   async revoke(context) {

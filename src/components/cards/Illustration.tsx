@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   type CategoryName,
@@ -14,6 +14,11 @@ import {
 import { GradientCard } from './GradientCard';
 import { Icon, type IconName } from '../primitives/Icon';
 import { IconDisc } from '../primitives/IconDisc';
+
+const SCENE_WIDTH = 312;
+const SCENE_HEIGHT = 176;
+/** The screen's gutters and the card's padding. */
+const HORIZONTAL_INSET = 74;
 
 const TILES = [
   { category: 'headlights_on', style: { top: 4, left: 0, transform: [{ rotate: '-12deg' }] } },
@@ -38,8 +43,10 @@ export function Illustration({
   children,
 }: IllustrationProps): ReactElement {
   const gradient = gradients[colour];
+  const scale = Math.min(1, (useWindowDimensions().width - HORIZONTAL_INSET) / SCENE_WIDTH);
+  const scaleStyle = { marginVertical: (SCENE_HEIGHT * (scale - 1)) / 2, transform: [{ scale }] };
   return (
-    <View aria-hidden style={styles.scene}>
+    <View aria-hidden style={[styles.scene, scaleStyle]}>
       {TILES.map(({ category, style }, index) => (
         <View
           key={category}
@@ -72,9 +79,8 @@ export function Illustration({
 
 const styles = StyleSheet.create({
   scene: {
-    width: '100%',
-    maxWidth: 312,
-    height: 176,
+    width: SCENE_WIDTH,
+    height: SCENE_HEIGHT,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',

@@ -14,6 +14,7 @@ import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 import { DiscardDialog } from './useDiscardGuard';
 import { IconButton } from '../buttons/IconButton';
+import { useHasLargeText } from '../primitives/largeText';
 import { Text } from '../primitives/Text';
 
 const TALL_SNAP_POINTS = ['100%'];
@@ -34,10 +35,15 @@ export function SheetHeader({
   onClose,
 }: Pick<SheetProps, 'title' | 'description' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const descriptionText = description && <Text variant="secondary">{description}</Text>;
   return (
     <View>
       <View style={styles.titleRow}>
-        <OverlayTitle style={styles.title}>{title}</OverlayTitle>
+        <View style={styles.title}>
+          <OverlayTitle>{title}</OverlayTitle>
+          {!hasLargeText && descriptionText}
+        </View>
         <IconButton
           icon="close"
           label={t('common.close')}
@@ -45,7 +51,7 @@ export function SheetHeader({
           style={styles.closeButton}
         />
       </View>
-      {description && <Text variant="secondary">{description}</Text>}
+      {hasLargeText && descriptionText}
     </View>
   );
 }
@@ -147,6 +153,6 @@ const styles = StyleSheet.create({
   handleBar: { width: 36, height: 4, borderRadius: radii.pill },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1, minWidth: 0 },
+  title: { flex: 1 },
   closeButton: { alignSelf: 'flex-start' },
 });

@@ -1,28 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Illustration, Panel, Row, Sheet } from '@/components';
+import { Button, Illustration, Panel, Row, Sheet, useIsShortWindow } from '@/components';
 import { useVehicleList } from '@/features/vehicles';
 import { useTranslation } from '@/locales';
 import { pushExplanationSeen, requestPushPermission, useAppDispatch } from '@/store';
 import { spacing } from '@/theme';
-
-/** On a shorter screen the illustration would push the buttons out of view. */
-const MIN_HEIGHT_FOR_ILLUSTRATION = 750;
 
 /** Explains the system's dialog beforehand, once there is a vehicle that can be alerted about. */
 export function PermissionSheet(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hasVehicle = useVehicleList().vehicles.length > 0;
-  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const close = (): void => void dispatch(pushExplanationSeen());
 
   return (
     <Sheet visible={hasVehicle} title={t('notifications.explanation.title')} onClose={close}>
-      {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && (
-        <Illustration icon="bell-ring" colour="orange" />
-      )}
+      {!isShortWindow && <Illustration icon="bell-ring" colour="orange" />}
       <Panel>
         <Row icon="flash-outline" label={t('notifications.explanation.instant')} />
         <Row icon="alarm-light-outline" label={t('notifications.explanation.siren')} />

@@ -67,7 +67,7 @@ export function PlanFooter({
         label={hasNoPrice && !isOnline ? t('plans.action.offline') : label}
         variant={action === 'upgrade' ? 'primary' : 'secondary'}
         loading={flow.operation === 'purchase'}
-        disabled={hasNoPrice}
+        disabled={hasNoPrice || (isPurchase && notice?.isPending)}
         onPress={needsConfirmation ? () => setIsConfirming(true) : applyAction}
       />
     );

@@ -16,6 +16,8 @@ export interface PurchaseNotice {
   message: string;
   /** The store has been paid, and the server does not have the purchase yet. */
   isUnverified?: boolean;
+  /** The store is waiting for the payment, so the plan is not offered again. */
+  isPending?: boolean;
 }
 
 type Operation = 'purchase' | 'restore';
@@ -64,7 +66,12 @@ export function usePurchaseFlow(status: BillingStatus | undefined): PurchaseFlow
 
   function describeIncomplete(storeStatus: PurchaseResult['status']): PurchaseNotice {
     if (storeStatus === 'pending') {
-      return { tone: 'info', title: t('plans.pending.title'), message: t('plans.pending.message') };
+      return {
+        tone: 'info',
+        title: t('plans.pending.title'),
+        message: t('plans.pending.message'),
+        isPending: true,
+      };
     }
     return storeStatus === 'cancelled'
       ? { tone: 'info', message: t('plans.cancelled') }

@@ -57,6 +57,14 @@ test('the empty inbox of an account without vehicles leads to the vehicle form',
   expect(await screen.findByLabelText('Nickname')).toBeOnTheScreen();
 });
 
+test('the empty inbox has no filters', async () => {
+  await renderApp({ account: await server.createAccount(), path: '/alerts' });
+
+  await screen.findByText('No alerts yet');
+
+  expect(screen.queryByRole('button', { name: 'All vehicles' })).toBeNull();
+});
+
 test('the empty inbox of an owner sends a test alert', async () => {
   const account = await server.createAccount();
   await account.addVehicle();

@@ -66,6 +66,15 @@ test.each([
   expect(await getTier(account)).toBe('free');
 });
 
+test('a pending purchase cannot be started again', async () => {
+  await openPlans({ outcome: 'pending' });
+
+  await press('Get Premium');
+
+  await screen.findByText('Waiting for your payment');
+  expect(screen.getByRole('button', { name: 'Get Premium' })).toBeDisabled();
+});
+
 test('a pending purchase completes when the store delivers it', async () => {
   const { services } = await openPlans({ outcome: 'pending' });
   await press('Get Premium');

@@ -10,6 +10,7 @@ import {
   SkeletonCard,
   SkeletonRows,
   StatusMessage,
+  useIsShortWindow,
 } from '@/components';
 import { useTranslation } from '@/locales';
 
@@ -31,6 +32,10 @@ function LoadedAlertScreen({ alert, nextReminderTime, onRefresh }: LoadedAlertPr
   const actions = useAlertActions(alert);
   const { status } = actions;
   const alertId = alert.id;
+  const isShortWindow = useIsShortWindow();
+  const quickReplies = (status === 'new' || status === 'acknowledged') && (
+    <QuickReplies alert={alert} actions={actions} />
+  );
 
   function changeStatus(type: 'acknowledge' | 'resolve'): void {
     actions.perform({ type, alertId });
@@ -85,10 +90,9 @@ function LoadedAlertScreen({ alert, nextReminderTime, onRefresh }: LoadedAlertPr
           }}
         />
       )}
+      {isShortWindow && quickReplies}
       <AlertTimeline alert={alert} actions={actions} nextReminderTime={nextReminderTime} />
-      {(status === 'new' || status === 'acknowledged') && (
-        <QuickReplies alert={alert} actions={actions} />
-      )}
+      {!isShortWindow && quickReplies}
     </Screen>
   );
 }

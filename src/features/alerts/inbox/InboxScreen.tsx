@@ -33,6 +33,8 @@ export function InboxScreen(): ReactElement {
   const { vehicleId } = useLocalSearchParams<{ vehicleId?: string }>();
   const [filter, setFilter] = useState<AlertFilter>({ vehicleId });
   const { query, alerts, isLoadingMore, pageError, loadMore } = useInbox(filter);
+  const isFiltered = Boolean(filter.vehicleId ?? filter.status);
+  const isInboxEmpty = !isFiltered && query.data !== undefined && alerts.length === 0;
   const now = useNow(DAY_TITLE_REFRESH_INTERVAL_MS);
 
   function renderAlert({ item: alert, index }: ListRenderItemInfo<Alert>): ReactElement {
@@ -52,7 +54,7 @@ export function InboxScreen(): ReactElement {
   return (
     <ListScreen
       title={t('alerts.inbox.title')}
-      toolbar={<InboxFilters filter={filter} onChange={setFilter} />}
+      toolbar={!isInboxEmpty && <InboxFilters filter={filter} onChange={setFilter} />}
       query={query}
       data={alerts}
       keyExtractor={(alert) => alert.id}
@@ -76,7 +78,7 @@ export function InboxScreen(): ReactElement {
         </>
       }
       empty={
-        filter.vehicleId || filter.status ? (
+        isFiltered ? (
           <StatusMessage
             icon="filter-variant-remove"
             title={t('alerts.inbox.noMatch.title')}
