@@ -14,7 +14,7 @@ from tests.support.stickers import ADDRESS
 
 @pytest.fixture
 def delete_after_authentication(harness, monkeypatch):
-    """Return a function that schedules the deletion. Its result gets the rows left by the deletion."""
+    """Return a function that schedules the deletion. Its result gets the rows that remain."""
 
     def schedule_deletion():
         rows_after_deletion = set()
